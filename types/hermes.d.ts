@@ -1,0 +1,6 @@
+/**
+ * The host globals that shared packages may use. They compile without DOM or Node types, so any
+ * global that React Native lacks is a type error.
+ */
+declare function setTimeout(callback: () => void, delayMs: number): number;
+declare function clearTimeout(timeoutId: number | undefined): void;
