@@ -1,0 +1,2 @@
+export * from './highlight-repository';
+export * from './note-repository';

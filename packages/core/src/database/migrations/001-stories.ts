@@ -1,0 +1,54 @@
+export const STORY_TABLES = [
+  // `key` is the compact join key for tag rows; `id` is the stable id that other records refer to.
+  // A story with `deleted_at` is hidden everywhere while its deletion can still be undone.
+  `CREATE TABLE story (
+    key INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    source_work_id TEXT UNIQUE,
+    title_author_key TEXT,
+    title TEXT NOT NULL,
+    words INTEGER NOT NULL,
+    chapters_published INTEGER NOT NULL,
+    chapters_total INTEGER,
+    is_complete INTEGER,
+    published_at TEXT,
+    updated_at TEXT,
+    current_version_id TEXT REFERENCES epub_version (id) DEFERRABLE INITIALLY DEFERRED,
+    status TEXT NOT NULL DEFAULT 'Saved'
+      CHECK (status IN ('Saved', 'Reading', 'Paused', 'CaughtUp', 'Finished', 'Dropped')),
+    user_rating INTEGER CHECK (user_rating BETWEEN 0 AND 5),
+    sync_enabled INTEGER NOT NULL DEFAULT 0,
+    added_at INTEGER NOT NULL,
+    last_opened_at INTEGER,
+    finished_at INTEGER,
+    has_update INTEGER NOT NULL DEFAULT 0,
+    deleted_at INTEGER,
+    summary TEXT NOT NULL
+  )`,
+  'CREATE INDEX story_by_title_author ON story (title_author_key)',
+  'CREATE INDEX story_by_current_version ON story (current_version_id)',
+  `CREATE TABLE tag (
+    id INTEGER PRIMARY KEY,
+    kind TEXT NOT NULL,
+    name TEXT NOT NULL,
+    UNIQUE (kind, name)
+  )`,
+  `CREATE TABLE story_tag (
+    story_key INTEGER NOT NULL REFERENCES story (key) ON DELETE CASCADE,
+    tag_id INTEGER NOT NULL REFERENCES tag (id),
+    position INTEGER NOT NULL,
+    series_part REAL,
+    PRIMARY KEY (story_key, tag_id)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX story_tag_by_tag ON story_tag (tag_id, story_key)',
+  `CREATE TABLE personal_tag (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL
+  ) WITHOUT ROWID`,
+  `CREATE TABLE story_personal_tag (
+    story_id TEXT NOT NULL REFERENCES story (id) ON DELETE CASCADE ON UPDATE CASCADE,
+    personal_tag_id TEXT NOT NULL REFERENCES personal_tag (id) ON DELETE CASCADE,
+    PRIMARY KEY (story_id, personal_tag_id)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX story_personal_tag_by_tag ON story_personal_tag (personal_tag_id, story_id)',
+];

@@ -1,0 +1,1 @@
+export const TEXT_INDEX_TABLES: string[] = [];

@@ -1,0 +1,1 @@
+export const NAME_REPLACEMENT_TABLES: string[] = [];

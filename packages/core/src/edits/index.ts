@@ -1,0 +1,2 @@
+export * from './edit-repository';
+export * from './record-edit';

@@ -1,0 +1,4 @@
+export * from './metadata-repository';
+export * from './story-edits';
+export * from './story-repository';
+export * from './story-tags';

@@ -1,0 +1,75 @@
+import type { StoryMetadata } from '@tuckleaf/domain';
+
+export type TagKind =
+  | 'author'
+  | 'rating'
+  | 'warning'
+  | 'category'
+  | 'fandom'
+  | 'relationship'
+  | 'character'
+  | 'freeform'
+  | 'series'
+  | 'language';
+
+export interface StoryTag {
+  kind: TagKind;
+  name: string;
+  seriesPart: number | null;
+}
+
+type TagFields = Pick<
+  StoryMetadata,
+  | 'authors'
+  | 'rating'
+  | 'warnings'
+  | 'categories'
+  | 'fandoms'
+  | 'relationships'
+  | 'characters'
+  | 'freeformTags'
+  | 'series'
+  | 'language'
+>;
+
+/** Flattens the metadata fields that are stored as tag rows. */
+export function listStoryTags(fields: TagFields): StoryTag[] {
+  const createTags = (kind: TagKind, names: string[]): StoryTag[] =>
+    names.filter((name) => name !== '').map((name) => ({ kind, name, seriesPart: null }));
+
+  return [
+    ...createTags('author', fields.authors),
+    ...createTags('rating', [fields.rating]),
+    ...createTags('warning', fields.warnings),
+    ...createTags('category', fields.categories),
+    ...createTags('fandom', fields.fandoms),
+    ...createTags('relationship', fields.relationships),
+    ...createTags('character', fields.characters),
+    ...createTags('freeform', fields.freeformTags),
+    ...createTags('language', [fields.language]),
+    ...fields.series.map(({ name, part }): StoryTag => ({
+      kind: 'series',
+      name,
+      seriesPart: part,
+    })),
+  ];
+}
+
+/** The inverse of `listStoryTags`. */
+export function groupStoryTags(tags: readonly StoryTag[]): TagFields {
+  const getTags = (kind: TagKind) => tags.filter((tag) => tag.kind === kind);
+  const getNames = (kind: TagKind) => getTags(kind).map((tag) => tag.name);
+
+  return {
+    authors: getNames('author'),
+    rating: getNames('rating')[0] ?? '',
+    warnings: getNames('warning'),
+    categories: getNames('category'),
+    fandoms: getNames('fandom'),
+    relationships: getNames('relationship'),
+    characters: getNames('character'),
+    freeformTags: getNames('freeform'),
+    language: getNames('language')[0] ?? '',
+    series: getTags('series').map((tag) => ({ name: tag.name, part: tag.seriesPart })),
+  };
+}
