@@ -1,0 +1,33 @@
+import type {
+  Clock,
+  DirectoryScanner,
+  DirectoryWriter,
+  FileStore,
+  SqlConnection,
+} from '@tuckleaf/core';
+
+import type {
+  DocumentPicker,
+  IncomingFiles,
+  KeyValueStore,
+  SystemActions,
+  SystemState,
+} from './ports';
+import type { ReaderHost } from './reader-host';
+
+/** Everything that the app needs from the device. Each entry point builds one. */
+export interface AppPlatform {
+  openSqlConnection(): Promise<SqlConnection>;
+  getDeviceId(): Promise<string>;
+  clock: Clock;
+  libraryFiles: FileStore;
+  cacheFiles: FileStore;
+  directoryScanner: DirectoryScanner;
+  directoryWriter: DirectoryWriter;
+  documentPicker: DocumentPicker;
+  incomingFiles: IncomingFiles;
+  keyValueStore: KeyValueStore;
+  systemState: SystemState;
+  systemActions: SystemActions;
+  readerHost: ReaderHost;
+}
