@@ -1,0 +1,28 @@
+import type { SystemLog } from '../stand-ins/system-actions';
+import type { SystemSettings } from '../stand-ins/system-state';
+import type { DirectoryName } from './phone/shared-storage';
+
+/** What the shell and the end-to-end tests can do to a simulated device, from outside the app. */
+export interface DeviceControls {
+  getSettings(): SystemSettings;
+  setSettings(changes: Partial<SystemSettings>): void;
+  /** Delivers `files` as "Open with Tuckleaf" does. */
+  openFiles(files: File[]): Promise<void>;
+  /** `path` starts with a `DirectoryName`, as in `Downloads/Fics/Story.epub`. */
+  writeSharedFile(path: string, content: Blob): Promise<void>;
+  readSharedFile(path: string): Promise<Blob>;
+  removeSharedFile(path: string): Promise<void>;
+  listSharedFiles(directory: DirectoryName): Promise<string[]>;
+  revokeAccess(directory: DirectoryName): void;
+  /** Runs `sql` on the app's connection, once the app has opened it. */
+  queryDatabase(sql: string): Promise<unknown[]>;
+  systemLog: SystemLog;
+}
+
+export const DEVICE_READY_MESSAGE = 'deviceReady';
+
+declare global {
+  interface Window {
+    deviceControls?: DeviceControls;
+  }
+}

@@ -1,0 +1,71 @@
+import { systemClock, type SqlConnection } from '@tuckleaf/core';
+import { openWasmConnection } from '@tuckleaf/sqlite-wasm';
+
+import type { AppPlatform } from '../../../src/platform/app-platform';
+import { createIncomingFileQueue } from '../../../src/platform/incoming-file-queue';
+import { createIframeReaderHost } from '../../reader-host/iframe-reader-host';
+import { createFakeSystemActions } from '../../stand-ins/system-actions';
+import { createFakeSystemState } from '../../stand-ins/system-state';
+import type { DeviceControls } from '../device-controls';
+import { createBrowserDocumentPicker } from './document-picker';
+import { openFileDatabase } from './file-database';
+import { createBrowserFileStore } from './file-store';
+import { createBrowserKeyValueStore } from './key-value-store';
+import { createSharedStorage } from './shared-storage';
+import { createBrowserSystemSettings } from './system-settings';
+
+/** Builds a simulated phone whose storage is separate from that of any other `deviceName`. */
+export async function createDevice(deviceName: string) {
+  const deviceId = `preview-${deviceName}`;
+  const files = await openFileDatabase(deviceId);
+  const systemStorage = createBrowserKeyValueStore(`${deviceId}/system`);
+  const sharedStorage = createSharedStorage(files, systemStorage);
+  const { settings, overrideSettings } = createBrowserSystemSettings(systemStorage);
+  const { systemActions, systemLog } = createFakeSystemActions();
+  const incomingFiles = createIncomingFileQueue();
+  let connection: SqlConnection | undefined;
+
+  const platform: AppPlatform = {
+    async openSqlConnection() {
+      connection = await openWasmConnection(deviceId);
+      return connection;
+    },
+    getDeviceId: async () => deviceId,
+    clock: systemClock,
+    libraryFiles: createBrowserFileStore(files, sharedStorage, 'library'),
+    cacheFiles: createBrowserFileStore(files, sharedStorage, 'cache'),
+    directoryScanner: sharedStorage,
+    directoryWriter: sharedStorage,
+    documentPicker: createBrowserDocumentPicker(files, sharedStorage),
+    incomingFiles,
+    keyValueStore: createBrowserKeyValueStore(`${deviceId}/app`),
+    systemState: createFakeSystemState(settings),
+    systemActions,
+    readerHost: await createIframeReaderHost(),
+  };
+
+  const controls: DeviceControls = {
+    getSettings: settings.getState,
+    setSettings: overrideSettings,
+    async openFiles(openedFiles) {
+      const documents = await Promise.all(
+        openedFiles.map((file) => sharedStorage.addDocument(file)),
+      );
+      documents.forEach(incomingFiles.addFile);
+    },
+    writeSharedFile: (path, content) => files.writeFile(path, content),
+    readSharedFile: (path) => files.readFile(path),
+    removeSharedFile: (path) => files.removePath(path),
+    listSharedFiles: async (directory) =>
+      (await files.listFiles(directory)).map(({ path }) => path),
+    revokeAccess: (directory) => sharedStorage.revokeAccess(directory),
+    queryDatabase(sql) {
+      if (!connection)
+        throw new Error('queryDatabase was called before the app opened its database');
+      return connection.execute(sql, []);
+    },
+    systemLog,
+  };
+
+  return { platform, controls };
+}

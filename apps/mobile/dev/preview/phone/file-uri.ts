@@ -1,0 +1,16 @@
+import type { FileDatabase } from './file-database';
+
+const objectUrls = new Map<string, string>();
+
+/** Returns an object URL that an image can load, with `path` as its fragment. */
+export async function getFileUri(files: FileDatabase, path: string): Promise<string> {
+  const { content = new Blob(), modifiedAt = 0 } = (await files.findFile(path)) ?? {};
+  const cacheKey = `${modifiedAt} ${path}`;
+  const objectUrl = objectUrls.get(cacheKey) ?? URL.createObjectURL(content);
+  objectUrls.set(cacheKey, objectUrl);
+  return `${objectUrl}#${encodeURIComponent(path)}`;
+}
+
+export function getFilePath(uri: string): string {
+  return decodeURIComponent(new URL(uri).hash.slice(1));
+}
