@@ -4,3 +4,4 @@ export * from './database/open-database';
 export * from './ports/clock';
 export * from './ports/files';
 export * from './ports/sql-connection';
+export * from './storage-errors';
