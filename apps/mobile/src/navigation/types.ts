@@ -19,6 +19,8 @@ export type StackParams = {
   ImportResults: undefined;
   StoryDetails: { storyId: string };
   Versions: { storyId: string };
+  Changes: { fromVersionId: string; toVersionId: string };
+  ChapterDiff: { fromVersionId: string; toVersionId: string; fromIndex: number; toIndex: number };
   /** With `versionId`, an earlier version is shown read-only. */
   Reader: { storyId: string; target?: ReaderTarget; versionId?: string };
   PersonalTags: undefined;
@@ -26,3 +28,12 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // React Navigation reads this interface to type `useNavigation`.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,62 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './components/ToastHost';
+import { ImportProvider } from './features/import/ImportProvider';
+import { CoreLoader } from './features/startup/CoreLoader';
+import { AppNavigator } from './navigation/AppNavigator';
+import type { AppPlatform } from './platform/app-platform';
+import { createPreferenceStore } from './state/preference-store';
+import { createQueryClient } from './state/query-client';
+import { clearToasts } from './state/toast-store';
+import { PlatformProvider } from './state/usePlatform';
+import { PreferenceProvider } from './state/usePreference';
+import { layout } from './theme/layout';
+import { useAppTheme } from './theme/useAppTheme';
+import { ThemeProvider } from './theme/useTheme';
+
+export function App({ platform }: { platform: AppPlatform }) {
+  const [queryClient] = useState(createQueryClient);
+  const [preferences] = useState(() => createPreferenceStore(platform.keyValueStore));
+
+  // Android can unmount the app and keep its process, and with it all module state.
+  useEffect(
+    () => () => {
+      queryClient.clear();
+      clearToasts();
+    },
+    [queryClient],
+  );
+
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PlatformProvider value={platform}>
+          <PreferenceProvider value={preferences}>
+            <QueryClientProvider client={queryClient}>
+              <ThemedApp />
+            </QueryClientProvider>
+          </PreferenceProvider>
+        </PlatformProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function ThemedApp() {
+  const theme = useAppTheme();
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <CoreLoader>
+        <ImportProvider>
+          <AppNavigator />
+        </ImportProvider>
+      </CoreLoader>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { SPACING } from '@tuckleaf/theme';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '../theme/layout';
+import { useTheme } from '../theme/useTheme';
+
+interface ScreenProps {
+  /** The tab bar already covers the bottom inset. */
+  hasTabBar?: boolean;
+  children: ReactNode;
+}
+
+/** The root of a screen. It keeps its children clear of the system bars and the keyboard. */
+export function Screen({ hasTabBar = false, children }: ScreenProps) {
+  const { palette } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.fill, { backgroundColor: palette.background }]}
+    >
+      <View style={[layout.fill, safeAreaStyle]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling body of a screen, as a centred column of sections. */
+export function ScrollContent({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, styles.content]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+});

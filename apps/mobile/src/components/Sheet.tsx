@@ -1,0 +1,172 @@
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@tuckleaf/theme';
+import { X } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '../theme/layout';
+import { useReducedMotion } from '../theme/useReducedMotion';
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
+import { useSheetDrag } from './useSheetDrag';
+import { useSheetTransition } from './useSheetTransition';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** The user asked to close it: the Close button, the scrim, a drag, or Android's back button. */
+  onClose: () => void;
+  /** The sheet has left the screen, so a system dialog can be presented. */
+  onClosed?: () => void;
+  /** Stays visible under the body, and above the keyboard. */
+  footer?: ReactNode;
+  /**
+   * `content` and `half` scroll the children, and `half` leaves the screen behind it undimmed.
+   * `full` gives the children the whole height without padding, for a list of their own.
+   */
+  size?: 'content' | 'half' | 'full';
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClosed, ...props }: SheetProps) {
+  const { isPresented, progress } = useSheetTransition(isOpen, onClosed);
+  if (!isPresented) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={props.onClose}
+    >
+      <View style={[layout.fill, !isOpen && styles.closing]}>
+        <SheetPanel {...props} progress={progress} />
+      </View>
+      {isOpen && <ToastHost />}
+    </Modal>
+  );
+}
+
+type SheetPanelProps = Omit<SheetProps, 'isOpen' | 'onClosed'> & { progress: Animated.Value };
+
+function SheetPanel({
+  title,
+  onClose,
+  footer,
+  size = 'content',
+  progress,
+  children,
+}: SheetPanelProps) {
+  const { palette } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const { dragOffset, panHandlers } = useSheetDrag(onClose);
+
+  const slideOffset = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isMotionReduced ? 0 : height, 0],
+  });
+  const frameStyle = {
+    paddingTop: insets.top + SPACING.md,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const panelStyle = {
+    paddingBottom: Math.max(insets.bottom, SPACING.md),
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
+    opacity: isMotionReduced ? progress : 1,
+    transform: [{ translateY: Animated.add(slideOffset, dragOffset) }],
+  };
+
+  return (
+    <>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          size !== 'half' && { backgroundColor: palette.scrim, opacity: progress },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={layout.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, frameStyle]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            size === 'full' && layout.fill,
+            size === 'half' && styles.halfPanel,
+            panelStyle,
+          ]}
+        >
+          <View {...panHandlers}>
+            <View style={[styles.handle, { backgroundColor: palette.track }]} />
+            <View style={styles.header}>
+              <AppText role="heading" variant="title" numberOfLines={3} style={layout.fill}>
+                {title}
+              </AppText>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </View>
+          </View>
+          {size === 'full' ? (
+            <View style={layout.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: { pointerEvents: 'none' },
+  frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  halfPanel: { maxHeight: '68%' },
+  handle: { width: 38, height: 4, alignSelf: 'center', marginTop: SPACING.sm, borderRadius: 2 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,46 @@
+import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { usePreference } from '../../state/usePreference';
+import { APPEARANCE_PREFERENCE } from '../../theme/useAppTheme';
+import { REDUCE_MOTION_PREFERENCE } from '../../theme/useReducedMotion';
+
+const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+const REDUCE_MOTION_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'on', label: 'On' },
+  { value: 'off', label: 'Off' },
+] as const;
+
+export function AppearanceSection() {
+  const [appearance, setAppearance] = usePreference(APPEARANCE_PREFERENCE);
+  const [reduceMotion, setReduceMotion] = usePreference(REDUCE_MOTION_PREFERENCE);
+  return (
+    <>
+      <Section title="Appearance">
+        <SegmentedControl
+          label="Appearance"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={setAppearance}
+        />
+      </Section>
+      <Section title="Reduce motion">
+        <SegmentedControl
+          label="Reduce motion"
+          options={REDUCE_MOTION_OPTIONS}
+          value={reduceMotion}
+          onChange={setReduceMotion}
+        />
+        <AppText variant="small" tone="textMuted">
+          Pages and screens fade instead of curling or sliding.
+        </AppText>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { Screen, ScrollContent } from '../components/Screen';
+import { TabHeader } from '../components/ScreenHeader';
+import { WatchedDirectorySection } from '../features/import/WatchedDirectorySection';
+import { AboutSection } from '../features/settings/AboutSection';
+import { AppearanceSection } from '../features/settings/AppearanceSection';
+import { OrganiseSection } from '../features/settings/OrganiseSection';
+
+export function SettingsScreen() {
+  return (
+    <Screen hasTabBar>
+      <ScrollContent>
+        <TabHeader title="Settings" />
+        <WatchedDirectorySection />
+        <OrganiseSection />
+        <AppearanceSection />
+        <AboutSection />
+      </ScrollContent>
+    </Screen>
+  );
+}

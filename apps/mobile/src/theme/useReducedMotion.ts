@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { definePreference } from '../state/preference-store';
+import { usePreference } from '../state/usePreference';
+import { useSystemState } from '../state/useSystemState';
+
+export const REDUCE_MOTION_PREFERENCE = definePreference(
+  'reduceMotion',
+  z.enum(['system', 'on', 'off']),
+  'system',
+);
+
+/** Whether movement should be replaced by fades, by the system's setting or the user's override. */
+export function useReducedMotion(): boolean {
+  const [override] = usePreference(REDUCE_MOTION_PREFERENCE);
+  const isEnabledInSystem = useSystemState('isReduceMotionEnabled');
+  return override === 'system' ? isEnabledInSystem : override === 'on';
+}
