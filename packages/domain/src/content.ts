@@ -21,3 +21,8 @@ export interface PreparedSection {
   text: string;
   segments: Segment[];
 }
+
+export type TextDirection = 'ltr' | 'rtl';
+
+/** Matches the elements of a segment that are displayed but are not part of the section's text. */
+export const NON_TEXT_SELECTOR = '[data-heading], [data-notes]';

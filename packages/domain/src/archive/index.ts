@@ -1,0 +1,4 @@
+export * from './fixed-tags';
+export * from './languages';
+export * from './stats';
+export * from './urls';
