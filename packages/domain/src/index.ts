@@ -1,3 +1,4 @@
+export * from './anchoring';
 export * from './annotations';
 export * from './content';
 export * from './identity';

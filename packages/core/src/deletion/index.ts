@@ -1,0 +1,2 @@
+export { countStoryRecords, type DeletionCounts } from './deletion-repository';
+export * from './story-deletion';

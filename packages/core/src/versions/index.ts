@@ -1,0 +1,10 @@
+export * from './anchor-records';
+export { listChapters, NEW_CHAPTER_COUNT_SQL, type Chapter } from './chapter-repository';
+export * from './delete-version';
+export * from './export-version';
+export * from './restore-version';
+export * from './store-version';
+export * from './version-error';
+export * from './version-files';
+export * from './version-mapper';
+export * from './version-repository';

@@ -1,0 +1,99 @@
+import { findAnchors, type Progress } from '@tuckleaf/domain';
+import { measureProgress, resolveTextOffset, type ChapterPosition } from '@tuckleaf/domain/reading';
+
+import type { SketchedChapter } from './chapter-repository';
+import { mapPosition } from './map-position';
+import type { PositionOrigin } from './origin-repository';
+import { findChapterByText, isTextMatch, type VersionTransition } from './version-transition';
+
+export interface ProgressState {
+  progress: Progress;
+  origin: PositionOrigin | null;
+}
+
+/** About two pages. A reader who is further from the substitute has chosen a new position. */
+const MAX_SUBSTITUTE_DISTANCE = 3000;
+/** A chapter with more than this after the old ending has been extended with unread text. */
+const MAX_ENDING_DISTANCE = 100;
+
+function isNearSubstitute({ substitute }: PositionOrigin, position: ChapterPosition): boolean {
+  return (
+    position.chapterIndex === substitute.chapterIndex &&
+    Math.abs(position.textOffset - substitute.textOffset) <= MAX_SUBSTITUTE_DISTANCE
+  );
+}
+
+function getPositionAtRatio(chapter: SketchedChapter, offsetRatio: number): ChapterPosition {
+  const textOffset = resolveTextOffset({ textOffset: null, offsetRatio }, chapter.textLength);
+  return { chapterIndex: chapter.index, textOffset };
+}
+
+async function findOriginPosition(
+  { next, matches }: VersionTransition,
+  { chapter: fingerprint, offsetRatio, passage }: PositionOrigin,
+): Promise<ChapterPosition | null> {
+  const chapter = findChapterByText(next, fingerprint);
+  if (!chapter) return null;
+  if (chapter.textHash === fingerprint.textHash) return getPositionAtRatio(chapter, offsetRatio);
+
+  const queries = passage ? [{ ...passage, chapterIndex: 0 }] : [];
+  const [anchor] = await findAnchors(queries, [await next.readChapterText(chapter.index)]);
+  if (anchor) return { chapterIndex: chapter.index, textOffset: anchor.startOffset };
+  const hasChapterReturned = !isTextMatch(matches[chapter.index]);
+  return hasChapterReturned ? getPositionAtRatio(chapter, offsetRatio) : null;
+}
+
+/**
+ * Returns where a reader continues from the old `ending`: at the first new chapter after it. If an
+ * update only inserted chapters before it, the first of those is all that is left to read.
+ */
+function getContinuation(
+  { next, matches }: VersionTransition,
+  ending: ChapterPosition,
+  isUpdate: boolean,
+): ChapterPosition {
+  const remainingLength = (next.chapters[ending.chapterIndex]?.textLength ?? 0) - ending.textOffset;
+  if (ending.textOffset === 0 || remainingLength > MAX_ENDING_DISTANCE) return ending;
+
+  const newIndexes = matches.flatMap((match, index) => (match.isNew ? index : []));
+  const chapterIndex =
+    newIndexes.find((index) => index > ending.chapterIndex) ??
+    (isUpdate ? newIndexes[0] : undefined);
+  return chapterIndex === undefined ? ending : { chapterIndex, textOffset: 0 };
+}
+
+/** Moves the saved position to the next version. `isUpdate` is false for a restored or older one. */
+export async function mapProgress(
+  transition: VersionTransition,
+  { progress, origin }: ProgressState,
+  isUpdate: boolean,
+): Promise<ProgressState> {
+  const { previous, next } = transition;
+  const { chapterIndex, offsetRatio } = progress;
+  const moveTo = (position: ChapterPosition, keptOrigin: PositionOrigin | null) => ({
+    progress: { ...progress, ...measureProgress(next.sections, position) },
+    origin: keptOrigin && { ...keptOrigin, substitute: position },
+  });
+
+  const chapter = previous?.chapters[chapterIndex];
+  if (!previous || !chapter) {
+    // Saved on another device in a chapter that this one never had. It waits for that chapter.
+    const nextChapter = next.chapters[chapterIndex];
+    return nextChapter
+      ? moveTo(getPositionAtRatio(nextChapter, offsetRatio), null)
+      : { progress, origin: null };
+  }
+
+  const position = { chapterIndex, textOffset: resolveTextOffset(progress, chapter.textLength) };
+  const validOrigin = origin && isNearSubstitute(origin, position) ? origin : null;
+  const originPosition = validOrigin && (await findOriginPosition(transition, validOrigin));
+  if (originPosition) return moveTo(originPosition, null);
+
+  const mapped = await mapPosition(transition, position);
+  const isAtEnd =
+    chapterIndex === previous.chapters.length - 1 && position.textOffset >= chapter.textLength;
+  return moveTo(
+    isAtEnd ? getContinuation(transition, mapped.position, isUpdate) : mapped.position,
+    validOrigin ?? mapped.origin,
+  );
+}

@@ -1,0 +1,91 @@
+import type { Highlight, Note, Progress } from '@tuckleaf/domain';
+import type { HighlightCounts } from '@tuckleaf/domain/changes';
+
+import { listHighlights, saveHighlights } from '../annotations/highlight-repository';
+import { listNotes, saveNotes } from '../annotations/note-repository';
+import type { SqlReader, Transaction } from '../database/database';
+import { findProgress, saveProgress } from '../progress/progress-repository';
+import { mapHighlights } from './map-highlights';
+import { mapNotes } from './map-notes';
+import { mapProgress } from './map-progress';
+import { findOrigins, saveOrigins, type StoryOrigins } from './origin-repository';
+import type { VersionTransition } from './version-transition';
+
+/** The records of a story that refer to its text. */
+interface AnchoredRecords {
+  highlights: Highlight[];
+  notes: Note[];
+  progress: Progress | null;
+  origins: StoryOrigins;
+}
+
+async function readRecords(reader: SqlReader, storyId: string): Promise<AnchoredRecords> {
+  return {
+    highlights: await listHighlights(reader, [storyId]),
+    notes: await listNotes(reader, [storyId]),
+    progress: await findProgress(reader, storyId),
+    origins: await findOrigins(reader, storyId),
+  };
+}
+
+async function mapRecords(
+  transition: VersionTransition,
+  { highlights, notes, progress, origins }: AnchoredRecords,
+  isUpdate: boolean,
+): Promise<AnchoredRecords> {
+  const mappedNotes = mapNotes(transition, notes, origins.notesById);
+  const mappedProgress =
+    progress && (await mapProgress(transition, { progress, origin: origins.position }, isUpdate));
+  return {
+    highlights: await mapHighlights(transition, highlights),
+    notes: mappedNotes.notes,
+    progress: mappedProgress?.progress ?? null,
+    origins: { position: mappedProgress?.origin ?? null, notesById: mappedNotes.origins },
+  };
+}
+
+function isChanged(before: unknown, after: unknown): boolean {
+  return JSON.stringify(before) !== JSON.stringify(after);
+}
+
+function listChanged<Item>(before: Item[], after: Item[]): Item[] {
+  return after.filter((item, index) => isChanged(before[index], item));
+}
+
+/**
+ * Maps the records once and discards the result. That reads the files and runs the searches outside
+ * a transaction, and `transition` caches both.
+ */
+export async function prepareReanchoring(
+  reader: SqlReader,
+  transition: VersionTransition,
+): Promise<void> {
+  await mapRecords(transition, await readRecords(reader, transition.next.storyId), false);
+}
+
+/** Reads the records again, so one that was written after `prepareReanchoring` moves too. */
+export async function commitReanchoring(
+  transaction: Transaction,
+  transition: VersionTransition,
+  { isUpdate }: { isUpdate: boolean },
+): Promise<HighlightCounts> {
+  const { storyId } = transition.next;
+  const before = await readRecords(transaction, storyId);
+  const after = await mapRecords(transition, before, isUpdate);
+
+  const changedHighlights = listChanged(before.highlights, after.highlights);
+  const changedNotes = listChanged(before.notes, after.notes);
+  if (changedHighlights.length > 0) await saveHighlights(transaction, changedHighlights);
+  if (changedNotes.length > 0) await saveNotes(transaction, changedNotes);
+  if (after.progress && isChanged(before.progress, after.progress)) {
+    await saveProgress(transaction, [after.progress]);
+  }
+  if (isChanged(before.origins, after.origins))
+    await saveOrigins(transaction, storyId, after.origins);
+
+  const keptHighlightCount = after.highlights.filter((highlight) => !highlight.orphaned).length;
+  return {
+    keptHighlightCount,
+    orphanedHighlightCount: after.highlights.length - keptHighlightCount,
+  };
+}

@@ -1,0 +1,162 @@
+import {
+  createTextSketch,
+  createTimeSlicer,
+  EMPTY_METADATA,
+  type Timestamp,
+} from '@tuckleaf/domain';
+import {
+  compareVersions,
+  summarizeComparison,
+  type ChangeSummary,
+  type HighlightCounts,
+} from '@tuckleaf/domain/changes';
+import type { Epub, ParsedEpub } from '@tuckleaf/epub';
+import { v4 as createUuid } from 'uuid';
+
+import type { CoreContext } from '../context';
+import type { Transaction } from '../database/database';
+import type { FileStore } from '../ports/files';
+import { saveStoryMetadata } from '../stories/metadata-repository';
+import { recordStoryEdits } from '../stories/story-edits';
+import { findStory, updateStoryState } from '../stories/story-repository';
+import { activateVersion } from './activate-version';
+import { insertChapters, type SketchedChapter } from './chapter-repository';
+import type { LoadedVersion } from './loaded-version';
+import { prepareReanchoring } from './reanchoring';
+import { applyFileMetadata } from './version-metadata';
+import { insertVersion, type VersionFile } from './version-repository';
+import { loadTransition, refreshTransition, type VersionTransition } from './version-transition';
+
+export interface VersionContent extends ParsedEpub {
+  chapterTexts: string[];
+}
+
+export interface VersionRequest {
+  /** An existing story, or the id to create one with. */
+  storyId: string;
+  content: VersionContent;
+  file: VersionFile;
+  /** If false, a story that has a current version keeps it, and the file is only stored. */
+  shouldActivate: boolean;
+  /** Defaults to the current time. */
+  importedAt?: Timestamp;
+}
+
+export interface PreparedVersion {
+  transition: VersionTransition;
+  shouldActivate: boolean;
+  libraryFiles: FileStore;
+}
+
+export interface VersionResult extends HighlightCounts {
+  versionId: string;
+  /** The version that was current before; `null` for a story's first file. */
+  previousVersionId: string | null;
+  change: ChangeSummary | null;
+}
+
+const NO_HIGHLIGHTS: HighlightCounts = { keptHighlightCount: 0, orphanedHighlightCount: 0 };
+
+export async function readVersionContent(epub: Epub): Promise<VersionContent> {
+  const chapterTexts: string[] = [];
+  const parsedEpub = await epub.readSections((section) => {
+    if (section.kind === 'chapter') chapterTexts.push(section.text);
+  });
+  return { ...parsedEpub, chapterTexts };
+}
+
+async function buildVersion(
+  { storyId, content, file }: VersionRequest,
+  importedAt: Timestamp,
+): Promise<LoadedVersion> {
+  const { chapterTexts, ...parsedEpub } = content;
+  const versionId = createUuid();
+  const slicer = createTimeSlicer();
+  const chapters: SketchedChapter[] = [];
+  for (const { chapterIndex: index, title, textHash, words, textLength } of content.sections) {
+    if (index === null) continue;
+    const textSketch = createTextSketch(chapterTexts[index] ?? '');
+    const identity = { id: createUuid(), versionId, index };
+    chapters.push({ ...identity, title, textHash, textSketch, words, textLength, isNew: false });
+    await slicer.yieldIfExpired();
+  }
+
+  return {
+    ...parsedEpub,
+    ...file,
+    id: versionId,
+    storyId,
+    importedAt,
+    chapterCount: chapters.length,
+    words: content.metadata.words ?? 0,
+    sourceUpdatedAt: content.metadata.updatedAt ?? null,
+    isFileMissing: false,
+    isCurrent: false,
+    previousVersionId: null,
+    change: null,
+    chapters,
+    readChapterText: (chapterIndex) => Promise.resolve(chapterTexts[chapterIndex] ?? ''),
+  };
+}
+
+/** Does the slow part of storing a file, in time slices. Call it outside a transaction. */
+export async function prepareVersion(
+  { database, libraryFiles, clock }: CoreContext,
+  request: VersionRequest,
+): Promise<PreparedVersion> {
+  const version = await buildVersion(request, request.importedAt ?? clock.now());
+  const transition = await loadTransition(database, libraryFiles, version);
+  if (request.shouldActivate) await prepareReanchoring(database, transition);
+  return { transition, shouldActivate: request.shouldActivate, libraryFiles };
+}
+
+/** Marks the chapters that this update brings, and those of earlier updates that are unread. */
+function markNewChapters({ previous, next, matches }: VersionTransition): SketchedChapter[] {
+  if (!previous) return next.chapters;
+  return next.chapters.map((chapter) => {
+    const { previousIndex = null, isNew = false } = matches[chapter.index] ?? {};
+    const wasNew = previousIndex !== null && previous.chapters[previousIndex]?.isNew === true;
+    return { ...chapter, isNew: isNew || wasNew };
+  });
+}
+
+async function insertStory(transaction: Transaction, version: LoadedVersion): Promise<void> {
+  const { id, storyId } = version;
+  const metadata = applyFileMetadata(EMPTY_METADATA, version.metadata);
+  await saveStoryMetadata(transaction, [{ storyId, metadata, addedAt: transaction.startedAt }]);
+  await updateStoryState(transaction, [storyId], { currentVersionId: id });
+  // The default status and rating are no edits, so they cannot overwrite a synced record's.
+  await recordStoryEdits(transaction, [storyId], ['metadata', 'isDeleted']);
+}
+
+/** Writes the story, the version, its chapters and the re-anchored records. */
+export async function commitVersion(
+  transaction: Transaction,
+  prepared: PreparedVersion,
+): Promise<VersionResult> {
+  const transition = await refreshTransition(
+    transaction,
+    prepared.libraryFiles,
+    prepared.transition,
+  );
+  const { previous, next, matches } = transition;
+  const previousVersionId = previous?.id ?? null;
+  const change = previous && summarizeComparison(compareVersions(previous, next, matches));
+  const cause = change?.isOlderCopy || change?.isMostTextGone ? 'regression' : 'update';
+
+  // Importing a story whose deletion can still be undone brings it back with its records.
+  await updateStoryState(transaction, [next.storyId], { deletedAt: null });
+  const story = await findStory(transaction, next.storyId);
+  if (!story) await insertStory(transaction, next);
+  await insertVersion(transaction, { ...next, previousVersionId, change });
+  await insertChapters(
+    transaction,
+    cause === 'update' ? markNewChapters(transition) : next.chapters,
+  );
+
+  const counts =
+    story && (prepared.shouldActivate || !previous)
+      ? await activateVersion(transaction, story, transition, cause)
+      : NO_HIGHLIGHTS;
+  return { versionId: next.id, previousVersionId, change, ...counts };
+}

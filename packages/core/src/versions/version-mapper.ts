@@ -1,0 +1,49 @@
+import type { Highlight } from '@tuckleaf/domain';
+import {
+  measureProgress,
+  type ChapterPosition,
+  type MeasuredPosition,
+} from '@tuckleaf/domain/reading';
+
+import type { CoreContext } from '../context';
+import { loadVersion } from './loaded-version';
+import { mapHighlights } from './map-highlights';
+import { mapPosition } from './map-position';
+import { createTransition } from './version-transition';
+
+/** Translates locations from one version of a story to another. */
+export interface VersionMapper {
+  /** Returns `null` if the chapter is not in the other version. */
+  mapChapterIndex(chapterIndex: number): number | null;
+  /** Returns the nearest position if the text at `position` is not in the other version. */
+  mapPosition(position: ChapterPosition): Promise<MeasuredPosition>;
+  /** Returns an orphaned highlight if its passage is not in the other version. */
+  mapHighlight(highlight: Highlight): Promise<Highlight>;
+  mapHighlights(highlights: readonly Highlight[]): Promise<Highlight[]>;
+}
+
+/** For a Reader that stays open on one version after another has become current. */
+export async function openVersionMapper(
+  { database, libraryFiles }: CoreContext,
+  fromVersionId: string,
+  toVersionId: string,
+): Promise<VersionMapper> {
+  const transition = createTransition(
+    await loadVersion(database, libraryFiles, fromVersionId),
+    await loadVersion(database, libraryFiles, toVersionId),
+  );
+
+  return {
+    mapChapterIndex: (chapterIndex) =>
+      transition.successors.get(chapterIndex)?.chapter.index ?? null,
+    async mapPosition(position) {
+      const mapped = await mapPosition(transition, position);
+      return measureProgress(transition.next.sections, mapped.position);
+    },
+    async mapHighlight(highlight) {
+      const [mappedHighlight = highlight] = await mapHighlights(transition, [highlight]);
+      return mappedHighlight;
+    },
+    mapHighlights: (highlights) => mapHighlights(transition, highlights),
+  };
+}
