@@ -7,20 +7,36 @@ type NoteRow = Omit<Note, 'orphaned' | 'isConflictCopy'> & {
   isConflictCopy: number;
 };
 
-export async function listNotes(reader: SqlReader, storyIds: readonly string[]): Promise<Note[]> {
+async function queryNotes(
+  reader: SqlReader,
+  column: 'id' | 'story_id' | 'highlight_id',
+  values: readonly string[],
+): Promise<Note[]> {
   const rows = await reader.query<NoteRow>(
     `SELECT id, story_id AS storyId, scope, chapter_index AS chapterIndex,
        highlight_id AS highlightId, body, orphaned, is_conflict_copy AS isConflictCopy,
        updated_at AS updatedAt
-     FROM note WHERE story_id IN (SELECT value FROM json_each(?))
+     FROM note WHERE ${column} IN (SELECT value FROM json_each(?))
      ORDER BY story_id, chapter_index, updated_at, id`,
-    [JSON.stringify(storyIds)],
+    [JSON.stringify(values)],
   );
   return rows.map((row) => ({
     ...row,
     orphaned: row.orphaned === 1,
     isConflictCopy: row.isConflictCopy === 1,
   }));
+}
+
+export function listNotes(reader: SqlReader, storyIds: readonly string[]): Promise<Note[]> {
+  return queryNotes(reader, 'story_id', storyIds);
+}
+
+export function listNotesByIds(reader: SqlReader, noteIds: readonly string[]): Promise<Note[]> {
+  return queryNotes(reader, 'id', noteIds);
+}
+
+export function listHighlightNotes(reader: SqlReader, highlightId: string): Promise<Note[]> {
+  return queryNotes(reader, 'highlight_id', [highlightId]);
 }
 
 /** Inserts `notes`, or updates those that exist. */
@@ -37,5 +53,15 @@ export async function saveNotes(transaction: Transaction, notes: readonly Note[]
        is_conflict_copy = excluded.is_conflict_copy, updated_at = excluded.updated_at`,
     [JSON.stringify(notes)],
   );
+  transaction.markChanged('annotations');
+}
+
+export async function removeNotes(
+  transaction: Transaction,
+  noteIds: readonly string[],
+): Promise<void> {
+  await transaction.execute('DELETE FROM note WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(noteIds),
+  ]);
   transaction.markChanged('annotations');
 }

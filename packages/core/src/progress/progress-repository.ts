@@ -1,4 +1,5 @@
 import type { Progress } from '@tuckleaf/domain';
+import type { SectionPosition } from '@tuckleaf/domain/reading';
 
 import type { SqlReader, Transaction } from '../database/database';
 
@@ -17,6 +18,7 @@ export async function findProgress(reader: SqlReader, storyId: string): Promise<
   return progress ?? null;
 }
 
+/** Replaces the rows of `records`, which also clears their display positions. */
 export async function saveProgress(
   transaction: Transaction,
   records: readonly Progress[],
@@ -31,4 +33,30 @@ export async function saveProgress(
     [JSON.stringify(records)],
   );
   transaction.markChanged('progress');
+}
+
+/** Returns the page to reopen in `versionId`, where it differs from the story's progress. */
+export async function findDisplayPosition(
+  reader: SqlReader,
+  storyId: string,
+  versionId: string,
+): Promise<SectionPosition | null> {
+  const [position] = await reader.query<SectionPosition>(
+    `SELECT display_position ->> 'sectionIndex' AS sectionIndex,
+       display_position ->> 'textOffset' AS textOffset
+     FROM progress WHERE story_id = ? AND display_position ->> 'versionId' = ?`,
+    [storyId, versionId],
+  );
+  return position ?? null;
+}
+
+export function saveDisplayPosition(
+  transaction: Transaction,
+  storyId: string,
+  position: SectionPosition & { versionId: string },
+): Promise<void> {
+  return transaction.execute('UPDATE progress SET display_position = ? WHERE story_id = ?', [
+    JSON.stringify(position),
+    storyId,
+  ]);
 }

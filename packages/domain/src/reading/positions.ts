@@ -21,6 +21,11 @@ export const STORY_START: SectionPosition = { sectionIndex: 0, textOffset: 0 };
 
 const isChapter = (section: Section) => section.kind === 'chapter';
 
+/** Returns a negative number if `first` is before `second`, 0 if they are equal, else a positive. */
+export function comparePositions(first: SectionPosition, second: SectionPosition): number {
+  return first.sectionIndex - second.sectionIndex || first.textOffset - second.textOffset;
+}
+
 export function getSection(sections: readonly Section[], sectionIndex: number): Section {
   const section = sections[sectionIndex];
   if (!section) {

@@ -24,7 +24,9 @@ export function getEndState(
 
   const { kind, textLength } = getSection(sections, position.sectionIndex);
   if (kind === 'back') return 'skipped';
-  // The whole last chapter is on screen, so there may be no page left to turn.
-  if (position.textOffset === 0) return 'reached';
+  if (position.textOffset === 0) {
+    // The whole last chapter is on screen. Without back matter there is no page left to turn.
+    return position.sectionIndex === sections.length - 1 ? 'reached' : 'before';
+  }
   return position.textOffset < textLength ? 'before' : 'skipped';
 }

@@ -1,4 +1,6 @@
 export const READING_TABLES = [
+  // `display_position` is local JSON for a page that the other columns cannot express: front matter,
+  // back matter, or the last page of a story that was read to its end.
   `CREATE TABLE progress (
     story_id TEXT PRIMARY KEY REFERENCES story (id) ON DELETE CASCADE ON UPDATE CASCADE,
     chapter_index INTEGER NOT NULL,
@@ -6,7 +8,8 @@ export const READING_TABLES = [
     offset_ratio REAL NOT NULL,
     overall_percent REAL NOT NULL,
     updated_at INTEGER NOT NULL,
-    device_id TEXT NOT NULL
+    device_id TEXT NOT NULL,
+    display_position TEXT
   ) WITHOUT ROWID`,
   `CREATE TABLE highlight (
     id TEXT PRIMARY KEY,

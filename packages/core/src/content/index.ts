@@ -1,0 +1,2 @@
+export * from './story-content';
+export * from './version-mapping';

@@ -1,0 +1,4 @@
+export * from './opened-story';
+export * from './reading-status';
+export * from './reading-tracker';
+export * from './save-position';
