@@ -1,0 +1,153 @@
+import { EpubError, MAX_FILE_BYTES, openEpub, openStoredEpub } from '@tuckleaf/epub';
+import { v4 as createUuid } from 'uuid';
+
+import type { CoreContext } from '../context';
+import type { Transaction } from '../database/database';
+import type { ExternalFile } from '../ports/files';
+import { insertRemovalCandidate, runWithReservedPath } from '../stored-files';
+import {
+  commitVersion,
+  prepareVersion,
+  readVersionContent,
+  updateVersionFile,
+  type EpubVersion,
+  type VersionContent,
+  type VersionResult,
+} from '../versions';
+
+/** A complete copy of a user's file in the library's storage. */
+export interface EpubCopy {
+  filePath: string;
+  fileHash: string;
+}
+
+export interface ParsedCopy extends EpubCopy {
+  fileSize: number;
+  content: VersionContent;
+  cover: { bytes: Uint8Array; mediaType: string } | null;
+}
+
+export interface VersionTarget {
+  storyId: string;
+  /** Whether the version becomes current. Otherwise the story is left as it is. */
+  shouldActivate: boolean;
+  /** Defaults to the time of the commit. */
+  importedAt?: number;
+}
+
+/** The image formats that both platforms decode. iOS needs the extension to load a local image. */
+const COVER_EXTENSIONS: Record<string, string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/gif': 'gif',
+  'image/webp': 'webp',
+};
+
+export function createEpubPath(): string {
+  return `epubs/${createUuid()}.epub`;
+}
+
+function checkFileSize(fileSize: number | null): void {
+  if (fileSize !== null && fileSize > MAX_FILE_BYTES) {
+    throw new EpubError('too-large', `fileSize ${fileSize} exceeds ${MAX_FILE_BYTES} bytes`);
+  }
+}
+
+/** Copies and hashes `source`. The caller owns `filePath`, for example through a reservation. */
+export async function copyEpub(
+  { libraryFiles }: CoreContext,
+  source: ExternalFile,
+  filePath: string,
+): Promise<EpubCopy> {
+  checkFileSize(source.size);
+  await libraryFiles.copyExternalFile(source, filePath);
+  // The reported size can be absent or out of date.
+  const [fileSize, fileHash] = await Promise.all([
+    libraryFiles.getSize(filePath),
+    libraryFiles.computeSha256(filePath),
+  ]);
+  checkFileSize(fileSize);
+  return { filePath, fileHash };
+}
+
+/** Rejects with an `EpubError` for a bad file. */
+export async function parseCopy(context: CoreContext, copy: EpubCopy): Promise<ParsedCopy> {
+  const bytes = await context.libraryFiles.readBytes(copy.filePath);
+  const content = await readVersionContent(await openEpub(bytes));
+  const { outline } = content;
+  const cover =
+    outline.coverPath === null
+      ? null
+      : await (await openStoredEpub(bytes, outline)).readImage(outline.coverPath);
+  return { ...copy, fileSize: bytes.length, content, cover };
+}
+
+/** Stores `cover` for `work`, which must commit a version that refers to `coverPath` to keep it. */
+function runWithStoredCover<Result>(
+  context: CoreContext,
+  cover: ParsedCopy['cover'],
+  work: (coverPath: string | null) => Promise<Result>,
+): Promise<Result> {
+  const extension = cover && COVER_EXTENSIONS[cover.mediaType];
+  if (!extension) return work(null);
+
+  const coverPath = `covers/${createUuid()}.${extension}`;
+  return runWithReservedPath(context, coverPath, async () => {
+    await context.libraryFiles.writeBytes(coverPath, cover.bytes);
+    return work(coverPath);
+  });
+}
+
+/** Commits `parsedCopy` as a version of a story. `onCommit` runs in the same transaction. */
+export function storeVersion(
+  context: CoreContext,
+  { content, cover, ...file }: ParsedCopy,
+  target: VersionTarget,
+  onCommit?: (transaction: Transaction, result: VersionResult) => Promise<void>,
+): Promise<VersionResult> {
+  return runWithStoredCover(context, cover, async (coverPath) => {
+    const preparedVersion = await prepareVersion(context, {
+      ...target,
+      content,
+      file: { ...file, coverPath },
+    });
+    return context.database.runTransaction(async (transaction) => {
+      const result = await commitVersion(transaction, preparedVersion);
+      await onCommit?.(transaction, result);
+      return result;
+    });
+  });
+}
+
+/** Whether the stored file of `version` exists and still has the version's hash. */
+export async function isVersionFileIntact(
+  { libraryFiles }: CoreContext,
+  version: EpubVersion,
+): Promise<boolean> {
+  return (
+    !version.isFileMissing &&
+    (await libraryFiles.getSize(version.filePath)) === version.fileSize &&
+    (await libraryFiles.computeSha256(version.filePath)) === version.fileHash
+  );
+}
+
+/**
+ * Replaces the stored files of `version` with `copy`, which has the same hash. The replaced files
+ * are left to `removeUnreferencedFiles`. `onCommit` runs in the same transaction.
+ */
+export async function repairVersion(
+  context: CoreContext,
+  version: EpubVersion,
+  copy: EpubCopy,
+  onCommit?: (transaction: Transaction) => Promise<void>,
+): Promise<void> {
+  const cover = version.coverPath === null ? null : (await parseCopy(context, copy)).cover;
+  await runWithStoredCover(context, cover, (coverPath) =>
+    context.database.runTransaction(async (transaction) => {
+      await insertRemovalCandidate(transaction, version.filePath);
+      if (version.coverPath !== null) await insertRemovalCandidate(transaction, version.coverPath);
+      await updateVersionFile(transaction, version.id, { filePath: copy.filePath, coverPath });
+      await onCommit?.(transaction);
+    }),
+  );
+}

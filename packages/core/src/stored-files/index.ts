@@ -1,0 +1,2 @@
+export * from './file-cleanup';
+export { insertRemovalCandidate } from './removal-candidate-repository';

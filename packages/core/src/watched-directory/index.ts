@@ -1,0 +1,3 @@
+export * from './scan';
+export * from './watched-directory';
+export type { PickedDirectory, WatchedDirectory } from './watched-directory-repository';
