@@ -1,0 +1,39 @@
+import { FolderOpen, Leaf, Plus } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScrollContent } from '../../components/Screen';
+import { useFilePicker } from './useFilePicker';
+import { useDirectoryPicker, useWatchedDirectory } from './useWatchedDirectory';
+
+export function EmptyLibrary() {
+  const { data: directory } = useWatchedDirectory();
+  const filePicker = useFilePicker();
+  const directoryPicker = useDirectoryPicker();
+
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon={Leaf}
+        title="No stories yet"
+        message="Download a story as an EPUB, then bring it here. It stays on this phone, and you need no account."
+      >
+        <Button label="Import files" icon={Plus} onPress={filePicker.mutate} />
+        <Button
+          label="Choose folder"
+          icon={FolderOpen}
+          variant="secondary"
+          isBusy={directoryPicker.isPending}
+          onPress={directoryPicker.mutate}
+        />
+        <AppText variant="small" tone="textMuted" style={styles.hint}>
+          {`New EPUBs in ${directory?.isAccessLost === false ? `“${directory.name}”` : 'that folder'} are added for you.`}
+        </AppText>
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

@@ -1,0 +1,16 @@
+import type { ImportErrorCode } from '@tuckleaf/core/imports';
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../../state/useRequiredContext';
+
+export interface ImportQueue {
+  /** Why the queue is paused, or `null` if it is running or empty. */
+  pauseError: ImportErrorCode | null;
+  resume: () => void;
+}
+
+export const ImportQueueContext = createContext<ImportQueue | null>(null);
+
+export function useImportQueue(): ImportQueue {
+  return useRequiredContext(ImportQueueContext, 'ImportQueueContext');
+}

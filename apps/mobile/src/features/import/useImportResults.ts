@@ -1,0 +1,40 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import {
+  countImportJobs,
+  countRetryableFailures,
+  listImportJobs,
+  type ImportCategory,
+} from '@tuckleaf/core/imports';
+import { useState } from 'react';
+
+import { useLocalQuery } from '../../state/useLocalQuery';
+
+const PAGE_SIZE = 50;
+
+export function useImportResults() {
+  const [view, setView] = useState<{ category: ImportCategory | null; limit: number }>({
+    category: null,
+    limit: PAGE_SIZE,
+  });
+  const query = useLocalQuery({
+    queryKey: ['importResults', view],
+    topics: ['imports', 'stories', 'versions'],
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+    queryFn: async ({ database }) => ({
+      category: view.category,
+      jobs: await listImportJobs(database, view),
+      counts: await countImportJobs(database, 'all'),
+      retryableCount: await countRetryableFailures(database),
+    }),
+  });
+
+  return {
+    query,
+    selectCategory: (category: ImportCategory | null) => setView({ category, limit: PAGE_SIZE }),
+    loadNextPage() {
+      if (query.data?.jobs.length === view.limit)
+        setView({ ...view, limit: view.limit + PAGE_SIZE });
+    },
+  };
+}
