@@ -1,0 +1,90 @@
+import { and, eq, exists, gt, sql, type Placeholder } from 'drizzle-orm';
+
+import type { Queryable } from '../database/connection';
+import { account, authSession, signInCode, subscription } from '../database/schema';
+import { HttpError } from '../errors';
+import type { SyncAccount } from '../sync/merge/record-set';
+import type { Tier } from './schemas';
+
+export interface Account extends SyncAccount {
+  userId: string;
+  email: string;
+}
+
+function selectAccounts(database: Queryable, now: number | Placeholder) {
+  const { userId, email, clock, syncedStoryCount, suspendedStoryCount, grantedTier } = account;
+  const isSubscribed = exists(
+    database
+      .select()
+      .from(subscription)
+      .where(and(eq(subscription.userId, userId), gt(subscription.entitledUntil, now))),
+  );
+  const tier = sql<Tier>`CASE WHEN ${isSubscribed} THEN 'unlimited' ELSE ${grantedTier} END`;
+  return database
+    .select({ userId, email, tier, clock, syncedStoryCount, suspendedStoryCount })
+    .from(account);
+}
+
+function requireAccount([row]: Account[]): Account {
+  if (!row) throw new HttpError('unauthorized', 'The account has been deleted');
+  return row;
+}
+
+export async function getAccount(
+  database: Queryable,
+  userId: string,
+  now: number,
+): Promise<Account> {
+  return requireAccount(await selectAccounts(database, now).where(eq(account.userId, userId)));
+}
+
+export async function lockAccount(
+  transaction: Queryable,
+  userId: string,
+  now: number,
+): Promise<Account> {
+  return requireAccount(
+    await selectAccounts(transaction, now).where(eq(account.userId, userId)).for('no key update'),
+  );
+}
+
+/** Prepared once, because every authenticated request runs it. */
+export function prepareSessionLookup(database: Queryable) {
+  const query = selectAccounts(database, sql.placeholder('now'))
+    .innerJoin(authSession, eq(authSession.userId, account.userId))
+    .where(eq(authSession.id, sql.placeholder('sessionId')))
+    .prepare('find_session_account');
+  return async (sessionId: string, now: number): Promise<Account | undefined> =>
+    (await query.execute({ sessionId, now }))[0];
+}
+
+export async function findOrCreateAccount(
+  database: Queryable,
+  email: string,
+  now: number,
+): Promise<Account> {
+  await database.insert(account).values({ email, createdAt: now }).onConflictDoNothing();
+  return requireAccount(await selectAccounts(database, now).where(eq(account.email, email)));
+}
+
+/** Returns whether `email` has an account. */
+export async function setGrantedTier(
+  database: Queryable,
+  email: string,
+  grantedTier: Tier,
+): Promise<boolean> {
+  const { rowCount } = await database
+    .update(account)
+    .set({ grantedTier })
+    .where(eq(account.email, email));
+  return rowCount === 1;
+}
+
+/** Foreign keys cascade to the account's sessions, records and subscriptions. */
+export async function deleteAccount(
+  database: Queryable,
+  { userId, email }: Account,
+): Promise<void> {
+  await database.delete(signInCode).where(eq(signInCode.email, email));
+  await database.delete(account).where(eq(account.userId, userId));
+}

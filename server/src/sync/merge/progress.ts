@@ -1,0 +1,46 @@
+import type { RecordOf } from '../records';
+import type { FieldMerger } from './field-merger';
+import type { RecordSet } from './record-set';
+
+type Progress = RecordOf<'progress'>;
+type Position = Progress['position'];
+
+function selectFurthest(merger: FieldMerger, stored: Position, incoming: Position): Position {
+  const difference =
+    incoming.value.chapterIndex - stored.value.chapterIndex ||
+    incoming.value.offsetRatio - stored.value.offsetRatio;
+  if (difference === 0) return merger.mergeField('position', stored, incoming);
+  return difference > 0 ? merger.acceptField('position', incoming) : stored;
+}
+
+function knowsCurrentOverride(merger: FieldMerger, stored: Progress, change: Progress): boolean {
+  // The author of a clamped override sends the unclamped timestamp until a reply reaches it.
+  const isOwnOverride =
+    merger.isAuthor && change.overriddenAt === merger.getPreviousTimestamp('override');
+  return isOwnOverride || change.overriddenAt === stored.overriddenAt;
+}
+
+/** The latest override wins. Among the clients that know it, the furthest position wins. */
+export function mergeProgress(
+  records: RecordSet,
+  merger: FieldMerger,
+  change: Progress,
+): undefined {
+  const stored = records.findRecord('progress', change.id);
+  const override = merger.acceptNewField('override', {
+    value: null,
+    updatedAt: change.overriddenAt,
+  });
+  const overriddenAt = override?.updatedAt ?? 0;
+
+  if (stored?.type !== 'progress' || overriddenAt > stored.overriddenAt) {
+    const position = merger.acceptField('position', change.position);
+    records.saveRecord(
+      { ...change, position, overriddenAt },
+      merger.getState({ authorId: merger.clientId }),
+    );
+  } else if (knowsCurrentOverride(merger, stored, change)) {
+    const position = selectFurthest(merger, stored.position, change.position);
+    records.saveRecord({ ...stored, position }, merger.getState());
+  }
+}

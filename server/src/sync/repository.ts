@@ -1,0 +1,88 @@
+import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
+
+import { equalsAny, type Queryable } from '../database/connection';
+import { account, syncRecord } from '../database/schema';
+import { getActivityTime } from '../stats/compute-stats';
+import type { RecordSelection } from './merge/plan-push';
+import type { WritePlan } from './merge/record-set';
+import type { PageSource } from './pages';
+import { getKey, getRecordType, getStoryId, type StoredRecord } from './records';
+
+export function listRecords(
+  database: Queryable,
+  userId: string,
+  { keys = [], types, taggedStoryIds }: RecordSelection,
+): Promise<StoredRecord[]> {
+  const isSelected = or(
+    equalsAny(syncRecord.key, keys),
+    types && inArray(syncRecord.type, types),
+    taggedStoryIds &&
+      and(eq(syncRecord.type, 'storyTag'), equalsAny(syncRecord.storyId, taggedStoryIds)),
+  );
+  const { record, mergeState, changedAt } = syncRecord;
+  return database
+    .select({ record, mergeState, changedAt })
+    .from(syncRecord)
+    .where(and(eq(syncRecord.userId, userId), isSelected));
+}
+
+export function createPageSource(database: Queryable, userId: string): PageSource {
+  return {
+    listChanged: (since, limit, types) =>
+      database
+        .select({ record: syncRecord.record, changedAt: syncRecord.changedAt })
+        .from(syncRecord)
+        .where(
+          and(
+            eq(syncRecord.userId, userId),
+            gt(syncRecord.changedAt, since),
+            types && inArray(syncRecord.type, types),
+          ),
+        )
+        .orderBy(syncRecord.changedAt)
+        .limit(limit),
+    listByKeys: (keys) => listRecords(database, userId, { keys }),
+  };
+}
+
+/** One array parameter per column keeps the statement the same size for any number of rows. */
+async function upsertRecords(
+  database: Queryable,
+  userId: string,
+  writes: StoredRecord[],
+): Promise<void> {
+  const toColumn = (getValue: (stored: StoredRecord) => unknown) => sql.param(writes.map(getValue));
+  await database.execute(sql`
+    INSERT INTO ${syncRecord}
+      (user_id, key, type, story_id, changed_at, activity_at, record, merge_state)
+    SELECT ${userId}::uuid, * FROM ROWS FROM (
+      unnest(${toColumn(({ record }) => getKey(record))}::text[]),
+      unnest(${toColumn(({ record }) => getRecordType(record))}::text[]),
+      unnest(${toColumn(({ record }) => getStoryId(record))}::text[]),
+      unnest(${toColumn(({ changedAt }) => changedAt)}::bigint[]),
+      unnest(${toColumn(({ record }) => getActivityTime(record))}::bigint[]),
+      json_array_elements(${JSON.stringify(writes.map(({ record }) => record))}::json),
+      json_array_elements(${JSON.stringify(writes.map(({ mergeState }) => mergeState))}::json)
+    )
+    ON CONFLICT (user_id, key) DO UPDATE SET
+      story_id = excluded.story_id, changed_at = excluded.changed_at,
+      activity_at = excluded.activity_at, record = excluded.record,
+      merge_state = excluded.merge_state`);
+}
+
+export async function executeWritePlan(
+  transaction: Queryable,
+  userId: string,
+  plan: WritePlan,
+): Promise<void> {
+  if (plan.writes.length === 0) return;
+  if (plan.purgedStoryIds.length > 0) {
+    await transaction
+      .delete(syncRecord)
+      .where(
+        and(eq(syncRecord.userId, userId), equalsAny(syncRecord.storyId, plan.purgedStoryIds)),
+      );
+  }
+  await upsertRecords(transaction, userId, plan.writes);
+  await transaction.update(account).set(plan.counters).where(eq(account.userId, userId));
+}

@@ -1,0 +1,41 @@
+import { lockAccount, type Account } from '../account/repository';
+import type { Database } from '../database/connection';
+import { getPushSelection, planPush } from './merge/plan-push';
+import { isStoryLimitStale, planStoryLimit } from './merge/story-limit';
+import { executeWritePlan, listRecords } from './repository';
+import type { PushRequest, PushResult } from './schemas';
+
+/**
+ * The lock on the account's row serialises its writes across instances. That enforces the free
+ * limit, and commits records in `changedAt` order, so a pull never skips one.
+ */
+export function pushChanges(
+  database: Database,
+  userId: string,
+  request: PushRequest,
+  now: number,
+): Promise<PushResult> {
+  return database.transaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId, now);
+    const storedRecords = await listRecords(transaction, userId, getPushSelection(request.changes));
+    const { plan, result } = planPush(account, storedRecords, request, now);
+    await executeWritePlan(transaction, userId, plan);
+    return result;
+  });
+}
+
+/** Suspends or resumes stories if the tier of `account` has changed. Returns the new state. */
+export async function applyStoryLimit(
+  database: Database,
+  account: Account,
+  now: number,
+): Promise<Account> {
+  if (!isStoryLimitStale(account)) return account;
+  return database.transaction(async (transaction) => {
+    const lockedAccount = await lockAccount(transaction, account.userId, now);
+    const stories = await listRecords(transaction, account.userId, { types: ['story'] });
+    const plan = planStoryLimit(lockedAccount, stories, now);
+    await executeWritePlan(transaction, account.userId, plan);
+    return { ...lockedAccount, ...plan.counters };
+  });
+}
