@@ -1,0 +1,1 @@
+export { FAKE_RECEIPT_PREFIX } from '../../../server/dev/fake-receipt';

@@ -1,0 +1,2 @@
+export { createFakeServer } from '../../../server/dev/fake-server';
+export type { ServerControls } from '../../../server/dev/server-controls';

@@ -1,0 +1,9 @@
+export * from './api-client';
+export * from './api-error';
+export * from './batch';
+export * from './limits';
+export * from './session';
+export type { SyncApi, SyncIdentity } from './sync-api';
+export * from './synced-metadata';
+export { REQUEST_TIMEOUT_MS, type FetchFunction } from './transport';
+export type * from './types';
