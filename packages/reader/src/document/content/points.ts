@@ -1,0 +1,93 @@
+import type { SegmentAddress, TextPosition } from '../../positions';
+import { getCenterY, getRunRects, type Run } from './runs';
+import type { SegmentView } from './segment-view';
+
+/**
+ * A location in the story that does not depend on layout. It is finer than a `TextPosition`, since
+ * it also distinguishes locations in headings, in notes and among images.
+ */
+export interface Point extends SegmentAddress, TextPosition {
+  contentOffset: number;
+}
+
+function createPoint(view: SegmentView, contentOffset: number, textOffset: number): Point {
+  const { sectionIndex, segmentIndex } = view;
+  return { sectionIndex, segmentIndex, contentOffset, textOffset };
+}
+
+function getPointInRun(view: SegmentView, run: Run, index: number): Point {
+  const textOffset = run.textOffset + (run.isSectionText ? index : 0);
+  return createPoint(view, run.contentOffset + index, textOffset);
+}
+
+export function getStartPoint(view: SegmentView): Point {
+  return createPoint(view, 0, view.startOffset);
+}
+
+export function getEndPoint(view: SegmentView): Point {
+  return createPoint(view, Infinity, view.endOffset);
+}
+
+export function getAddress({ sectionIndex, segmentIndex }: Point): SegmentAddress {
+  return { sectionIndex, segmentIndex };
+}
+
+export function getTextPosition({ sectionIndex, textOffset }: Point): TextPosition {
+  return { sectionIndex, textOffset };
+}
+
+/** An offset at or past the end of the segment's text is displayed at its last character. */
+export function findPointAtOffset(view: SegmentView, textOffset: number): Point {
+  const characterOffset = Math.min(textOffset, view.endOffset - 1);
+  const run = view.runs.find(
+    (run) => run.isSectionText && characterOffset < run.textOffset + run.length,
+  );
+  if (!run) return getStartPoint(view);
+  const contentOffset = run.contentOffset + characterOffset - run.textOffset;
+  return createPoint(view, contentOffset, Math.min(textOffset, view.endOffset));
+}
+
+export function findPointAtElement(view: SegmentView, element: Element): Point {
+  const run = view.runs.find(
+    ({ node }) => !(element.compareDocumentPosition(node) & Node.DOCUMENT_POSITION_PRECEDING),
+  );
+  return run ? getPointInRun(view, run, 0) : getEndPoint(view);
+}
+
+/** Finds the first content of the mounted `view` whose center is below `clientY`. */
+export function findPointBelow(view: SegmentView, clientY: number): Point | null {
+  const isBelow = (rect: DOMRect) => getCenterY(rect) >= clientY;
+  const run = view.runs.find((run) => getRunRects(run).some(isBelow));
+  if (!run) return null;
+
+  // Binary search for the shortest prefix of the run that reaches below `clientY`.
+  let low = 0;
+  let high = run.length - 1;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (getRunRects(run, low, middle + 1).some(isBelow)) high = middle;
+    else low = middle + 1;
+  }
+  return getPointInRun(view, run, low);
+}
+
+/** Finds the first rendered content at or after `point` in the mounted `view`. */
+export function findRenderedContent(
+  view: SegmentView,
+  point: Point,
+): { run: Run; rect: DOMRect } | null {
+  for (const run of view.runs) {
+    const index = Math.max(point.contentOffset - run.contentOffset, 0);
+    const [rect] = index < run.length ? getRunRects(run, index) : [];
+    if (rect) return { run, rect };
+  }
+  return null;
+}
+
+/** Returns the box of the content at `point`, or an empty box at the bottom of the segment. */
+export function getPointRect(view: SegmentView, point: Point): DOMRect {
+  return (
+    findRenderedContent(view, point)?.rect ??
+    new DOMRect(0, view.element.getBoundingClientRect().bottom)
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReaderSelection, VerticalBounds } from '../../events';
+import type { SectionRange } from '../../positions';
+import { listMountedViews } from '../content/segment-store';
+import type { SegmentView } from '../content/segment-view';
+import { textArea } from '../elements';
+
+export function getSelectedDomRange(): Range | null {
+  const selection = document.getSelection();
+  return selection && !selection.isCollapsed ? selection.getRangeAt(0) : null;
+}
+
+export function clearSelection(): void {
+  document.getSelection()?.removeAllRanges();
+}
+
+export function isViewSelected(view: SegmentView): boolean {
+  return getSelectedDomRange()?.intersectsNode(view.element) ?? false;
+}
+
+/** Returns the part of `target` that lies within the text area. */
+export function getVisibleBounds(target: Range | Element): VerticalBounds {
+  const area = textArea.getBoundingClientRect();
+  const { top, bottom } = target.getBoundingClientRect();
+  const clampToArea = (y: number) => Math.min(Math.max(y, area.top), area.bottom);
+  return { top: clampToArea(top), bottom: clampToArea(bottom) };
+}
+
+/** Returns the selected text of `view` without outer whitespace, widened to whole graphemes. */
+function findSelectedText(view: SegmentView, domRange: Range): SectionRange | null {
+  let start = Infinity;
+  let end = 0;
+  for (const { node, textOffset, length, isSectionText } of view.runs) {
+    if (!isSectionText || !domRange.intersectsNode(node)) continue;
+    const runStart = textOffset - view.startOffset;
+    const startsAtEnd =
+      node.contains(domRange.startContainer) && domRange.startOffset === node.textContent.length;
+    const endsAtStart = node.contains(domRange.endContainer) && domRange.endOffset === 0;
+    if (startsAtEnd || endsAtStart) continue;
+    start = Math.min(
+      start,
+      runStart + (node === domRange.startContainer ? domRange.startOffset : 0),
+    );
+    end = runStart + (node === domRange.endContainer ? domRange.endOffset : length);
+  }
+
+  const selectedText = view.text.slice(start, end);
+  if (selectedText.trim() === '') return null;
+  const graphemes = new Intl.Segmenter().segment(view.text);
+  const first = graphemes.containing(end - selectedText.trimStart().length);
+  const last = graphemes.containing(start + selectedText.trimEnd().length - 1);
+  if (!first || !last) return null;
+  return {
+    sectionIndex: view.sectionIndex,
+    startOffset: view.startOffset + first.index,
+    endOffset: view.startOffset + last.index + last.segment.length,
+  };
+}
+
+/** A selection that runs into another section is reported up to the end of the first. */
+export function readSelection(): ReaderSelection | null {
+  const domRange = getSelectedDomRange();
+  const text = domRange?.toString().trim();
+  if (!domRange || !text) return null;
+
+  const parts = listMountedViews().flatMap((view) => findSelectedText(view, domRange) ?? []);
+  const [first] = parts;
+  const last = parts.filter((part) => part.sectionIndex === first?.sectionIndex).pop();
+  const range = first && last ? { ...first, endOffset: last.endOffset } : null;
+  return { range, text, bounds: getVisibleBounds(domRange) };
+}

@@ -1,0 +1,71 @@
+import { postEvent } from '../channel';
+import { sheet } from '../elements';
+import { clearSelection, getSelectedDomRange, getVisibleBounds } from './selection';
+
+/** The width of each page-turning zone, as a fraction of the screen's. */
+const SIDE_ZONE_RATIO = 0.28;
+/** Beside an image that fills the page, this much of each side still turns the page. */
+const IMAGE_SIDE_ZONE_RATIO = 0.15;
+
+export interface TapHandlers {
+  hasSideZones: () => boolean;
+  onSidePress: (side: 'left' | 'right') => void;
+  onDisclosurePress: (details: HTMLDetailsElement) => void;
+}
+
+function handleControlPress(target: Element, handlers: TapHandlers): boolean {
+  const href = target.closest<HTMLElement>('[data-href]')?.dataset.href;
+  const details = target.closest('summary')?.closest('details');
+  const highlight = target.closest<HTMLElement>('[data-highlight-id]');
+
+  if (href !== undefined) {
+    const sectionIndex = Number(target.closest<HTMLElement>('.segment')?.dataset.sectionIndex);
+    postEvent({ type: 'linkPressed', sectionIndex, href });
+  } else if (details) {
+    handlers.onDisclosurePress(details);
+  } else if (highlight) {
+    const highlightId = highlight.dataset.highlightId ?? '';
+    postEvent({ type: 'highlightPressed', highlightId, bounds: getVisibleBounds(highlight) });
+  } else {
+    return false;
+  }
+  return true;
+}
+
+function handlePagePress(target: Element, xRatio: number, handlers: TapHandlers) {
+  const isImage = target instanceof HTMLImageElement;
+  const zoneRatio = isImage ? IMAGE_SIDE_ZONE_RATIO : SIDE_ZONE_RATIO;
+
+  if (handlers.hasSideZones() && Math.min(xRatio, 1 - xRatio) < zoneRatio) {
+    handlers.onSidePress(xRatio < 0.5 ? 'left' : 'right');
+  } else if (isImage) {
+    postEvent({ type: 'imagePressed', path: target.dataset.image ?? '', description: target.alt });
+  } else {
+    postEvent({ type: 'centerPressed' });
+  }
+}
+
+export function watchTaps(handlers: TapHandlers): void {
+  let hadSelection = false;
+
+  sheet.addEventListener('pointerdown', () => {
+    hadSelection = getSelectedDomRange() !== null;
+  });
+
+  sheet.addEventListener('click', (event) => {
+    // Nothing in a story may navigate or submit, even if it were to get past the sanitiser.
+    event.preventDefault();
+    const { target } = event;
+    if (hadSelection) {
+      hadSelection = false;
+      return clearSelection();
+    }
+    if (!(target instanceof Element) || getSelectedDomRange()) return;
+    if (handleControlPress(target, handlers)) return;
+    handlePagePress(target, event.clientX / window.innerWidth, handlers);
+  });
+
+  sheet.addEventListener('keydown', ({ key, target }) => {
+    if (key === 'Enter' && target instanceof HTMLAnchorElement) target.click();
+  });
+}

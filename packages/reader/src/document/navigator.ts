@@ -1,0 +1,96 @@
+import type { Presentation, StoryDescription } from '../commands';
+import type { SegmentAddress, TextPosition } from '../positions';
+import { postEvent } from './channel';
+import {
+  findPointAtElement,
+  findPointAtOffset,
+  getStartPoint,
+  getTextPosition,
+  type Point,
+} from './content/points';
+import { loadView } from './content/segment-store';
+import { focusPoint } from './input/focus';
+import { clearSelection } from './input/selection';
+import { isPointVisible, type LayoutOptions, type MoveCause, type Viewport } from './layout';
+import { createPagedLayout } from './paged/paged-layout';
+import { getEffectiveMode } from './presentation';
+import { createScrollLayout } from './scroll/scroll-layout';
+
+const LAYOUT_FACTORIES = { paged: createPagedLayout, scroll: createScrollLayout };
+
+function isAtOrAfter(position: TextPosition, other: TextPosition): boolean {
+  return (
+    (position.sectionIndex - other.sectionIndex || position.textOffset - other.textOffset) >= 0
+  );
+}
+
+async function findCharacter(position: TextPosition): Promise<Point> {
+  return findPointAtOffset(await loadView(position), position.textOffset);
+}
+
+export type StoryNavigator = ReturnType<typeof createStoryNavigator>;
+
+/** Moves through `story` in the current mode's layout, and reports each location to the app. */
+export function createStoryNavigator(story: StoryDescription, getPresentation: () => Presentation) {
+  const layoutOptions: LayoutOptions = {
+    sectionCount: story.sectionCount,
+    isRightToLeft: story.direction === 'rtl',
+    isMotionReduced: () => getPresentation().isMotionReduced,
+    onMove: reportLocation,
+  };
+  let mode = getEffectiveMode(getPresentation());
+  let layout = LAYOUT_FACTORIES[mode](layoutOptions);
+  let viewport: Viewport | null = null;
+
+  function reportLocation(newViewport: Viewport, cause: MoveCause) {
+    viewport = newViewport;
+    const location = {
+      position: getTextPosition(viewport.anchor),
+      visibleEnd: getTextPosition(viewport.end),
+      page: viewport.page,
+      isAtStoryEnd: isAtOrAfter(viewport.end, story.endPosition),
+      cause,
+    };
+    postEvent({ type: 'locationChanged', location });
+  }
+
+  async function jumpTo(point: Point) {
+    clearSelection();
+    await layout.goTo(point, viewport ? 'jump' : 'open');
+    if (getPresentation().isScreenReaderEnabled) focusPoint(point);
+  }
+
+  async function goToLinkTarget(address: SegmentAddress, anchorName: string | null) {
+    const view = await loadView(address);
+    const targets = Array.from(view.element.querySelectorAll<HTMLElement>('[data-anchor]'));
+    const target = targets.find((element) => element.dataset.anchor === anchorName);
+    await jumpTo(target ? findPointAtElement(view, target) : getStartPoint(view));
+  }
+
+  return {
+    getLayout: () => layout,
+    getViewport: () => viewport,
+    goToLinkTarget,
+
+    async goTo(position: TextPosition) {
+      if (position.textOffset > 0) await jumpTo(await findCharacter(position));
+      else await goToLinkTarget({ sectionIndex: position.sectionIndex, segmentIndex: 0 }, null);
+    },
+
+    async reveal(position: TextPosition) {
+      const point = await findCharacter(position);
+      if (!viewport || !isPointVisible(point, viewport)) await layout.goTo(point, 'reveal');
+    },
+
+    /** Displays the current passage again after a change of styles, size or mode. */
+    async reflow() {
+      const newMode = getEffectiveMode(getPresentation());
+      if (newMode !== mode) {
+        layout.dispose();
+        mode = newMode;
+        layout = LAYOUT_FACTORIES[mode](layoutOptions);
+      }
+      if (viewport) await layout.reflow(viewport.anchor);
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import {
+  containsLine,
+  fillPage,
+  type LineAddress,
+  type Page,
+  type SectionGeometry,
+} from './pagination';
+
+/** The pages of one section, computed on demand in both directions from the page at index 0. */
+export interface PageSequence {
+  /** Resolves with `null` beyond either end of the section. */
+  getPage(index: number): Promise<Page | null>;
+  /** Searches only the pages that have been computed. */
+  findPageIndex(line: LineAddress): number | null;
+  /** Computes every page. `shouldContinue` is awaited before each new segment is measured. */
+  computeAllPages(shouldContinue: () => Promise<boolean>): Promise<void>;
+  getLastIndex(): number;
+  /** Exact once every page has been computed; until then, extrapolated from `pagesPerSegment`. */
+  getNumbering(index: number, pagesPerSegment: number): { number: number; count: number };
+}
+
+export function createPageSequence(geometry: SectionGeometry, originPage: Page): PageSequence {
+  const pages = new Map([[0, originPage]]);
+  let first = { index: 0, page: originPage };
+  let last = first;
+
+  async function appendPage(): Promise<boolean> {
+    const { index, page: lastPage } = last;
+    if (!lastPage.nextLine) return false;
+    const page = await fillPage(geometry, lastPage.nextLine, 1);
+    pages.set(index + 1, page);
+    // A concurrent call may have appended the same page meanwhile.
+    if (last.index === index) last = { index: index + 1, page };
+    return true;
+  }
+
+  async function prependPage(): Promise<boolean> {
+    const { index, page: firstPage } = first;
+    if (!firstPage.previousLine) return false;
+    const page = await fillPage(geometry, firstPage.previousLine, -1);
+    pages.set(index - 1, page);
+    if (first.index === index) first = { index: index - 1, page };
+    return true;
+  }
+
+  return {
+    async getPage(index) {
+      while (index > last.index) if (!(await appendPage())) return null;
+      while (index < first.index) if (!(await prependPage())) return null;
+      return pages.get(index) ?? null;
+    },
+
+    findPageIndex: (line) => [...pages].find(([, page]) => containsLine(page, line))?.[0] ?? null,
+
+    async computeAllPages(shouldContinue) {
+      let checkedSpan = -1;
+      while (first.page.previousLine ?? last.page.nextLine) {
+        const segmentSpan = last.page.lastLine.segmentIndex - first.page.firstLine.segmentIndex;
+        if (segmentSpan > checkedSpan && !(await shouldContinue())) return;
+        checkedSpan = segmentSpan;
+        if (!(await prependPage())) await appendPage();
+      }
+    },
+
+    getLastIndex: () => last.index,
+
+    getNumbering(index, pagesPerSegment) {
+      const estimatePagesBefore = ({ firstLine, top }: Page) =>
+        firstLine.segmentIndex * pagesPerSegment + top / geometry.pageHeight;
+      const estimatedTotal = geometry.segmentCount * pagesPerSegment;
+      const countBefore = first.page.previousLine ? Math.ceil(estimatePagesBefore(first.page)) : 0;
+      const countAfter = last.page.nextLine
+        ? Math.max(Math.ceil(estimatedTotal - estimatePagesBefore(last.page)) - 1, 1)
+        : 0;
+      const number = countBefore + index - first.index + 1;
+      return { number, count: number + last.index - index + countAfter };
+    },
+  };
+}

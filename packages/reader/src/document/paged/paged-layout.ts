@@ -1,0 +1,121 @@
+import type { TurnDirection } from '../../positions';
+import { runInBackground } from '../channel';
+import { findPointBelow, getEndPoint, getStartPoint, type Point } from '../content/points';
+import { compareAddresses, type SegmentView } from '../content/segment-view';
+import { flow, textArea } from '../elements';
+import type { Layout, LayoutOptions, MoveCause, Viewport } from '../layout';
+import { createPageTurner, type PreparedTurn } from './page-turner';
+import type { LoadedPage } from './paged-section';
+import { createPagedStory } from './paged-story';
+import { clearPage, displayPage, mountView, unmountViews } from './stage';
+
+/** The pause before each piece of background work, which lets a frame and input events through. */
+const BACKGROUND_DELAY_MS = 50;
+
+function getNumbering({ sequence, index, views }: LoadedPage): Viewport['page'] {
+  const segmentHeight = Math.max(...views.map((view) => view.element.offsetHeight));
+  return sequence.getNumbering(index, segmentHeight / Math.max(textArea.clientHeight, 1));
+}
+
+function measureViewport(displayedPage: LoadedPage, anchor: Point | null): Viewport | null {
+  const { page, views } = displayedPage;
+  const [firstView, lastView] = [views[0], views[views.length - 1]];
+  if (!firstView || !lastView) return null;
+  const { top, bottom } = flow.getBoundingClientRect();
+  const start = (page.previousLine && findPointBelow(firstView, top)) ?? getStartPoint(firstView);
+  const end = findPointBelow(lastView, bottom) ?? getEndPoint(lastView);
+  return { anchor: anchor ?? start, start, end, page: getNumbering(displayedPage) };
+}
+
+/**
+ * Displays one page at a time. Segments are laid out as ordinary columns of text, and a page is a
+ * window onto whole lines of them. So a page can span segments, and can start at any line without
+ * laying out what precedes it.
+ */
+export function createPagedLayout(options: LayoutOptions): Layout {
+  const turner = createPageTurner(options, prepareTurn);
+  let story = createPagedStory(options.sectionCount);
+  let currentPage: LoadedPage | null = null;
+
+  /** Resolves with whether `page` is still the current page. */
+  async function waitUntilIdle(page: LoadedPage): Promise<boolean> {
+    do await new Promise((resolve) => setTimeout(resolve, BACKGROUND_DELAY_MS));
+    while (currentPage === page && turner.isTurning());
+    return currentPage === page;
+  }
+
+  /** Lays out the adjacent pages, then counts the section's pages. */
+  async function prepareSurroundings(page: LoadedPage, viewport: Viewport) {
+    const neededViews = new Set<SegmentView>(page.views);
+    for (const direction of ['forward', 'backward'] as const) {
+      if (!(await waitUntilIdle(page))) return;
+      const adjacentPage = await story.loadAdjacentPage(page, direction);
+      if (currentPage !== page) return;
+      adjacentPage?.views.forEach((view) => neededViews.add(view));
+      neededViews.forEach(mountView);
+    }
+    async function releaseViews() {
+      const isCurrent = await waitUntilIdle(page);
+      if (isCurrent) unmountViews((view) => neededViews.has(view));
+      return isCurrent;
+    }
+    await page.sequence.computeAllPages(releaseViews);
+    if (!(await releaseViews())) return;
+    const numbering = getNumbering(page);
+    if (JSON.stringify(numbering) === JSON.stringify(viewport.page)) return;
+    options.onMove({ ...viewport, page: numbering }, 'layout');
+  }
+
+  function commitPage(page: LoadedPage, anchor: Point | null, cause: MoveCause) {
+    const viewport = measureViewport(page, anchor);
+    if (!viewport) return;
+    const retainedViews = [...page.views, ...(currentPage?.views ?? [])];
+    unmountViews((view) => retainedViews.some((other) => isAdjacent(view, other)));
+    currentPage = page;
+    story.setCurrentPage(page);
+    options.onMove(viewport, cause);
+    runInBackground(() => prepareSurroundings(page, viewport));
+  }
+
+  async function prepareTurn(direction: TurnDirection): Promise<PreparedTurn | null> {
+    const origin = currentPage;
+    const target = origin && (await story.loadAdjacentPage(origin, direction));
+    if (!target) return null;
+    return {
+      displayTarget: () => displayPage(target.page, target.views),
+      displayOrigin: () => displayPage(origin.page, origin.views),
+      commit: () => commitPage(target, null, 'turn'),
+    };
+  }
+
+  async function goTo(anchor: Point, cause: MoveCause) {
+    turner.finishTurn();
+    const page = await story.loadPageAt(anchor);
+    if (!page) return;
+    displayPage(page.page, page.views);
+    commitPage(page, anchor, cause);
+  }
+
+  return {
+    goTo,
+    turnPage: turner.turnPage,
+    moveSwipe: turner.moveSwipe,
+    endSwipe: turner.endSwipe,
+    reflow(anchor) {
+      turner.finishTurn();
+      currentPage = null;
+      story = createPagedStory(options.sectionCount);
+      unmountViews((view) => compareAddresses(view, anchor) === 0);
+      return goTo(anchor, 'layout');
+    },
+    dispose() {
+      turner.finishTurn();
+      currentPage = null;
+      clearPage();
+    },
+  };
+}
+
+function isAdjacent(a: SegmentView, b: SegmentView): boolean {
+  return a.sectionIndex === b.sectionIndex && Math.abs(a.segmentIndex - b.segmentIndex) <= 1;
+}

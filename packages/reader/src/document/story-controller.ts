@@ -1,0 +1,118 @@
+import type { ActionCommand, Presentation, StoryDescription } from '../commands';
+import type { TextPosition, TurnDirection } from '../positions';
+import type { Decorations } from './content/decorations';
+import { toggleDisclosure } from './content/disclosures';
+import { listMountedViews, loadViewFont, updateSegmentOptions } from './content/segment-store';
+import { flow } from './elements';
+import { resumeFocus, watchFocus } from './input/focus';
+import { clearSelection, getSelectedDomRange } from './input/selection';
+import { watchSelection } from './input/selection-watcher';
+import { createTableSwipe } from './input/table-swipe';
+import { watchTaps } from './input/taps';
+import { createStoryNavigator } from './navigator';
+import { applyLayoutSettings, getEffectiveMode, getLayoutKey } from './presentation';
+import { createTaskQueue } from './task-queue';
+
+export interface StoryController {
+  performAction(action: ActionCommand): void;
+  decorate(changes: Partial<Decorations>): void;
+  /** Lays the text out again if the presentation or the window's size requires it. */
+  updateLayout(): void;
+}
+
+function measureSegmentHeights(): string {
+  return listMountedViews()
+    .map((view) => view.element.offsetHeight)
+    .join();
+}
+
+/** Displays `story` at `position`, and from then on applies input and commands one at a time. */
+export function openStory(
+  story: StoryDescription,
+  position: TextPosition,
+  getPresentation: () => Presentation,
+): StoryController {
+  const navigator = createStoryNavigator(story, getPresentation);
+  const tableSwipe = createTableSwipe();
+  const { enqueue, enqueueLatest } = createTaskQueue();
+  let layoutKey = '';
+
+  async function updateLayout() {
+    const { font } = getPresentation();
+    await Promise.all(listMountedViews().map((view) => loadViewFont(view, font)));
+    const presentation = getPresentation();
+    if (layoutKey === getLayoutKey(presentation)) return;
+    layoutKey = getLayoutKey(presentation);
+    applyLayoutSettings(presentation);
+    updateSegmentOptions({
+      font: presentation.font,
+      foldsAuthorNotes: presentation.foldsAuthorNotes,
+    });
+    await navigator.reflow();
+  }
+
+  async function decorate(changes: Partial<Decorations>) {
+    const heights = measureSegmentHeights();
+    updateSegmentOptions(changes);
+    // A mark can also move a line break, since WebKit does not kern across elements.
+    if (changes.nameReplacements || heights !== measureSegmentHeights()) await navigator.reflow();
+  }
+
+  function turnPage(direction: TurnDirection) {
+    enqueue(() => navigator.getLayout().turnPage(direction));
+  }
+
+  function performAction(action: ActionCommand) {
+    switch (action.type) {
+      case 'goTo':
+        return enqueueLatest('jump', () => navigator.goTo(action.position));
+      case 'goToLinkTarget':
+        return enqueueLatest('jump', () => navigator.goToLinkTarget(action.address, action.anchor));
+      case 'revealRange': {
+        const { sectionIndex, startOffset: textOffset } = action.range;
+        return enqueueLatest('reveal', () => navigator.reveal({ sectionIndex, textOffset }));
+      }
+      case 'turnPage':
+        return turnPage(action.direction);
+      case 'moveSwipe':
+        if (getSelectedDomRange() || tableSwipe.consumeSwipe(action.swipe)) return;
+        return enqueueLatest('swipe', () => navigator.getLayout().moveSwipe?.(action.swipe));
+      case 'endSwipe': {
+        if (tableSwipe.consumeSwipe(action.swipe)) return;
+        const isCancelled = action.isCancelled || getSelectedDomRange() !== null;
+        return enqueue(() => navigator.getLayout().endSwipe?.(action.swipe, isCancelled));
+      }
+      case 'clearSelection':
+        return clearSelection();
+      case 'focusText':
+        return enqueue(() => {
+          const viewport = navigator.getViewport();
+          if (viewport) resumeFocus(viewport.anchor);
+        });
+    }
+  }
+
+  flow.lang = story.languageTag;
+  flow.dir = story.direction;
+  const forwardSide = story.direction === 'rtl' ? 'left' : 'right';
+  watchFocus();
+  watchSelection(navigator.getViewport, () => turnPage('forward'));
+  watchTaps({
+    hasSideZones: () => getEffectiveMode(getPresentation()) === 'paged',
+    onSidePress: (side) => turnPage(side === forwardSide ? 'forward' : 'backward'),
+    onDisclosurePress: (details) =>
+      enqueue(() => {
+        toggleDisclosure(details);
+        return navigator.reflow();
+      }),
+  });
+  window.addEventListener('resize', () => enqueue(updateLayout));
+  enqueue(updateLayout);
+  enqueue(() => navigator.goTo(position));
+
+  return {
+    performAction,
+    decorate: (changes) => enqueue(() => decorate(changes)),
+    updateLayout: () => enqueue(updateLayout),
+  };
+}

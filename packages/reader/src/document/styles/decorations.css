@@ -1,0 +1,49 @@
+::selection {
+  background: var(--selection);
+}
+
+mark {
+  color: inherit;
+  background: var(--border);
+}
+
+mark[data-color] {
+  color: var(--text);
+  text-decoration-line: underline;
+  text-decoration-thickness: 0.08em;
+  text-decoration-skip-ink: none;
+  text-underline-offset: 0.22em;
+  cursor: pointer;
+}
+
+/* Where highlights overlap, both underlines show. */
+mark[data-color] mark[data-color] {
+  text-underline-offset: 0.06em;
+}
+
+mark[data-color='yellow'] {
+  background: var(--yellow);
+  text-decoration-style: var(--yellow-line);
+}
+
+mark[data-color='green'] {
+  background: var(--green);
+  text-decoration-style: var(--green-line);
+}
+
+mark[data-color='blue'] {
+  background: var(--blue);
+  text-decoration-style: var(--blue-line);
+}
+
+mark[data-color='pink'] {
+  background: var(--pink);
+  text-decoration-style: var(--pink-line);
+}
+
+mark[data-transient] {
+  color: var(--text);
+  background: var(--mark);
+  border-radius: 3px;
+  box-shadow: inset 0 0 0 1px var(--accent);
+}
