@@ -16,6 +16,7 @@ export default defineConfig(
   // The server has its own configuration and lock file.
   globalIgnores([
     'server/',
+    '**/generated/',
     '**/build/',
     '**/dist/',
     '**/coverage/',

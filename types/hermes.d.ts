@@ -4,3 +4,12 @@
  */
 declare function setTimeout(callback: () => void, delayMs: number): number;
 declare function clearTimeout(timeoutId: number | undefined): void;
+
+interface AbortSignal {
+  readonly aborted: boolean;
+}
+
+declare class AbortController {
+  readonly signal: AbortSignal;
+  abort(): void;
+}

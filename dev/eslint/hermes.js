@@ -32,6 +32,7 @@ const MESSAGE = 'Hermes lacks it, or implements only part of it.';
 export const hermesConfig = {
   files: [
     'apps/mobile/src/**/*.{ts,tsx}',
+    'packages/reader/src/*.ts',
     'packages/{api-client,core,domain,epub,theme}/src/**/*.{ts,tsx}',
   ],
   rules: {

@@ -55,7 +55,7 @@ const PACKAGE_DEPENDENCIES = {
   epub: ['domain'],
   'api-client': ['domain'],
   core: ['domain', 'epub', 'api-client'],
-  reader: ['domain', 'theme'],
+  reader: ['domain', 'epub', 'theme'],
   'sqlite-wasm': ['core'],
 };
 
