@@ -25,11 +25,15 @@ async function editColor(transaction: Transaction, highlightId: string, color: H
   await recordEdits(transaction, [createHighlightEdit(highlight, ['color'])]);
 }
 
-async function insertHighlight(transaction: Transaction, highlight: Highlight): Promise<string> {
+async function insertHighlight(
+  transaction: Transaction,
+  highlight: Highlight,
+  color: HighlightColor | undefined,
+): Promise<string> {
   // A second highlight on the same range would hide the first one and its notes.
   const existingId = highlight.orphaned ? null : await findHighlightIdAt(transaction, highlight);
   if (existingId !== null) {
-    await editColor(transaction, existingId, highlight.color);
+    if (color) await editColor(transaction, existingId, color);
     return existingId;
   }
   await saveHighlights(transaction, [highlight]);
@@ -39,12 +43,15 @@ async function insertHighlight(transaction: Transaction, highlight: Highlight): 
   return highlight.id;
 }
 
-/** Highlights `range` of `content`, which need not be the current version, and returns the id. */
+/**
+ * Highlights `range` of `content`, which need not be the current version, and returns the id.
+ * Without `color`, a highlight that already has this range keeps its colour.
+ */
 export async function createHighlight(
   context: CoreContext,
   content: StoryContent,
   range: TextRange,
-  color: HighlightColor,
+  color?: HighlightColor,
 ): Promise<string> {
   const { chapterIndex, startOffset, endOffset } = range;
   if (endOffset - startOffset > MAX_QUOTE_LENGTH) {
@@ -62,14 +69,14 @@ export async function createHighlight(
     startOffset,
     endOffset,
     ...extractQuote(text, startOffset, endOffset),
-    color,
+    color: color ?? 'yellow',
     orphaned: false,
     createdAt: context.clock.now(),
   };
   return writeInCurrentVersion(context, content, {
     value: highlight,
     mapValue: (mapper) => mapper.mapHighlight(highlight),
-    writeValue: insertHighlight,
+    writeValue: (transaction, mapped) => insertHighlight(transaction, mapped, color),
   });
 }
 

@@ -6,6 +6,7 @@ import { writeInCurrentVersion, type VersionReference } from '../content';
 import type { CoreContext, RecordContext } from '../context';
 import type { Transaction } from '../database/database';
 import { recordEdits } from '../edits';
+import { findVersion } from '../versions';
 import { createNoteEdit } from './annotation-edits';
 import { mapNote } from './annotation-mapping';
 import { listNotesByIds, saveNotes } from './note-repository';
@@ -56,8 +57,14 @@ export async function writeNoteFromVersion(
   input: NoteInput,
 ): Promise<Note> {
   if (input.target.scope !== 'chapter') return writeNote(context, input);
+  const note = buildNote(input, context.clock.now());
+  if (source.versionId !== null && !(await findVersion(context.database, source.versionId))) {
+    // A draft has outlived its version, so nothing identifies its chapter.
+    const orphan = { ...note, orphaned: true };
+    return context.database.runTransaction((transaction) => upsertNote(transaction, orphan));
+  }
   return writeInCurrentVersion(context, source, {
-    value: buildNote(input, context.clock.now()),
+    value: note,
     mapValue: mapNote,
     writeValue: upsertNote,
   });

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { writeNoteFromVersion } from '@tuckleaf/core/annotations';
+import { noteBodySchema } from '@tuckleaf/domain/reading';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { showToast } from '../../state/toast-store';
+import { useLocalMutation } from '../../state/useLocalMutation';
+import { useAnnotationDeletion } from './useAnnotationDeletion';
+import { useDraftStore, type NoteDraft } from './useNoteDrafts';
+
+const resolver = zodResolver(z.object({ body: noteBodySchema }));
+
+/** The note editor's form. Text that differs from `savedBody` is kept as a draft until it is saved. */
+export function useNoteForm(draft: NoteDraft, savedBody: string, closeEditor: () => void) {
+  const { findDraft, saveDraft, removeDraft } = useDraftStore();
+  const deleteAnnotation = useAnnotationDeletion(draft.storyId);
+  const { control, handleSubmit } = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: { body: (findDraft(draft) ?? draft).body },
+  });
+  const { field, fieldState } = useController({ control, name: 'body' });
+  const isChanged = (body: string) => body.trim() !== '' && body !== savedBody;
+
+  const write = useLocalMutation(
+    (core, body: string) => writeNoteFromVersion(core, draft, { ...draft, body }),
+    {
+      onSuccess() {
+        removeDraft(draft);
+        closeEditor();
+      },
+    },
+  );
+
+  function discardDraft() {
+    removeDraft(draft);
+    closeEditor();
+    if (!isChanged(field.value)) return;
+    const restoreDraft = () => saveDraft({ ...draft, body: field.value });
+    showToast({ message: 'Draft discarded', action: { label: 'Undo', onPress: restoreDraft } });
+  }
+
+  return {
+    body: field.value,
+    error: fieldState.error?.message,
+    hasDraft: isChanged(field.value),
+    isSaving: write.isPending || write.isSuccess,
+    changeBody(body: string) {
+      field.onChange(body);
+      if (isChanged(body)) saveDraft({ ...draft, body });
+      else removeDraft(draft);
+    },
+    saveNote: () => void handleSubmit(({ body }) => write.mutate(body))(),
+    discardDraft,
+    deleteNote(noteId: string) {
+      discardDraft();
+      deleteAnnotation({ noteId });
+    },
+  };
+}
