@@ -1,0 +1,122 @@
+import type { SeriesEntry, StoryMetadata } from '@tuckleaf/domain';
+import {
+  normalizeLanguage,
+  normalizeWarning,
+  parseCount,
+  parseStats,
+  parseWorkId,
+} from '@tuckleaf/domain/archive';
+import { isTag, type Document, type Element } from 'domhandler';
+import { DomUtils } from 'htmlparser2';
+
+import { findElements, getBlockText, getInlineText } from '../package/dom';
+import type { OpfElement } from '../package/opf';
+import {
+  getDescription,
+  getLanguageCode,
+  getSourceWorkId,
+  getTitle,
+  listCreators,
+} from '../package/package-metadata';
+import { hasClass } from '../text/roles';
+
+/** Before 2023, the stats of a complete work with one chapter had no chapter counts. */
+const ONE_SHOT_COUNTS = { chaptersPublished: 1, chaptersTotal: 1, isComplete: true };
+
+/** If a work has several ratings, the most restrictive one applies. */
+const RATINGS_BY_RESTRICTION = ['Explicit', 'Mature', 'Not Rated', 'Teen And Up Audiences'];
+
+function findByClass(tree: Document, name: string, className: string): Element | undefined {
+  return findElements(tree, name).find(({ attribs }) => hasClass(attribs, className));
+}
+
+/** Returns the `dd` elements of the tag list by their labels, without the colon. */
+export function readTagList(tree: Document): Map<string, Element> {
+  const valuesByLabel = new Map<string, Element>();
+  const [list] = findElements(tree, 'dl');
+  for (const term of list ? findElements(list, 'dt') : []) {
+    const value = DomUtils.nextElementSibling(term);
+    if (value) valuesByLabel.set(getInlineText(term).replace(/\s*:$/, ''), value);
+  }
+  return valuesByLabel;
+}
+
+/** Summaries and notes link to other works, so only the last link of the message counts. */
+function readWorkUrl(tree: Document): string | undefined {
+  const message = findByClass(tree, 'p', 'message');
+  return message && findElements(message, 'a').at(-1)?.attribs.href;
+}
+
+function readSeries(value: Element | undefined): SeriesEntry[] {
+  return (value ? findElements(value, 'a') : []).map((link) => ({
+    name: getInlineText(link),
+    part: parseCount(getInlineText(link.prev)),
+  }));
+}
+
+/** Names are separated by the commas outside links. An archivist's link is not an author. */
+function readAuthors(byline: Element): string[] {
+  const text = byline.children
+    .map((node) =>
+      isTag(node) ? getInlineText(node) : ` ${getInlineText(node).replace(/,/g, '\n')} `,
+    )
+    .join('');
+  const names = text
+    .replace(/^\s*by\s/, '')
+    .replace(/\[archived by[^\]]*\]/g, '')
+    .split('\n');
+  return [...new Set(names.map((name) => name.trim()))].filter(Boolean);
+}
+
+function readSummary(byline: Element): string | undefined {
+  const label = byline.parent?.children
+    .filter(isTag)
+    .find((element) => element.name === 'p' && getInlineText(element) === 'Summary');
+  const summary = label && DomUtils.nextElementSibling(label);
+  return summary ? getBlockText(summary.children) : undefined;
+}
+
+/** `tagsTree` has the message and the tag list; `titleTree` has the title, byline and summary. */
+export function readPreface(
+  tagsTree: Document,
+  titleTree: Document,
+  packageElements: readonly OpfElement[],
+): Partial<StoryMetadata> {
+  const valuesByLabel = readTagList(tagsTree);
+  const listTags = (...labels: string[]) => {
+    const values = labels.flatMap((label) => valuesByLabel.get(label) ?? []);
+    const names = values.flatMap((value) => findElements(value, 'a')).map(getInlineText);
+    return [...new Set(names)].filter(Boolean);
+  };
+
+  const workUrl = readWorkUrl(tagsTree);
+  const byline = findByClass(titleTree, 'div', 'byline');
+  const authors = byline ? readAuthors(byline) : [];
+  const ratings = listTags('Rating', 'Ratings');
+  const language = normalizeLanguage(
+    getInlineText(valuesByLabel.get('Language')) || getLanguageCode(packageElements),
+  );
+  const stats = parseStats(getInlineText(valuesByLabel.get('Stats')));
+  const publishedAt = stats.publishedAt ?? null;
+
+  return {
+    sourceWorkId: workUrl === undefined ? getSourceWorkId(packageElements) : parseWorkId(workUrl),
+    title: getInlineText(findElements(titleTree, 'h1')[0]) || getTitle(packageElements),
+    authors: authors.length > 0 ? authors : listCreators(packageElements),
+    summary: (byline && readSummary(byline)) ?? getDescription(packageElements),
+    rating: RATINGS_BY_RESTRICTION.find((rating) => ratings.includes(rating)) ?? ratings[0] ?? '',
+    warnings: [...new Set(listTags('Archive Warning', 'Archive Warnings').map(normalizeWarning))],
+    categories: listTags('Category', 'Categories'),
+    fandoms: listTags('Fandom', 'Fandoms'),
+    relationships: listTags('Relationship', 'Relationships'),
+    characters: listTags('Character', 'Characters'),
+    freeformTags: listTags('Additional Tags'),
+    series: readSeries(valuesByLabel.get('Series')),
+    ...(language !== '' && { language }),
+    ...ONE_SHOT_COUNTS,
+    publishedAt,
+    // The archive omits the date of the last update when it is the date of publication.
+    updatedAt: publishedAt,
+    ...stats,
+  };
+}

@@ -1,0 +1,69 @@
+import type { StoryMetadata } from '@tuckleaf/domain';
+import { normalizeLanguage, parseStats, parseWorkId } from '@tuckleaf/domain/archive';
+
+import { findElements, getInlineText } from '../package/dom';
+import { getDescription, getTitle, listCreators } from '../package/package-metadata';
+import { findFrontPage, type Book, type BookContent } from './book';
+import { createSections, getDeclaredMatterTitle, splitSpineByDocument } from './matter';
+import { parseCompletion } from './stated-values';
+
+const INTRODUCTION_PATTERN = /Original source:[^]{0,2000}href=["']https?:\/\/fichub\.net/;
+
+/** Maps `Label: value` items by label. The last wins, since the summary precedes the real ones. */
+function parseLabelledValues(items: readonly string[]): Map<string, string> {
+  const valuesByLabel = new Map<string, string>();
+  for (const item of items) {
+    const [, label, value] = /^([\w ]+): ?(.+)$/.exec(item) ?? [];
+    if (label && value) valuesByLabel.set(label, value);
+  }
+  return valuesByLabel;
+}
+
+/** Parses the source site's line: `Rated: Fiction T - Language: English - Characters: A, B`. */
+function parseSiteLine(line: string): Partial<StoryMetadata> {
+  const valuesByLabel = parseLabelledValues(line.split(' - '));
+  const language = valuesByLabel.get('Language');
+  // Square brackets group the characters of a pairing.
+  const characters = (valuesByLabel.get('Characters') ?? '').split(/[,[\]]/);
+  return {
+    rating: valuesByLabel.get('Rated') ?? '',
+    characters: [...new Set(characters.map((name) => name.trim()))].filter(Boolean),
+    ...(language !== undefined && { language: normalizeLanguage(language) }),
+  };
+}
+
+/** Reads a file made by FicHub. Returns `null` for another layout. */
+export async function readFicHubLayout(book: Book): Promise<BookContent | null> {
+  const introduction = await findFrontPage(book, INTRODUCTION_PATTERN);
+  if (!introduction) return null;
+
+  const elements = book.metadataElements;
+  const valuesByLabel = parseLabelledValues(
+    findElements(introduction.tree, 'p').map(getInlineText),
+  );
+  const getLine = (label: string) => `${label}: ${valuesByLabel.get(label) ?? ''}`;
+  const stats = parseStats(['Published', 'Updated', 'Words'].map(getLine).join('\n'));
+  const publishedAt = stats.publishedAt ?? null;
+
+  return {
+    // The package's language is left out, because FicHub always writes "en".
+    metadata: {
+      sourceWorkId: parseWorkId(valuesByLabel.get('Original source') ?? ''),
+      title: getTitle(elements),
+      authors: listCreators(elements),
+      summary: getDescription(elements),
+      publishedAt,
+      updatedAt: publishedAt,
+      ...stats,
+      ...parseCompletion(valuesByLabel.get('Status') ?? ''),
+      ...(valuesByLabel.has('Rated') && parseSiteLine(getLine('Rated'))),
+    },
+    sections: await createSections(
+      book,
+      await splitSpineByDocument(book),
+      'titled',
+      (range) =>
+        range.parts[0].path !== introduction.path && getDeclaredMatterTitle(book, range) === null,
+    ),
+  };
+}

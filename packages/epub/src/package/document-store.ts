@@ -1,0 +1,33 @@
+import type { TimeSlicer } from '@tuckleaf/domain';
+
+import type { ZipReader } from '../zip/zip-reader';
+
+/** In UTF-16 code units. The most recent document is kept whatever its length. */
+const MAX_CACHED_LENGTH = 1_000_000;
+
+/** Reads text entries. Metadata and sections can share a document, so recent ones are cached. */
+export class DocumentStore {
+  private readonly sourcesByPath = new Map<string, string>();
+  private cachedLength = 0;
+
+  constructor(readonly zip: ZipReader) {}
+
+  async readDocument(path: string, slicer: TimeSlicer): Promise<string> {
+    const cachedSource = this.sourcesByPath.get(path);
+    if (cachedSource !== undefined) return cachedSource;
+
+    const source = await this.zip.readText(path, slicer);
+    if (this.cachedLength + source.length > MAX_CACHED_LENGTH) {
+      this.sourcesByPath.clear();
+      this.cachedLength = 0;
+    }
+    this.sourcesByPath.set(path, source);
+    this.cachedLength += source.length;
+    return source;
+  }
+}
+
+/** Returns the offset of the `body` start tag, or 0 if `source` has none. */
+export function findBodyOffset(source: string): number {
+  return Math.max(0, source.search(/<body[\s>]/i));
+}

@@ -1,0 +1,23 @@
+const MEDIA_TYPES_BY_EXTENSION = new Map([
+  ['avif', 'image/avif'],
+  ['bmp', 'image/bmp'],
+  ['gif', 'image/gif'],
+  ['jfif', 'image/jpeg'],
+  ['jpe', 'image/jpeg'],
+  ['jpeg', 'image/jpeg'],
+  ['jpg', 'image/jpeg'],
+  ['png', 'image/png'],
+  ['svg', 'image/svg+xml'],
+  ['webp', 'image/webp'],
+]);
+
+const NON_IMAGE_PATH_PATTERN = /\.(?:x?html?|xml|opf|ncx|css|js)$/i;
+/** Calibre names an image after its URL, which may have no extension. Browsers detect the format. */
+const DEFAULT_MEDIA_TYPE = 'image/jpeg';
+
+/** Returns the media type to display the zip entry at `path` with, or `null` if it is no image. */
+export function getImageMediaType(path: string): string | null {
+  if (NON_IMAGE_PATH_PATTERN.test(path)) return null;
+  const extension = path.slice(path.lastIndexOf('.') + 1).toLowerCase();
+  return MEDIA_TYPES_BY_EXTENSION.get(extension) ?? DEFAULT_MEDIA_TYPE;
+}

@@ -1,0 +1,60 @@
+import type { TemplateName } from '../outline';
+import { HEADING_TAGS } from '../text/elements';
+import { hasClass, type RoleClassifier } from '../text/roles';
+import type { Attributes } from '../text/tokenize';
+
+const FANFICFARE_NOTES_CLASSES = ['fff_chapter_notes', 'fff_head_notes', 'fff_foot_notes'];
+
+/** The first heading names the chapter. Any later one is the author's. */
+const getTitledRole: RoleClassifier = ({ name, isBeforeText, isBeforeTitle }) =>
+  isBeforeText && isBeforeTitle && HEADING_TAGS.has(name) ? 'title' : null;
+
+/** The headings before the text are the chapter's number, title and subtitle. */
+const getGenericRole: RoleClassifier = (element) =>
+  getTitledRole(element) ??
+  (element.isBeforeText && HEADING_TAGS.has(element.name) ? 'heading' : null);
+
+const getFanFicFareRole: RoleClassifier = (element) => {
+  const { name, attributes, parentAttributes } = element;
+  if (FANFICFARE_NOTES_CLASSES.some((className) => hasClass(parentAttributes, className))) {
+    return name === 'b' ? 'notes-label' : 'notes';
+  }
+  return name === 'div' && hasClass(attributes, 'userstuff') ? 'story' : getTitledRole(element);
+};
+
+/** Calibre renames the classes of the blocks that hold notes, so they are found by structure. */
+function createArchiveClassifier(): RoleClassifier {
+  let headingParentAttributes: Attributes | null = null;
+
+  return ({ name, attributes, parentAttributes, isBeforeTitle }) => {
+    if (name === 'h2' && (hasClass(attributes, 'heading') || hasClass(attributes, 'toc-heading'))) {
+      if (hasClass(attributes, 'heading')) headingParentAttributes = parentAttributes;
+      return isBeforeTitle ? 'title' : 'heading';
+    }
+    if (name === 'div' && attributes.id !== 'chapters' && hasClass(attributes, 'userstuff')) {
+      return 'story';
+    }
+    if (
+      parentAttributes === headingParentAttributes ||
+      parentAttributes.id?.startsWith('endnotes')
+    ) {
+      if (name !== 'p') return 'notes';
+      return hasClass(attributes, 'byline') ? 'heading' : 'notes-label';
+    }
+    return null;
+  };
+}
+
+/** Returns a classifier for one document of a section. */
+export function createRoleClassifier(template: TemplateName): RoleClassifier {
+  switch (template) {
+    case 'archive':
+      return createArchiveClassifier();
+    case 'fanficfare':
+      return getFanFicFareRole;
+    case 'titled':
+      return getTitledRole;
+    case 'generic':
+      return getGenericRole;
+  }
+}

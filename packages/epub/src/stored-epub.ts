@@ -1,0 +1,50 @@
+import { createTimeSlicer, type PreparedSection } from '@tuckleaf/domain';
+
+import { translateErrors } from './errors';
+import type { Outline } from './outline';
+import { openContainer } from './package/container';
+import { DocumentStore } from './package/document-store';
+import { getImageMediaType } from './sections/images';
+import { SectionReader } from './sections/section-reader';
+
+export interface EpubImage {
+  bytes: Uint8Array;
+  mediaType: string;
+}
+
+export interface StoredEpub {
+  /** Returns the same text and segments that import gave for the section. */
+  prepareSection(sectionIndex: number): Promise<PreparedSection>;
+  /** `path` is a `data-image` value or the cover's path. Returns `null` if it is not an image. */
+  readImage(path: string): Promise<EpubImage | null>;
+}
+
+/** Opens an imported file without reading its package document or its table of contents. */
+export async function openStoredEpub(bytes: Uint8Array, outline: Outline): Promise<StoredEpub> {
+  const zip = await translateErrors(() => openContainer(bytes, createTimeSlicer()));
+  const reader = new SectionReader(new DocumentStore(zip));
+
+  return {
+    async prepareSection(sectionIndex) {
+      const source = outline.sections[sectionIndex];
+      if (!source) {
+        throw new RangeError(
+          `sectionIndex ${sectionIndex} is outside 0..${outline.sections.length - 1}`,
+        );
+      }
+      const { text, segments } = await translateErrors(() =>
+        reader.readSection(source, createTimeSlicer()),
+      );
+      return { text, segments };
+    },
+
+    async readImage(path) {
+      const mediaType = zip.hasEntry(path) ? getImageMediaType(path) : null;
+      if (mediaType === null) return null;
+      return {
+        bytes: await translateErrors(() => zip.readBytes(path, createTimeSlicer())),
+        mediaType,
+      };
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { hashText } from './hash';
+export { extractText, prepareHtml } from './prepare-html';
+export { countWords } from './words';
