@@ -1,0 +1,65 @@
+import type { OpenedStory } from '@tuckleaf/core/reading';
+import { List, StickyNote, Type } from 'lucide-react-native';
+
+import { IconButton } from '../../components/IconButton';
+import type { ReaderTarget } from '../../navigation/types';
+import { AnnotationEditorProvider } from '../annotations/AnnotationEditorProvider';
+import { Footer } from './bars/Footer';
+import { LoadFailureNotice } from './bars/LoadFailureNotice';
+import { NewVersionNotice } from './bars/NewVersionNotice';
+import { PageOverlay } from './bars/PageOverlay';
+import { TopBar } from './bars/TopBar';
+import { DisplaySheet } from './display/DisplaySheet';
+import { useKeepAwake } from './display/useKeepAwake';
+import { ContentsSheet } from './sheets/ContentsSheet';
+import { NotesSheet } from './sheets/NotesSheet';
+import { ReaderContext } from './state/useReader';
+import { useReaderController } from './state/useReaderController';
+import { StoryText } from './StoryText';
+
+interface ReaderProps {
+  opened: OpenedStory;
+  target: ReaderTarget | undefined;
+  /** Opens the same target again. */
+  onRetry: () => void;
+  /** Opens the story's current version at the saved position. */
+  onOpenCurrentVersion: () => void;
+}
+
+/**
+ * Composes the Reader. A feature adds a button to the top bar, a panel over the page or a sheet,
+ * and reaches the content, position, jumps and marks through `useReader` and `useReaderState`.
+ */
+export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: ReaderProps) {
+  const controller = useReaderController(opened, target);
+  const { content, isReadOnly, openSheet, focusText } = controller;
+  useKeepAwake();
+
+  const panels = (
+    <>
+      {!isReadOnly && <NewVersionNotice onReopen={onOpenCurrentVersion} />}
+      <LoadFailureNotice onReopen={onRetry} />
+    </>
+  );
+
+  return (
+    <ReaderContext value={controller}>
+      <AnnotationEditorProvider version={content} onClosed={focusText}>
+        <TopBar>
+          <IconButton label="Contents" icon={List} onPress={() => openSheet('contents')} />
+          {!isReadOnly && (
+            <IconButton label="Notes" icon={StickyNote} onPress={() => openSheet('notes')} />
+          )}
+          <IconButton label="Display" icon={Type} onPress={() => openSheet('display')} />
+        </TopBar>
+        <PageOverlay panels={panels}>
+          <StoryText />
+        </PageOverlay>
+        <Footer />
+        <ContentsSheet />
+        <NotesSheet />
+        <DisplaySheet />
+      </AnnotationEditorProvider>
+    </ReaderContext>
+  );
+}

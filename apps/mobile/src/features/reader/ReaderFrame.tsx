@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { READER_THEMES } from '@tuckleaf/theme';
+import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastHost } from '../../components/ToastHost';
+import { layout } from '../../theme/layout';
+import { ThemeProvider } from '../../theme/useTheme';
+import { useDisplaySettings } from './display/useDisplaySettings';
+
+/**
+ * The root of the Reader, in the reader theme. Unlike `Screen` it ignores the keyboard, which
+ * would otherwise repaginate the text behind the note editor.
+ */
+export function ReaderFrame({ children }: { children: ReactNode }) {
+  const [settings] = useDisplaySettings();
+  const theme = READER_THEMES[settings.theme];
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  return (
+    <ThemeProvider value={theme}>
+      <View style={[layout.fill, { backgroundColor: theme.palette.background }]}>
+        <View style={{ position: 'absolute', ...insets }}>{children}</View>
+        {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
+        {isFocused && <ToastHost />}
+      </View>
+    </ThemeProvider>
+  );
+}

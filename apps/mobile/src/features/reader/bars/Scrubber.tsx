@@ -1,0 +1,96 @@
+import { formatMinutes } from '@tuckleaf/domain/format';
+import { estimateTimeLeft, getOffsetRatio, getSection } from '@tuckleaf/domain/reading';
+import type { TurnDirection } from '@tuckleaf/reader';
+import { ChevronFirst, ChevronLast, ChevronLeft, ChevronRight } from 'lucide-react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { layout } from '../../../theme/layout';
+import { getShortSectionName } from '../section-text';
+import { useReader, useReaderState } from '../state/useReader';
+import { StepSlider } from '../StepSlider';
+import { FloatingPanel } from './FloatingPanel';
+import { useControls } from './useControls';
+
+const MOVES = {
+  backward: { name: 'Previous', sectionDelta: -1 },
+  forward: { name: 'Next', sectionDelta: 1 },
+};
+
+/** A slider through the current chapter, with a button for each way of turning pages. */
+export function Scrubber() {
+  const { content, jumpTo, turnPage } = useReader();
+  const { sections, outline } = content;
+  const { setControls } = useControls();
+  const position = useReaderState((state) => state.position);
+  // The dragged value applies until `position` changes, so the thumb stays put while a jump lands.
+  const [drag, setDrag] = useState<{ position: typeof position; percent: number } | null>(null);
+
+  const { sectionIndex } = position;
+  const section = getSection(sections, sectionIndex);
+  const isRightToLeft = outline.direction === 'rtl';
+  const leftDirection = isRightToLeft ? 'forward' : 'backward';
+  const rightDirection = isRightToLeft ? 'backward' : 'forward';
+  const percent =
+    drag?.position === position
+      ? drag.percent
+      : Math.round(getOffsetRatio(position.textOffset, section.textLength) * 100);
+  const getPositionAt = (targetPercent: number) => ({
+    sectionIndex,
+    textOffset: Math.round((Math.max(section.textLength - 1, 0) * targetPercent) / 100),
+  });
+  const percentText = `${percent}% of ${getShortSectionName(section)}`;
+  const { storyMinutes } = estimateTimeLeft(sections, getPositionAt(percent));
+
+  const getPageButtonProps = (direction: TurnDirection) => ({
+    label: `${MOVES[direction].name} page`,
+    onPress() {
+      setControls('pinned');
+      turnPage(direction);
+    },
+  });
+
+  function getChapterButtonProps(direction: TurnDirection) {
+    const { name, sectionDelta } = MOVES[direction];
+    return {
+      label: `${name} chapter`,
+      isDisabled: !sections[sectionIndex + sectionDelta],
+      onPress: () => jumpTo({ sectionIndex: sectionIndex + sectionDelta, textOffset: 0 }),
+    };
+  }
+
+  return (
+    <FloatingPanel>
+      <View style={layout.row}>
+        <IconButton icon={ChevronLeft} {...getPageButtonProps(leftDirection)} />
+        <StepSlider
+          label="Position in chapter"
+          step={percent}
+          maxStep={100}
+          accessibilityIncrement={5}
+          valueText={percentText}
+          isInverted={isRightToLeft}
+          onChange={(step) => setDrag({ position, percent: step })}
+          onRelease={(step) => jumpTo(getPositionAt(step))}
+        />
+        <IconButton icon={ChevronRight} {...getPageButtonProps(rightDirection)} />
+      </View>
+      <View style={layout.row}>
+        <IconButton icon={ChevronFirst} {...getChapterButtonProps(leftDirection)} />
+        <View style={layout.fill}>
+          <AppText variant="smallStrong" numberOfLines={2} style={styles.caption}>
+            {percentText}
+          </AppText>
+          <AppText variant="mono" tone="textMuted" style={styles.caption}>
+            {`${formatMinutes(storyMinutes)} left in story`}
+          </AppText>
+        </View>
+        <IconButton icon={ChevronLast} {...getChapterButtonProps(rightDirection)} />
+      </View>
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { textAlign: 'center' } });

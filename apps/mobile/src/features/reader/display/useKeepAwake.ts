@@ -1,0 +1,22 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { z } from 'zod';
+
+import { definePreference } from '../../../state/preference-store';
+import { usePlatform } from '../../../state/usePlatform';
+import { usePreference } from '../../../state/usePreference';
+
+export const KEEP_AWAKE_PREFERENCE = definePreference('readerKeepAwake', z.boolean(), false);
+
+export function useKeepAwake(): void {
+  const { systemActions } = usePlatform();
+  const [isEnabled] = usePreference(KEEP_AWAKE_PREFERENCE);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) return;
+      systemActions.setKeepAwake(true);
+      return () => systemActions.setKeepAwake(false);
+    }, [isEnabled, systemActions]),
+  );
+}

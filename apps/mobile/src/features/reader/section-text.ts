@@ -1,0 +1,13 @@
+import type { Section } from '@tuckleaf/domain';
+
+import { formatChapterNumber } from '../annotations/annotation-text';
+
+/** Returns a name that fits in a button: a chapter's number, or the title of other matter. */
+export function getShortSectionName({ chapterIndex, kind, title }: Section): string {
+  if (chapterIndex !== null) return formatChapterNumber(chapterIndex);
+  return title || (kind === 'front' ? 'Preface' : 'Afterword');
+}
+
+export function getSectionTitle(section: Section): string {
+  return section.title || getShortSectionName(section);
+}

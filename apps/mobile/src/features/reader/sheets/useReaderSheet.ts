@@ -1,0 +1,12 @@
+import { useReader, useReaderState } from '../state/useReader';
+
+/** Returns the props of the sheet that `openSheet(name)` opens. Closing it refocuses the text. */
+export function useReaderSheet(name: string) {
+  const { closeSheet, focusText } = useReader();
+  const openSheetName = useReaderState((state) => state.openSheetName);
+  return {
+    isOpen: openSheetName === name,
+    onClose: closeSheet,
+    onClosed: openSheetName === null ? focusText : undefined,
+  };
+}

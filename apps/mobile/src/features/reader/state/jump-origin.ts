@@ -1,0 +1,51 @@
+import type { Section } from '@tuckleaf/domain';
+import {
+  comparePositions,
+  countWordsBefore,
+  toChapterPosition,
+  type SectionPosition,
+} from '@tuckleaf/domain/reading';
+import type { ReaderLocation } from '@tuckleaf/reader';
+
+import type { JumpOrigin } from './reader-state';
+
+/** After reading this far from where a jump landed, the reader means to stay. */
+const MAX_WORDS_FROM_DESTINATION = 1_000;
+
+function isSequentialMove({ cause }: ReaderLocation): boolean {
+  return cause === 'turn' || cause === 'scroll' || cause === 'reveal';
+}
+
+/** Consecutive jumps keep the first origin, which is where the reader last read. */
+export function startJump(origin: JumpOrigin | null, position: SectionPosition): JumpOrigin {
+  return {
+    position: origin && !origin.hasReadOn ? origin.position : position,
+    destination: null,
+    hasReadOn: false,
+  };
+}
+
+/** Returns `null` once the way back is no longer needed. */
+export function updateJumpOrigin(
+  sections: readonly Section[],
+  origin: JumpOrigin,
+  location: ReaderLocation,
+): JumpOrigin | null {
+  const { position, visibleEnd, cause } = location;
+  // Until the jump lands, a late report can still describe the page that it left.
+  if (origin.destination === null && cause !== 'jump' && cause !== 'open') return origin;
+
+  const order = comparePositions(position, origin.position);
+  if (order === 0 || (order < 0 && comparePositions(origin.position, visibleEnd) < 0)) return null;
+
+  const destination = origin.destination ?? position;
+  const getWordOffset = (target: SectionPosition) =>
+    countWordsBefore(sections, toChapterPosition(sections, target));
+  if (Math.abs(getWordOffset(position) - getWordOffset(destination)) > MAX_WORDS_FROM_DESTINATION)
+    return null;
+  return {
+    position: origin.position,
+    destination,
+    hasReadOn: origin.hasReadOn || isSequentialMove(location),
+  };
+}

@@ -1,0 +1,132 @@
+import type { OpenedStory, ReadingTracker } from '@tuckleaf/core/reading';
+import type { TextRange } from '@tuckleaf/domain';
+import type { SectionPosition } from '@tuckleaf/domain/reading';
+import type { ReaderLocation, TurnDirection } from '@tuckleaf/reader';
+import { createStore } from 'zustand';
+
+import type { ReaderTarget } from '../../../navigation/types';
+import type { ReaderSurfaceHandle } from '../surface';
+import { createInitialState, getTargetPosition, toSectionRange } from './initial-state';
+import { startJump, updateJumpOrigin } from './jump-origin';
+
+export type ReaderController = ReturnType<typeof createReaderController>;
+
+/** The state and actions that all parts of the Reader share. `tracker` is `null` when read-only. */
+export function createReaderController(
+  opened: OpenedStory,
+  target: ReaderTarget | undefined,
+  tracker: ReadingTracker | null,
+) {
+  const { story, content, isReadOnly } = opened;
+  const { sections } = content;
+  const store = createStore(() => createInitialState(opened, target));
+  const { getState, setState } = store;
+  let surface: ReaderSurfaceHandle | null = null;
+  let pendingDestination: SectionPosition | null = null;
+
+  function goTo(position: SectionPosition) {
+    pendingDestination = position;
+    surface?.goTo(position);
+  }
+
+  /** A preview keeps its origin, the saved position, through any number of jumps. */
+  function recordJumpOrigin() {
+    const { isPreviewing, jumpOrigin, position } = getState();
+    if (!isPreviewing) setState({ jumpOrigin: startJump(jumpOrigin, position) });
+  }
+
+  /** Moves to `position`, and offers the way back. */
+  function jumpTo(position: SectionPosition) {
+    recordJumpOrigin();
+    goTo(position);
+  }
+
+  /** Paints `range` as a transient mark, or clears the mark. */
+  function setMark(range: TextRange | null) {
+    setState({ mark: range && toSectionRange(sections, range) });
+  }
+
+  function trackLocation(cause: ReaderLocation['cause']) {
+    const { location, isPreviewing } = getState();
+    if (location && !isPreviewing) tracker?.recordLocation({ ...location, cause });
+  }
+
+  return {
+    story,
+    content,
+    isReadOnly,
+    store,
+    jumpTo,
+    setMark,
+    recordJumpOrigin,
+
+    /** Shows and marks `range` without moving the saved position. */
+    previewPassage(range: TextRange) {
+      recordJumpOrigin();
+      setState({ isPreviewing: !isReadOnly });
+      setMark(range);
+      goTo(getTargetPosition(sections, { type: 'passage', range }));
+    },
+
+    /** Ends a preview by making the displayed position the saved one. */
+    readFromHere() {
+      const { jumpOrigin, position } = getState();
+      setState({
+        isPreviewing: false,
+        mark: null,
+        jumpOrigin: jumpOrigin && { ...jumpOrigin, destination: position },
+      });
+      trackLocation('jump');
+    },
+
+    returnToOrigin() {
+      const { jumpOrigin } = getState();
+      if (!jumpOrigin) return;
+      setState({ isPreviewing: false, mark: null });
+      jumpTo(jumpOrigin.position);
+    },
+
+    /** Turns to `range` if it is not visible, as reading on and not as a jump. */
+    revealRange: (range: TextRange) => surface?.revealRange(toSectionRange(sections, range)),
+    turnPage: (direction: TurnDirection) => surface?.turnPage(direction),
+    focusText: () => surface?.focusText(),
+    openSheet: (openSheetName: string) => setState({ openSheetName }),
+    closeSheet: () => setState({ openSheetName: null }),
+
+    clearSelection() {
+      setState({ selection: null });
+      surface?.clearSelection();
+    },
+
+    retryLoad() {
+      setState({ loadFailure: null });
+      goTo(pendingDestination ?? getState().position);
+    },
+
+    /** Saves the position and ends the reading session. */
+    suspendTracking: async () => tracker?.suspend(),
+    resumeTracking: () => trackLocation('open'),
+
+    attachSurface(handle: ReaderSurfaceHandle | null) {
+      surface = handle;
+    },
+
+    handleLocationChange(location: ReaderLocation) {
+      const { position, cause } = location;
+      const { jumpOrigin, isPreviewing, controls, loadFailure } = getState();
+      const shouldHideControls = (cause === 'turn' || cause === 'scroll') && controls !== 'pinned';
+      if (cause !== 'layout') pendingDestination = null;
+      setState({
+        position,
+        location,
+        jumpOrigin:
+          jumpOrigin && !isPreviewing
+            ? updateJumpOrigin(sections, jumpOrigin, location)
+            : jumpOrigin,
+        controls: shouldHideControls ? 'hidden' : controls,
+        loadFailure: cause === 'layout' ? loadFailure : null,
+      });
+      trackLocation(cause);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { SectionPosition } from '@tuckleaf/domain/reading';
+import type { ReaderLocation, ReaderSelection, SectionRange } from '@tuckleaf/reader';
+
+/** `pinned` is `all` while the page buttons are in use, when a page turn must not hide them. */
+export type ControlsVisibility = 'hidden' | 'topBar' | 'all' | 'pinned';
+
+/** Where the reader was before a jump. */
+export interface JumpOrigin {
+  position: SectionPosition;
+  /** Where the latest jump landed; `null` until it has. */
+  destination: SectionPosition | null;
+  /** The reader has turned a page or scrolled since the jump. */
+  hasReadOn: boolean;
+}
+
+export interface ReaderState {
+  /** The displayed position, or the opening position until the text is displayed. */
+  position: SectionPosition;
+  location: ReaderLocation | null;
+  jumpOrigin: JumpOrigin | null;
+  /** A passage is being shown, and nothing is saved until the user reads on from it or returns. */
+  isPreviewing: boolean;
+  mark: SectionRange | null;
+  selection: ReaderSelection | null;
+  controls: ControlsVisibility;
+  openSheetName: string | null;
+  loadFailure: { error: unknown } | null;
+}
