@@ -6,6 +6,9 @@ import { updateStoryState } from './story-repository';
 
 type StoryFields = Extract<RecordEdit, { recordType: 'story' }>['fields'];
 
+/** Reverts an edit in one transaction, as a new local edit. */
+export type UndoEdit = () => Promise<void>;
+
 export function recordStoryEdits(
   transaction: Transaction,
   storyIds: readonly string[],

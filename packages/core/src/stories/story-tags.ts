@@ -1,16 +1,8 @@
 import type { StoryMetadata } from '@tuckleaf/domain';
+import { normalizeWarning } from '@tuckleaf/domain/archive';
+import type { TagFacet } from '@tuckleaf/domain/filters';
 
-export type TagKind =
-  | 'author'
-  | 'rating'
-  | 'warning'
-  | 'category'
-  | 'fandom'
-  | 'relationship'
-  | 'character'
-  | 'freeform'
-  | 'series'
-  | 'language';
+export type TagKind = TagFacet;
 
 export interface StoryTag {
   kind: TagKind;
@@ -40,7 +32,7 @@ export function listStoryTags(fields: TagFields): StoryTag[] {
   return [
     ...createTags('author', fields.authors),
     ...createTags('rating', [fields.rating]),
-    ...createTags('warning', fields.warnings),
+    ...createTags('warning', fields.warnings.map(normalizeWarning)),
     ...createTags('category', fields.categories),
     ...createTags('fandom', fields.fandoms),
     ...createTags('relationship', fields.relationships),

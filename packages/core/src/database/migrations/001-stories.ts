@@ -7,6 +7,8 @@ export const STORY_TABLES = [
     source_work_id TEXT UNIQUE,
     title_author_key TEXT,
     title TEXT NOT NULL,
+    sort_title TEXT NOT NULL,
+    fandom_count INTEGER NOT NULL,
     words INTEGER NOT NULL,
     chapters_published INTEGER NOT NULL,
     chapters_total INTEGER,
@@ -27,20 +29,30 @@ export const STORY_TABLES = [
   )`,
   'CREATE INDEX story_by_title_author ON story (title_author_key)',
   'CREATE INDEX story_by_current_version ON story (current_version_id)',
+  // A tag exists while a story has it. `link_count` is its number of `story_tag` rows. Ids are
+  // never reused, so the tags that are missing from the search index have the highest ids.
   `CREATE TABLE tag (
-    id INTEGER PRIMARY KEY,
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
     kind TEXT NOT NULL,
     name TEXT NOT NULL,
+    link_count INTEGER NOT NULL,
     UNIQUE (kind, name)
   )`,
+  'CREATE INDEX tag_by_link_count ON tag (kind, link_count DESC, name COLLATE NOCASE)',
+  // `tag_kind` repeats `tag.kind`, so that one kind of a story's tags is a range of this table.
   `CREATE TABLE story_tag (
     story_key INTEGER NOT NULL REFERENCES story (key) ON DELETE CASCADE,
+    tag_kind TEXT NOT NULL,
     tag_id INTEGER NOT NULL REFERENCES tag (id),
     position INTEGER NOT NULL,
     series_part REAL,
-    PRIMARY KEY (story_key, tag_id)
+    PRIMARY KEY (story_key, tag_kind, tag_id)
   ) WITHOUT ROWID`,
   'CREATE INDEX story_tag_by_tag ON story_tag (tag_id, story_key)',
+  `CREATE TRIGGER story_tag_after_delete AFTER DELETE ON story_tag BEGIN
+    DELETE FROM tag WHERE id = old.tag_id AND link_count = 1;
+    UPDATE tag SET link_count = link_count - 1 WHERE id = old.tag_id;
+  END`,
   `CREATE TABLE personal_tag (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL

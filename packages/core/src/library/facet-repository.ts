@@ -1,0 +1,47 @@
+import type { EnumFacet, Facet } from '@tuckleaf/domain/filters';
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { SqlReader } from '../database/database';
+import { ENUM_FACET_EXPRESSIONS } from './filter-sql';
+import { querySql } from './fragment-sql';
+
+export type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: number };
+
+/** Counts the matching stories for each combination of enum values, in one scan. */
+export function selectEnumCounts(
+  reader: SqlReader,
+  condition: Sql,
+): Promise<EnumCombinationCount[]> {
+  const { status, completion, crossover, userRating } = ENUM_FACET_EXPRESSIONS;
+  return querySql(
+    reader,
+    sql`SELECT ${status} AS status, ${completion} AS completion, ${crossover} AS crossover,
+        ${userRating} AS userRating, count(*) AS storyCount
+      FROM story WHERE ${condition}
+      GROUP BY story.status, is_complete, user_rating, fandom_count`,
+  );
+}
+
+export function selectPersonalTagCounts(
+  reader: SqlReader,
+  condition: Sql,
+): Promise<{ name: string; storyCount: number }[]> {
+  return querySql(
+    reader,
+    sql`SELECT name, coalesce(story_count, 0) AS storyCount FROM personal_tag LEFT JOIN (
+        SELECT personal_tag_id, count(*) AS story_count
+        FROM story JOIN story_personal_tag ON story_id = story.id
+        WHERE ${condition} GROUP BY personal_tag_id
+      ) ON personal_tag_id = personal_tag.id`,
+  );
+}
+
+/** Counts the values that the whole library has for each tag facet and for personal tags. */
+export function selectValueCounts(
+  reader: SqlReader,
+): Promise<{ facet: Facet; valueCount: number }[]> {
+  return reader.query(
+    `SELECT kind AS facet, count(*) AS valueCount FROM tag GROUP BY kind
+     UNION ALL SELECT 'personalTag', count(*) FROM personal_tag`,
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  ENUM_FACET_VALUES,
+  FACETS,
+  getCountingFilter,
+  getValueLabel,
+  isEnumFacet,
+  isTagFacet,
+  matchesSearchText,
+  sortByName,
+  type EnumFacet,
+  type Facet,
+  type FacetCount,
+  type StoryQuery,
+} from '@tuckleaf/domain/filters';
+
+import type { RecordContext } from '../context';
+import type { SqlReader } from '../database/database';
+import { selectEnumCounts, selectPersonalTagCounts, selectValueCounts } from './facet-repository';
+import { buildStoryCondition } from './filter-sql';
+import type { Sql } from './fragment-sql';
+import { prepareSearch } from './search-index';
+import { selectTagCounts } from './tag-count-repository';
+
+export interface FacetCountRequest {
+  query: StoryQuery;
+  /** The most values to return for each facet. An enum facet always returns all of its values. */
+  limit: number;
+  /** Defaults to every facet. */
+  facets?: readonly Facet[];
+  /** Keeps only the values whose name matches this search text. */
+  nameText?: string;
+}
+
+async function countEnumValues(reader: SqlReader, condition: Sql, facets: EnumFacet[]) {
+  if (facets.length === 0) return [];
+  const rows = await selectEnumCounts(reader, condition);
+  return facets.flatMap((facet) =>
+    ENUM_FACET_VALUES[facet].map((value): FacetCount => {
+      const valueRows = rows.filter((row) => row[facet] === value);
+      return { facet, value, storyCount: valueRows.reduce((sum, row) => sum + row.storyCount, 0) };
+    }),
+  );
+}
+
+async function countPersonalTags(reader: SqlReader, condition: Sql): Promise<FacetCount[]> {
+  return sortByName(await selectPersonalTagCounts(reader, condition))
+    .sort((left, right) => right.storyCount - left.storyCount)
+    .map(({ name, storyCount }) => ({ facet: 'personalTag', value: name, storyCount }));
+}
+
+/** Counts the values of `facets` among exactly the stories that match `query`. */
+export async function countFacetValues(
+  context: RecordContext,
+  { query, limit, facets = FACETS, nameText = '' }: FacetCountRequest,
+): Promise<FacetCount[]> {
+  await prepareSearch(context, query.searchText, nameText);
+  const { database } = context;
+  const condition = buildStoryCondition(query);
+  const tagFacets = facets.filter(isTagFacet);
+  const matchesName = (count: FacetCount) =>
+    nameText === '' || matchesSearchText(getValueLabel(count), nameText);
+
+  const [tagCounts, enumCounts, personalTagCounts] = await Promise.all([
+    tagFacets.length > 0
+      ? selectTagCounts(database, { facets: tagFacets, condition, nameText, limit })
+      : [],
+    countEnumValues(database, condition, facets.filter(isEnumFacet)),
+    facets.includes('personalTag') ? countPersonalTags(database, condition) : [],
+  ]);
+  return [
+    ...tagCounts,
+    ...enumCounts.filter(matchesName),
+    ...personalTagCounts.filter(matchesName).slice(0, limit),
+  ];
+}
+
+/**
+ * Returns the counts to show beside a filter's values, grouped by facet. Within a facet the most
+ * frequent value comes first, and a value that no matching story has counts zero.
+ */
+export async function listFacetCounts(
+  context: RecordContext,
+  request: FacetCountRequest,
+): Promise<FacetCount[]> {
+  const { query, facets = FACETS } = request;
+  const facetsByFilter = new Map<StoryQuery['filter'], Facet[]>();
+  for (const facet of facets) {
+    const filter = getCountingFilter(query.filter, facet);
+    facetsByFilter.set(filter, [...(facetsByFilter.get(filter) ?? []), facet]);
+  }
+  const counts = await Promise.all(
+    [...facetsByFilter].map(([filter, filterFacets]) =>
+      countFacetValues(context, { ...request, query: { ...query, filter }, facets: filterFacets }),
+    ),
+  );
+  const allCounts = counts.flat();
+  return facets.flatMap((facet) => allCounts.filter((count) => count.facet === facet));
+}
+
+/** Returns the number of values in the whole library, for each facet that is not an enum. */
+export async function getFacetSizes(
+  context: RecordContext,
+): Promise<Partial<Record<Facet, number>>> {
+  const rows = await selectValueCounts(context.database);
+  return Object.fromEntries(rows.map((row) => [row.facet, row.valueCount]));
+}

@@ -1,0 +1,8 @@
+export { getFacetSizes, listFacetCounts, type FacetCountRequest } from './facets';
+export { buildStoryCondition } from './filter-sql';
+export * from './groups';
+export * from './record-edits';
+export { updateSearchIndex } from './search-index';
+export { querySql, type Sql } from './fragment-sql';
+export * from './stories';
+export type { StoryCursor, StoryPage, StorySummary } from './summary-repository';

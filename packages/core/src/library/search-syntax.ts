@@ -1,0 +1,36 @@
+import { tokenizeSearchText } from '@tuckleaf/domain/filters';
+
+/** The most tokens between the two names of a ship, as from `ann` to `ray` in `Ann Lee/Bo Ray`. */
+const SHIP_DISTANCE = 3;
+/** Padding tokens that keep a phrase or a ship from matching across two fields. */
+const FIELD_SEPARATOR = ` ${'\u{e000} '.repeat(SHIP_DISTANCE)}`;
+/** Two names around one slash. A one-letter name is a category such as `F/M`, matched as typed. */
+const SHIP_TERM = /^([^/ ]{2,}) \/ ([^/ ]*)$/;
+
+/** Returns the text to index for the separate `fields` of one story. */
+export function buildSearchDocument(fields: readonly string[]): string {
+  return tokenizeSearchText(fields.join(FIELD_SEPARATOR));
+}
+
+function buildPrefixPhrase(tokens: string): string {
+  return `"${tokens.replaceAll('"', '""')}"*`;
+}
+
+function buildTermExpression(tokens: string): string {
+  const [, firstName, secondName] = SHIP_TERM.exec(tokens) ?? [];
+  if (firstName === undefined) return buildPrefixPhrase(tokens);
+  const phrases = secondName ? [firstName, '/', secondName] : [firstName, '/'];
+  return `NEAR(${phrases.map(buildPrefixPhrase).join(' ')}, ${SHIP_DISTANCE})`;
+}
+
+/**
+ * Builds the FTS5 expression that requires every whitespace-separated term of `searchText`, each
+ * quoted so that none is an operator. Returns `null` if `searchText` has no term.
+ */
+export function buildMatchExpression(searchText: string): string | null {
+  const terms = searchText
+    .split(/\s+/)
+    .map(tokenizeSearchText)
+    .filter((tokens) => tokens.trim() !== '');
+  return terms.length === 0 ? null : [...new Set(terms)].map(buildTermExpression).join(' ');
+}

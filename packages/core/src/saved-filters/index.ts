@@ -1,0 +1,2 @@
+export * from './saved-filter-repository';
+export * from './saved-filters';
