@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'entities',
   'jose',
   'p-limit',
+  'sql-template-tag',
   'standard-navigation',
   'uuid',
   'yocto-queue',

@@ -1,5 +1,4 @@
 import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
-import wasmUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm?url';
 import type { SqlValue } from '@tuckleaf/core';
 import { expose } from 'comlink';
 
@@ -16,7 +15,7 @@ const sqliteWorker = {
   async openDatabase(name: string): Promise<void> {
     // A pool has one user at a time, and SQLite tries to delete a pool that it fails to open.
     await acquireLock(name);
-    const sqlite = await initSqlite({ locateFile: () => wasmUrl });
+    const sqlite = await initSqlite();
     const pool = await sqlite.installOpfsSAHPoolVfs({ name });
     database = new pool.OpfsSAHPoolDb('/main.sqlite');
     // The pool has no shared memory, so write-ahead logging requires exclusive locking.

@@ -1,5 +1,5 @@
 import type { SystemLog } from '../stand-ins/system-actions';
-import type { SystemSettings } from '../stand-ins/system-state';
+import type { SystemSettings } from '../../src/platform/system-settings';
 import type { DirectoryName } from './phone/shared-storage';
 
 /** What the shell and the end-to-end tests can do to a simulated device, from outside the app. */

@@ -3,7 +3,7 @@ import type { CoreContext } from '@tuckleaf/core';
 import { importPaths } from '@tuckleaf/core/dev/import-paths';
 import { createNodeContext } from '@tuckleaf/core/dev/node-context';
 
-import type { SystemSettings } from '../../dev/stand-ins/system-state';
+import type { SystemSettings } from '../../src/platform/system-settings';
 import { App } from '../../src/App';
 import { createTestDevice, type TestDevice } from './test-device';
 import type { TestFile } from './test-files';
@@ -18,7 +18,8 @@ interface RenderAppOptions {
 
 async function launchApp(device: TestDevice) {
   device.systemLog.isSplashScreenVisible = true;
-  const view = render(<App platform={device.platform} />);
+  // Each launch gets a platform object of its own, as each process does.
+  const view = render(<App platform={{ ...device.platform }} />);
   await waitFor(() => expect(device.systemLog.isSplashScreenVisible).toBe(false));
   return view;
 }

@@ -12,10 +12,10 @@ import {
 import { openSqliteConnection } from '@tuckleaf/core/dev/sqlite-connection';
 
 import { createFakeReaderHost } from '../../dev/reader-host/fake-reader-host';
+import { createIncomingFileQueue } from '../../dev/stand-ins/incoming-files';
 import { createFakeSystemActions } from '../../dev/stand-ins/system-actions';
-import { createFakeSystemState, createSystemSettings } from '../../dev/stand-ins/system-state';
+import { observeSystemSettings, createSystemSettings } from '../../src/platform/system-settings';
 import type { AppPlatform } from '../../src/platform/app-platform';
-import { createIncomingFileQueue } from '../../src/platform/incoming-file-queue';
 import type { KeyValueStore } from '../../src/platform/ports';
 import { readTestFile, type TestFile } from './test-files';
 
@@ -72,7 +72,7 @@ export function createTestDevice(overrides: Partial<AppPlatform> = {}) {
     documentPicker,
     incomingFiles,
     keyValueStore: createMemoryKeyValueStore(),
-    systemState: createFakeSystemState(settings),
+    systemState: observeSystemSettings(settings),
     systemActions,
     readerHost,
     ...overrides,

@@ -2,10 +2,10 @@ import { systemClock, type SqlConnection } from '@tuckleaf/core';
 import { openWasmConnection } from '@tuckleaf/sqlite-wasm';
 
 import type { AppPlatform } from '../../../src/platform/app-platform';
-import { createIncomingFileQueue } from '../../../src/platform/incoming-file-queue';
 import { createIframeReaderHost } from '../../reader-host/iframe-reader-host';
+import { createIncomingFileQueue } from '../../stand-ins/incoming-files';
 import { createFakeSystemActions } from '../../stand-ins/system-actions';
-import { createFakeSystemState } from '../../stand-ins/system-state';
+import { observeSystemSettings } from '../../../src/platform/system-settings';
 import type { DeviceControls } from '../device-controls';
 import { createBrowserDocumentPicker } from './document-picker';
 import { openFileDatabase } from './file-database';
@@ -39,7 +39,7 @@ export async function createDevice(deviceName: string) {
     documentPicker: createBrowserDocumentPicker(files, sharedStorage),
     incomingFiles,
     keyValueStore: createBrowserKeyValueStore(`${deviceId}/app`),
-    systemState: createFakeSystemState(settings),
+    systemState: observeSystemSettings(settings),
     systemActions,
     readerHost: await createIframeReaderHost(),
   };

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../../../src/platform/ports';
-import { createSystemSettings, type SystemSettings } from '../../stand-ins/system-state';
+import { createSystemSettings, type SystemSettings } from '../../../src/platform/system-settings';
 
 const OVERRIDES_KEY = 'setting-overrides';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { SystemSettings } from '../../stand-ins/system-state';
+import type { SystemSettings } from '../../../src/platform/system-settings';
 import type { DeviceControls } from '../device-controls';
 
 const TOGGLES = [

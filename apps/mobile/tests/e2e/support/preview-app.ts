@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DirectoryName } from '../../../dev/preview/phone/shared-storage';
-import type { SystemSettings } from '../../../dev/stand-ins/system-state';
+import type { SystemSettings } from '../../../src/platform/system-settings';
 import { DEMO_STORIES, readTestFile, type TestFile } from '../../support/test-files';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];

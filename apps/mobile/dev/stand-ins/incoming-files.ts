@@ -1,6 +1,6 @@
 import type { ExternalFile } from '@tuckleaf/core';
 
-import type { IncomingFiles } from './ports';
+import type { IncomingFiles } from '../../src/platform/ports';
 
 export interface IncomingFileQueue extends IncomingFiles {
   addFile: (file: ExternalFile) => void;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SystemState } from '../../src/platform/ports';
+import type { SystemState } from './ports';
 
 export type SystemSettings = {
   [Name in keyof SystemState]: ReturnType<SystemState[Name]['getValue']>;
@@ -18,8 +18,8 @@ export function createSystemSettings(overrides: Partial<SystemSettings> = {}) {
   return createStore<SystemSettings>(() => ({ ...DEFAULT_SETTINGS, ...overrides }));
 }
 
-/** Presents `settings`, which a test or a preview control changes, as the system's state. */
-export function createFakeSystemState(settings: StoreApi<SystemSettings>): SystemState {
+/** Presents each field of `settings` as an observable that reports only its own changes. */
+export function observeSystemSettings(settings: StoreApi<SystemSettings>): SystemState {
   function observeSetting<Name extends keyof SystemSettings>(name: Name) {
     return {
       getValue: () => settings.getState()[name],

@@ -1,0 +1,41 @@
+import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { systemClock } from '@tuckleaf/core';
+import { Platform } from 'react-native';
+import { getUniqueId } from 'react-native-device-info';
+
+import type { AppPlatform } from '../platform/app-platform';
+import { androidStorage } from './files/android-storage';
+import { createDirectoryScanner, createDirectoryWriter } from './files/directories';
+import { createDocumentPicker } from './files/document-picker';
+import { createNativeFileStore } from './files/file-store';
+import { createIncomingFiles } from './files/incoming-files';
+import { iosStorage } from './files/ios-storage';
+import { createNativeKeyValueStore } from './key-value-store';
+import { readerHost } from './reader-host';
+import { openNativeSqlConnection } from './sql-connection';
+import { systemActions } from './system-actions';
+import { createNativeSystemState } from './system-state';
+
+/** Android's backup rules, in android/app/src/main/res/xml, name this directory. */
+const LIBRARY_DIRECTORY = `${DocumentDirectoryPath}/library`;
+const CACHE_DIRECTORY = `${CachesDirectoryPath}/tuckleaf`;
+
+export function createNativePlatform(): AppPlatform {
+  const externalStorage = Platform.OS === 'ios' ? iosStorage : androidStorage;
+
+  return {
+    openSqlConnection: () => openNativeSqlConnection(`${LIBRARY_DIRECTORY}/database`),
+    getDeviceId: getUniqueId,
+    clock: systemClock,
+    libraryFiles: createNativeFileStore(LIBRARY_DIRECTORY, externalStorage),
+    cacheFiles: createNativeFileStore(CACHE_DIRECTORY, externalStorage),
+    directoryScanner: createDirectoryScanner(externalStorage),
+    directoryWriter: createDirectoryWriter(externalStorage),
+    documentPicker: createDocumentPicker(externalStorage),
+    incomingFiles: createIncomingFiles(externalStorage),
+    keyValueStore: createNativeKeyValueStore(),
+    systemState: createNativeSystemState(),
+    systemActions,
+    readerHost,
+  };
+}

@@ -1,0 +1,65 @@
+import { releaseLongTermAccess } from '@react-native-documents/picker';
+import { FileError } from '@tuckleaf/core';
+import { AndroidScoped, FileSystem } from 'react-native-file-access';
+
+import type { ExternalStorage } from './external-storage';
+import { getLastSegment } from './file-uri';
+
+const isContentUri = (uri: string) => uri.startsWith('content://');
+
+/** The Storage Access Framework: files and directories are `content://` URIs. */
+export const androidStorage: ExternalStorage = {
+  pickOptions: { mode: 'open', requestLongTermAccess: true },
+
+  async describePickedDirectory({ uri }) {
+    return { uri, name: (await FileSystem.stat(uri)).filename };
+  },
+
+  async receiveFile(uri) {
+    if (!isContentUri(uri)) return null;
+    // A provider can serve a file's content and still refuse to describe it. An unknown size is 0.
+    const stats = await FileSystem.stat(uri).catch(() => null);
+    return {
+      uri,
+      name: stats?.filename ?? getLastSegment(uri),
+      size: stats?.size || null,
+      directoryUri: null,
+    };
+  },
+
+  async listEntries(directoryUri, subdirectoryUri) {
+    const entries = await FileSystem.statDir(subdirectoryUri ?? directoryUri);
+    // DocumentFile.listFiles swallows a SecurityException and returns no entries.
+    if (entries.length === 0 && !(await FileSystem.exists(directoryUri))) {
+      throw new FileError('accessLost', `No access to ${directoryUri}`);
+    }
+    return (
+      entries
+        // A file that is deleted during the listing has a null name.
+        .filter(({ filename }) => Boolean(filename))
+        .map((entry) => ({
+          uri: entry.path,
+          name: entry.filename,
+          isDirectory: entry.type === 'directory',
+          size: entry.size,
+          modifiedAt: entry.lastModified,
+        }))
+    );
+  },
+
+  async copyFile({ uri, directoryUri }, destinationPath) {
+    await FileSystem.cp(uri, destinationPath);
+    // Android caps an app's persisted grants and drops the oldest, often the watched directory's.
+    if (directoryUri === null && isContentUri(uri)) await releaseLongTermAccess([uri]);
+  },
+
+  createFile(directoryUri, fileName, sourceUri) {
+    // `appendPath` encodes the name once, and the library's native side decodes it twice.
+    return FileSystem.cp(
+      sourceUri,
+      AndroidScoped.appendPath(directoryUri, encodeURIComponent(fileName)),
+    );
+  },
+
+  removeFile: (file) => FileSystem.unlink(file.uri),
+};

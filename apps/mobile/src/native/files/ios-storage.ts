@@ -1,0 +1,78 @@
+import {
+  DocumentDirectoryPath,
+  moveFile,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import { FileError, type ExternalFile } from '@tuckleaf/core';
+import { v4 as createUuid } from 'uuid';
+
+import { getCoordinatedFiles } from '../specs/NativeCoordinatedFiles';
+import type { ExternalStorage } from './external-storage';
+import { decodeFileUri, encodeFileUri, getLastSegment, isFileUri } from './file-uri';
+import { getFileSize, listDirectory } from './local-files';
+
+/** A file that is only in iCloud can be listed as `.Name.epub.icloud`. */
+const ICLOUD_PLACEHOLDER = /^\.(.+)\.icloud$/;
+
+async function openDirectory(bookmark: string): Promise<string> {
+  try {
+    return await getCoordinatedFiles().openBookmark(bookmark);
+  } catch (cause) {
+    throw new FileError('accessLost', "The directory's bookmark no longer resolves", { cause });
+  }
+}
+
+async function resolvePath({ uri, directoryUri }: ExternalFile): Promise<string> {
+  return directoryUri === null ? decodeFileUri(uri) : (await openDirectory(directoryUri)) + uri;
+}
+
+/** iOS copies an opened file to the app's Inbox and never removes it, but it does purge `tmp`. */
+async function moveOutOfInbox(path: string): Promise<string> {
+  if (!path.includes(`${DocumentDirectoryPath}/Inbox/`)) return path;
+  const temporaryPath = `${TemporaryDirectoryPath}/${createUuid()}`;
+  return moveFile(path, temporaryPath).then(
+    () => temporaryPath,
+    () => path,
+  );
+}
+
+/**
+ * A directory's URI is its bookmark, because its path can change between launches. A file in it has
+ * the path below it as its URI, with a leading slash. Any other file has a `file://` URI.
+ */
+export const iosStorage: ExternalStorage = {
+  // The system downloads the file if needed, and gives the app a copy in `tmp`.
+  pickOptions: { mode: 'import' },
+
+  describePickedDirectory: ({ uri, bookmark }) =>
+    Promise.resolve({ uri: bookmark, name: getLastSegment(uri) }),
+
+  async receiveFile(url) {
+    if (!isFileUri(url)) return null;
+    const path = await moveOutOfInbox(decodeFileUri(url));
+    const size = await getFileSize(path).catch(() => null);
+    return { uri: encodeFileUri(path), name: getLastSegment(url), size, directoryUri: null };
+  },
+
+  async listEntries(directoryUri, subdirectoryUri) {
+    const parentUri = subdirectoryUri ?? '';
+    const entries = await listDirectory((await openDirectory(directoryUri)) + parentUri);
+    return entries.map((entry) => {
+      const name = entry.name.replace(ICLOUD_PLACEHOLDER, '$1');
+      return { ...entry, name, uri: `${parentUri}/${name}` };
+    });
+  },
+
+  async copyFile(source, destinationPath) {
+    await getCoordinatedFiles().duplicateFile(await resolvePath(source), destinationPath);
+  },
+
+  async createFile(directoryUri, fileName, sourceUri) {
+    const destinationPath = `${await openDirectory(directoryUri)}/${fileName}`;
+    await getCoordinatedFiles().duplicateFile(decodeFileUri(sourceUri), destinationPath);
+  },
+
+  async removeFile(file) {
+    await getCoordinatedFiles().removeFile(await resolvePath(file));
+  },
+};
