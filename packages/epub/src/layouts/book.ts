@@ -1,7 +1,7 @@
 import type { StoryMetadata, TimeSlicer } from '@tuckleaf/domain';
 import type { Document } from 'domhandler';
 
-import type { SectionSource } from '../outline';
+import type { DocumentPart, SectionSource } from '../outline';
 import { findBodyOffset, type DocumentStore } from '../package/document-store';
 import { parseTree } from '../package/dom';
 import type { Navigation } from '../package/navigation';
@@ -40,4 +40,11 @@ export async function findFrontPage(
     return { path, tree: await parseTree(source.slice(findBodyOffset(source)), slicer) };
   }
   return null;
+}
+
+export async function readPart(
+  book: Book,
+  { path, startOffset, endOffset }: DocumentPart,
+): Promise<string> {
+  return (await book.documents.readDocument(path, book.slicer)).slice(startOffset, endOffset);
 }

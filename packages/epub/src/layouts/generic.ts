@@ -1,5 +1,6 @@
 import { normalizeLanguage } from '@tuckleaf/domain/archive';
 
+import type { SectionSource } from '../outline';
 import {
   getDescription,
   getEventDate,
@@ -11,7 +12,7 @@ import {
   listValues,
 } from '../package/package-metadata';
 import { countWords, extractText } from '../text';
-import type { Book, BookContent } from './book';
+import { readPart, type Book, type BookContent } from './book';
 import {
   createSections,
   findMatterTitle,
@@ -24,22 +25,26 @@ import { readSubjectTags } from './stated-values';
 
 const MAX_DIVIDER_LENGTH = 4_000;
 const MAX_DIVIDER_WORDS = 20;
+const HEADING_PATTERN = /<h[1-6]\b[^]*?<\/h[1-6]>/gi;
+const IMAGE_PATTERN = /<(?:img|image)\b/i;
 /** An unlisted document before the first entry is front matter only up to this size. */
 const MAX_UNLISTED_MATTER_BYTES = 16 * 1024;
 /** The archive's first subject, which remains when a tool has removed the preface. */
 const ARCHIVE_SUBJECT = 'Fanworks';
 
 /** Whether `range` is only the title of a part of the book, or of the book itself. */
-async function isDivider(book: Book, { entry, parts }: SpineRange): Promise<boolean> {
-  if (!entry?.hasChildren || parts.length > 1) return false;
-  const [{ path, startOffset, endOffset }] = parts;
-  const source = (await book.documents.readDocument(path, book.slicer)).slice(
-    startOffset,
-    endOffset,
-  );
-  return (
-    source.length <= MAX_DIVIDER_LENGTH && countWords(extractText(source)) <= MAX_DIVIDER_WORDS
-  );
+async function isDivider(book: Book, range: SpineRange): Promise<boolean> {
+  const [part, ...otherParts] = range.parts;
+  const isLongDocument = book.documents.zip.getSize(part.path) > MAX_DIVIDER_LENGTH;
+  const isWholeDocument = part.startOffset === undefined && part.endOffset === undefined;
+  if (otherParts.length > 0 || (isWholeDocument && isLongDocument) || !isChapter(book, range)) {
+    return false;
+  }
+  const source = await readPart(book, part);
+  if (source.length > MAX_DIVIDER_LENGTH) return false;
+  const text = extractText(source.replace(HEADING_PATTERN, ''));
+  if (range.entry?.hasChildren) return countWords(text) <= MAX_DIVIDER_WORDS;
+  return text === '' && !IMAGE_PATTERN.test(source);
 }
 
 /** Divides the spine at the table of contents, and joins each divider to the chapter after it. */
@@ -67,14 +72,18 @@ function isChapter(book: Book, range: SpineRange): boolean {
   return (endOffset ?? book.documents.zip.getSize(path)) > MAX_UNLISTED_MATTER_BYTES;
 }
 
-/** Reads any EPUB 2 or 3 from its package document and its table of contents. */
-export async function readGenericLayout(book: Book): Promise<BookContent> {
-  const elements = book.metadataElements;
+export async function createGenericSections(book: Book): Promise<SectionSource[]> {
   const spinePaths = new Set(book.spinePaths);
   const hasToc = book.tocEntries.some(({ path }) => spinePaths.has(path));
   const ranges = await (hasToc ? splitSpineByEntry(book) : splitSpineByDocument(book));
   // A book that seems to be all front matter is a book whose chapters have unusual names.
   const hasChapter = ranges.some((range) => isChapter(book, range));
+  return createSections(book, ranges, 'generic', (range) => !hasChapter || isChapter(book, range));
+}
+
+/** Reads any EPUB 2 or 3 from its package document and its table of contents. */
+export async function readGenericLayout(book: Book): Promise<BookContent> {
+  const elements = book.metadataElements;
   const series = listSeries(elements);
 
   return {
@@ -90,11 +99,6 @@ export async function readGenericLayout(book: Book): Promise<BookContent> {
         listValues(elements, 'subject').filter((name) => name !== ARCHIVE_SUBJECT),
       ),
     },
-    sections: await createSections(
-      book,
-      ranges,
-      'generic',
-      (range) => !hasChapter || isChapter(book, range),
-    ),
+    sections: await createGenericSections(book),
   };
 }

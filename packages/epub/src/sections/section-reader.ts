@@ -7,6 +7,7 @@ import { Sanitizer } from '../text/sanitizer';
 import { createChunkTokenizer } from '../text/tokenize';
 import { collapseWhitespace } from '../text/whitespace';
 import { hasScheme } from '../zip/paths';
+import { removeRedundantClasses } from './calibre-classes';
 import { getDeclaredDirection } from './direction';
 import { getImageMediaType } from './images';
 import { rewriteLink, type DocumentAnchor } from './links';
@@ -44,9 +45,14 @@ export class SectionReader {
       declaredDirection ??= getDeclaredDirection(
         source.slice(0, source.indexOf('>', bodyOffset) + 1),
       );
+      const getFormat = await this.stylesheets.loadResolver(
+        path,
+        source.slice(0, bodyOffset),
+        slicer,
+      );
       const sanitizer = new Sanitizer(writer, {
         getRole: createRoleClassifier(section.template),
-        getFormat: await this.stylesheets.loadResolver(path, source.slice(0, bodyOffset), slicer),
+        getFormat,
         rewriteLink(href) {
           const rewrittenHref = rewriteLink(zip, path, href);
           if (rewrittenHref !== null) hrefs.add(rewrittenHref);
@@ -60,7 +66,10 @@ export class SectionReader {
 
       if (startOffset === undefined) writer.recordAnchor('');
       const body = source.slice(startOffset ?? bodyOffset, endOffset);
-      const tokenizeChunk = createChunkTokenizer(body, sanitizer);
+      const tokenizeChunk = createChunkTokenizer(
+        removeRedundantClasses(body, getFormat),
+        sanitizer,
+      );
       while (tokenizeChunk()) if (slicer.isExpired()) await slicer.yieldIfExpired();
       sanitizer.endDocument();
 

@@ -3,6 +3,7 @@ import { HEADING_TAGS } from '../text/elements';
 import { hasClass, type RoleClassifier } from '../text/roles';
 import type { Attributes } from '../text/tokenize';
 
+const MAX_HEADING_COUNT = 3;
 const FANFICFARE_NOTES_CLASSES = ['fff_chapter_notes', 'fff_head_notes', 'fff_foot_notes'];
 
 /** The first heading names the chapter. Any later one is the author's. */
@@ -10,9 +11,15 @@ const getTitledRole: RoleClassifier = ({ name, isBeforeText, isBeforeTitle }) =>
   isBeforeText && isBeforeTitle && HEADING_TAGS.has(name) ? 'title' : null;
 
 /** The headings before the text are the chapter's number, title and subtitle. */
-const getGenericRole: RoleClassifier = (element) =>
-  getTitledRole(element) ??
-  (element.isBeforeText && HEADING_TAGS.has(element.name) ? 'heading' : null);
+function createGenericClassifier(): RoleClassifier {
+  let headingCount = 0;
+
+  return (element) => {
+    if (!element.isBeforeText || !HEADING_TAGS.has(element.name)) return null;
+    headingCount += 1;
+    return getTitledRole(element) ?? (headingCount <= MAX_HEADING_COUNT ? 'heading' : null);
+  };
+}
 
 const getFanFicFareRole: RoleClassifier = (element) => {
   const { name, attributes, parentAttributes } = element;
@@ -55,6 +62,6 @@ export function createRoleClassifier(template: TemplateName): RoleClassifier {
     case 'titled':
       return getTitledRole;
     case 'generic':
-      return getGenericRole;
+      return createGenericClassifier();
   }
 }

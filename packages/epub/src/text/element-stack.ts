@@ -101,7 +101,7 @@ export class ElementStack {
       const hadBlankLine = isBlock && this.lines.endBlock();
       // A link target and a table cell are kept even when they are empty.
       if ((anchor || tag === 'td' || tag === 'th') && !isContinued) {
-        if (isBlock) this.writer.splitIfFull(false);
+        this.writer.splitIfFull(false);
         this.writer.writeStartTags();
       }
       this.writer.closeElement();
@@ -123,7 +123,7 @@ export class ElementStack {
 
     let block = this.current;
     while (!block.isBlock && block.parent) block = block.parent;
-    if (block.tag === 'p' || (tag !== 'div' && HEADING_TAGS.has(block.tag))) this.close(block);
+    if (block.tag === 'p' || HEADING_TAGS.has(block.tag)) this.close(block);
 
     const siblingTags = SIBLING_ITEM_TAGS.get(tag);
     if (siblingTags) {

@@ -5,18 +5,15 @@ const MULTIPLIER = 0x9e3779b1;
 const encoder = new TextEncoder();
 
 /**
- * A 64-bit hash that detects an edit of a text. It is not cryptographic. It consumes four bytes in
- * each step, which makes it several times faster than a CRC without a JIT compiler. Hashes are
- * stored, so the algorithm must not change.
+ * A hash that detects an edit of a text. It is not cryptographic. It consumes four bytes in each
+ * step, which makes it several times faster than a CRC without a JIT compiler. Hashes are stored,
+ * so the algorithm must not change.
  */
 export class TextHasher {
   private offset = 0;
   private state = OFFSET_BASIS;
-  private stateSum: number;
 
-  constructor(private readonly text: string) {
-    this.stateSum = text.length;
-  }
+  constructor(private readonly text: string) {}
 
   /** Consumes the next slice of the text. Returns `false` when none is left. */
   consumeSlice(): boolean {
@@ -27,14 +24,12 @@ export class TextHasher {
     const words = new Int32Array(wordCount);
     new Uint8Array(words.buffer).set(bytes);
 
-    let { state, stateSum } = this;
+    const { imul } = Math;
+    let { state } = this;
     for (let index = 0; index < wordCount; index += 1) {
-      state = Math.imul(state ^ (words[index] ?? 0), MULTIPLIER);
-      state ^= state >>> 15;
-      stateSum = (stateSum + state) | 0;
+      state = imul(state ^ (state >>> 15) ^ (words[index] ?? 0), MULTIPLIER);
     }
     this.state = state;
-    this.stateSum = stateSum;
     this.offset += SLICE_LENGTH;
     return true;
   }
@@ -42,9 +37,7 @@ export class TextHasher {
   /** Consumes the rest of the text and returns its hash. */
   getDigest(): string {
     while (this.consumeSlice());
-    return [this.state, this.stateSum]
-      .map((half) => (half >>> 0).toString(16).padStart(8, '0'))
-      .join('');
+    return `${this.text.length.toString(16)}-${(this.state >>> 0).toString(16)}`;
   }
 }
 
