@@ -1,4 +1,8 @@
+import iconUrl from '@tuckleaf/theme/assets/icon-32.png';
+
 const DESKTOP_QUERY = '(min-width: 900px) and (min-height: 500px)';
+
+document.querySelector('link[rel=icon]')?.setAttribute('href', iconUrl);
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no #root element');
