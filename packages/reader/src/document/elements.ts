@@ -4,6 +4,8 @@ function getElement(selector: string): HTMLElement {
   return element;
 }
 
+/** Holds `sheet` and the layers of a page turn. It receives taps while `sheet` is clipped. */
+export const screenRoot = getElement('.screen');
 /** The whole page, insets included. */
 export const sheet = getElement('.sheet');
 /** The part of `sheet` between the top and bottom insets. It scrolls in scroll mode. */

@@ -14,9 +14,11 @@
     <!-- STYLE -->
   </head>
   <body>
-    <main class="sheet">
-      <div class="text-area"><div class="flow"></div></div>
-    </main>
+    <div class="screen">
+      <main class="sheet">
+        <div class="text-area"><div class="flow"></div></div>
+      </main>
+    </div>
     <!-- SCRIPT -->
   </body>
 </html>

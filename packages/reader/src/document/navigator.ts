@@ -4,6 +4,7 @@ import { postEvent } from './channel';
 import {
   findPointAtElement,
   findPointAtOffset,
+  getEndPoint,
   getStartPoint,
   getTextPosition,
   type Point,
@@ -64,7 +65,12 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
     const view = await loadView(address);
     const targets = Array.from(view.element.querySelectorAll<HTMLElement>('[data-anchor]'));
     const target = targets.find((element) => element.dataset.anchor === anchorName);
-    await jumpTo(target ? findPointAtElement(view, target) : getStartPoint(view));
+    const point = target ? findPointAtElement(view, target) : getStartPoint(view);
+    if (point) return jumpTo(point);
+    // An empty target at the end of a segment stands for the content that follows it.
+    const segmentIndex = address.segmentIndex + 1;
+    if (segmentIndex === view.segmentCount) return jumpTo(getEndPoint(view));
+    return jumpTo(getStartPoint(await loadView({ ...address, segmentIndex })));
   }
 
   return {

@@ -47,11 +47,11 @@ export function findPointAtOffset(view: SegmentView, textOffset: number): Point 
   return createPoint(view, contentOffset, Math.min(textOffset, view.endOffset));
 }
 
-export function findPointAtElement(view: SegmentView, element: Element): Point {
+export function findPointAtElement(view: SegmentView, element: Element): Point | null {
   const run = view.runs.find(
     ({ node }) => !(element.compareDocumentPosition(node) & Node.DOCUMENT_POSITION_PRECEDING),
   );
-  return run ? getPointInRun(view, run, 0) : getEndPoint(view);
+  return run ? getPointInRun(view, run, 0) : null;
 }
 
 /** Finds the first content of the mounted `view` whose center is below `clientY`. */

@@ -1,5 +1,5 @@
 import { postEvent } from '../channel';
-import { sheet } from '../elements';
+import { screenRoot } from '../elements';
 import { clearSelection, getSelectedDomRange, getVisibleBounds } from './selection';
 
 /** The width of each page-turning zone, as a fraction of the screen's. */
@@ -48,11 +48,11 @@ function handlePagePress(target: Element, xRatio: number, handlers: TapHandlers)
 export function watchTaps(handlers: TapHandlers): void {
   let hadSelection = false;
 
-  sheet.addEventListener('pointerdown', () => {
+  screenRoot.addEventListener('pointerdown', () => {
     hadSelection = getSelectedDomRange() !== null;
   });
 
-  sheet.addEventListener('click', (event) => {
+  screenRoot.addEventListener('click', (event) => {
     // Nothing in a story may navigate or submit, even if it were to get past the sanitiser.
     event.preventDefault();
     const { target } = event;
@@ -65,7 +65,7 @@ export function watchTaps(handlers: TapHandlers): void {
     handlePagePress(target, event.clientX / window.innerWidth, handlers);
   });
 
-  sheet.addEventListener('keydown', ({ key, target }) => {
+  screenRoot.addEventListener('keydown', ({ key, target }) => {
     if (key === 'Enter' && target instanceof HTMLAnchorElement) target.click();
   });
 }

@@ -1,5 +1,5 @@
 import type { TurnDirection } from '../../positions';
-import { createDiv, sheet } from '../elements';
+import { createDiv, screenRoot, sheet } from '../elements';
 import { copySheet, type Transition } from './transition';
 
 /** The fold's angle from the vertical, in radians, when the page is lifted by a corner. */
@@ -53,7 +53,7 @@ export function startCurl(
   back.append(isForward ? originCopy.cloneNode(true) : copySheet(), shading);
   flap.append(back);
   front.classList.add('curl-front');
-  document.body.append(originCopy, shadow, flap);
+  screenRoot.append(originCopy, shadow, flap);
 
   return {
     draw(progress, gripRatio) {

@@ -1,5 +1,5 @@
 import { listMountedViews } from '../content/segment-store';
-import { createDiv, flow, textArea } from '../elements';
+import { createDiv, flow, screenRoot, textArea } from '../elements';
 
 /** The visual change between a copy of the origin page and the live sheet with the target page. */
 export interface Transition {
@@ -24,7 +24,7 @@ export function copySheet(): HTMLElement {
 
 export function startFade(originCopy: HTMLElement): Transition {
   originCopy.classList.add('fading');
-  document.body.append(originCopy);
+  screenRoot.append(originCopy);
   return {
     draw: (progress) => originCopy.style.setProperty('opacity', String(1 - progress)),
     remove: () => originCopy.remove(),

@@ -33,8 +33,14 @@ hr {
   border-top: 2px solid var(--muted);
 }
 
+/* The markup keeps no space before an image in a line of text. */
+img,
+[data-remote-image] {
+  max-width: calc(100% - 0.4em);
+  margin-inline: 0.2em;
+}
+
 img {
-  max-width: 100%;
   max-height: calc(100vh - var(--inset-top) - var(--inset-bottom) - 1em);
   object-fit: contain;
   vertical-align: middle;
@@ -54,7 +60,6 @@ img {
 
 [data-remote-image] {
   display: inline-block;
-  max-width: 100%;
   max-height: 50vh;
   padding: 0.7em 1em;
   overflow: hidden;

@@ -12,13 +12,13 @@ mark[data-color] {
   text-decoration-line: underline;
   text-decoration-thickness: 0.08em;
   text-decoration-skip-ink: none;
-  text-underline-offset: 0.22em;
+  text-underline-offset: 0.18em;
   cursor: pointer;
 }
 
 /* Where highlights overlap, both underlines show. */
 mark[data-color] mark[data-color] {
-  text-underline-offset: 0.06em;
+  text-underline-offset: 0.04em;
 }
 
 mark[data-color='yellow'] {

@@ -16,6 +16,10 @@ body {
   box-sizing: border-box;
 }
 
+.screen {
+  height: 100%;
+}
+
 .sheet {
   position: fixed;
   inset: 0;
@@ -40,7 +44,7 @@ body {
   width: 100%;
 }
 
-[data-mode='paged'] .sheet,
+[data-mode='paged'] .screen,
 [data-mode='paged'] .table-scroller {
   touch-action: none;
 }
