@@ -6,7 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
-  '@dr.pogodin',
+  '@exodus',
   '@nodable',
   '(dom|html)[^/]*',
   'entities',

@@ -6,7 +6,7 @@ import { DIRECTORY_NAMES, type DirectoryName, type SharedStorage } from './share
 function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   properties: Partial<HTMLElementTagNameMap[Tag]>,
-) {
+): HTMLElementTagNameMap[Tag] {
   return Object.assign(document.createElement(tag), properties);
 }
 

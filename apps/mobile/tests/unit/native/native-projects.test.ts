@@ -1,0 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import packageManifest from '../../../package.json';
+import { FONTS } from '../../../src/theme/typography';
+
+const APP_DIRECTORY = path.resolve(__dirname, '../../..');
+const fontFiles = readdirSync(path.join(APP_DIRECTORY, 'assets/fonts'));
+
+test('op-sqlite is compiled with FTS5', () => {
+  expect(packageManifest['op-sqlite'].fts5).toBe(true);
+});
+
+test('each font of the theme has a file of the same name, which is how Android finds it', () => {
+  const fileNames = fontFiles.map((file) => path.parse(file).name);
+
+  expect(fileNames).toEqual(expect.arrayContaining(Object.values(FONTS)));
+});
+
+test('Info.plist registers exactly the bundled fonts', () => {
+  const plist = readFileSync(path.join(APP_DIRECTORY, 'ios/Tuckleaf/Info.plist'), 'utf8');
+
+  expect(plist.match(/(?<=<string>fonts\/)[^<]+/g).sort()).toEqual(fontFiles.sort());
+});
