@@ -1,0 +1,12 @@
+import { listVersions } from '@tuckleaf/core/versions';
+
+import { useLocalQuery } from '../../state/useLocalQuery';
+
+/** The versions of a story, the latest import first. */
+export function useVersions(storyId: string) {
+  return useLocalQuery({
+    queryKey: ['versions', storyId],
+    topics: ['versions', 'stories'],
+    queryFn: (core) => listVersions(core.database, [storyId]),
+  });
+}
