@@ -92,7 +92,8 @@ export class LinkIndex {
       namesakes.find((candidate) => candidate.sectionIndex >= linkSectionIndex) ??
       namesakes.at(-1);
     const target = element ?? this.documentStartsByPath.get(path);
-    if (!target) return null;
+    // A dead footnote link must not move the reader to the start of the same section.
+    if (!target || (!element && target.sectionIndex === linkSectionIndex)) return null;
     const { sectionIndex, segmentIndex, textOffset } = target;
     return { sectionIndex, segmentIndex, textOffset, anchor: element ? fragment : null };
   }

@@ -5,12 +5,7 @@ import {
   TABLE_STRUCTURE_TAGS,
 } from './elements';
 import type { LineWriter } from './line-writer';
-import {
-  SPLIT_LENGTHS_BY_TAG,
-  TARGET_SEGMENT_LENGTH,
-  type MarkupWriter,
-  type OutputElement,
-} from './markup-writer';
+import { SPLIT_LENGTHS_BY_TAG, type MarkupWriter, type OutputElement } from './markup-writer';
 import { NO_ATTRIBUTES, type Attributes } from './tokenize';
 
 /**
@@ -46,7 +41,7 @@ export function createElement(
     tag,
     attributeMarkup: '',
     anchor: undefined,
-    splitLength: SPLIT_LENGTHS_BY_TAG.get(tag) ?? parent?.splitLength ?? TARGET_SEGMENT_LENGTH,
+    splitLength: SPLIT_LENGTHS_BY_TAG.get(tag) ?? parent?.splitLength ?? 0,
     isContinued: false,
     parent,
     depth: parent ? parent.depth + 1 : 0,
@@ -101,7 +96,7 @@ export class ElementStack {
       const hadBlankLine = isBlock && this.lines.endBlock();
       // A link target and a table cell are kept even when they are empty.
       if ((anchor || tag === 'td' || tag === 'th') && !isContinued) {
-        this.writer.splitIfFull(false);
+        this.writer.splitIfFull('grapheme');
         this.writer.writeStartTags();
       }
       this.writer.closeElement();

@@ -1,4 +1,4 @@
-import { escapeText, type MarkupWriter } from './markup-writer';
+import { escapeText, type Boundary, type MarkupWriter } from './markup-writer';
 
 const IRREGULAR_WHITESPACE_PATTERN = /[\0\t\n\f\r]/;
 const WHITESPACE_RUN_PATTERN = /[\0\t\n\f\r ]+/g;
@@ -38,7 +38,7 @@ export class LineWriter {
 
   /** Adds an element that is displayed and has no text, such as an image. */
   addEmptyElement(markup: string): void {
-    this.startContent();
+    this.startContent('word');
     this.writer.writeMarkup(markup);
     if (this.lineContent === 'none') this.lineContent = 'image';
   }
@@ -83,7 +83,7 @@ export class LineWriter {
       this.writeContent(' ');
       content = content.slice(1);
     }
-    this.startContent();
+    this.startContent(text[0] === ' ' ? 'word' : 'grapheme');
     this.writeContent(content);
     this.lineContent = 'text';
   }
@@ -93,9 +93,10 @@ export class LineWriter {
     else this.writer.writeMarkup(escapeText(content));
   }
 
-  private startContent(): void {
+  private startContent(boundaryInLine: Boundary): void {
     // A new segment starts on a new line, which replaces one line break.
-    if (this.writer.splitIfFull(this.lineContent === 'none')) this.pendingBreakCount -= 1;
+    const boundary = this.lineContent === 'none' ? 'line' : boundaryInLine;
+    if (this.writer.splitIfFull(boundary)) this.pendingBreakCount -= 1;
     this.writer.writeStartTags();
     if (this.pendingBreakCount > 0) {
       const breakCount = Math.min(this.pendingBreakCount, MAX_CONSECUTIVE_BREAK_COUNT);

@@ -1,15 +1,15 @@
 import type { Segment } from '@tuckleaf/domain';
 
-/** A segment ends at the first line start after this markup length. */
-export const TARGET_SEGMENT_LENGTH = 7_000;
-/** A segment ends after this markup length even inside a line. */
-const FORCED_SPLIT_LENGTH = 20_000;
+/** The markup length after which a segment ends at the next boundary of each kind. */
+const SPLIT_LENGTHS = { line: 7_000, word: 16_000, grapheme: 20_000 };
+
+export type Boundary = keyof typeof SPLIT_LENGTHS;
 
 /** Elements that are split later than others, because their halves are laid out differently. */
 export const SPLIT_LENGTHS_BY_TAG: ReadonlyMap<string, number> = new Map([
-  ['details', 16_000],
-  ['table', 16_000],
-  ['tr', FORCED_SPLIT_LENGTH],
+  ['details', 12_000],
+  ['table', 12_000],
+  ['tr', 18_000],
 ]);
 
 export interface OutputElement {
@@ -79,13 +79,10 @@ export class MarkupWriter {
   }
 
   /** Ends the current segment if it is long enough, and returns whether it did. */
-  splitIfFull(isLineStart: boolean): boolean {
+  splitIfFull(boundary: Boundary): boolean {
     const { length } = this.markup;
-    if (length < TARGET_SEGMENT_LENGTH) return false;
-    const splitLength = isLineStart
-      ? (this.openElements[this.writtenDepth - 1]?.splitLength ?? TARGET_SEGMENT_LENGTH)
-      : FORCED_SPLIT_LENGTH;
-    if (length < splitLength) return false;
+    if (length < SPLIT_LENGTHS.line || length < SPLIT_LENGTHS[boundary]) return false;
+    if (length < (this.openElements[this.writtenDepth - 1]?.splitLength ?? 0)) return false;
     this.endSegment();
     return true;
   }

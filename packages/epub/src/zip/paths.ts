@@ -23,13 +23,15 @@ export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-/** Decodes percent-encoding. A `text` with an invalid sequence is taken as not encoded. */
+/** Decodes percent-encoding. A sequence that is not valid UTF-8 is left as it is. */
 export function decodePercents(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text;
-  }
+  return text.replace(/(?:%[\da-f]{2})+/gi, (sequence) => {
+    try {
+      return decodeURIComponent(sequence);
+    } catch {
+      return sequence;
+    }
+  });
 }
 
 /** Returns a key that is equal for spellings of a name that file systems and zip tools produce. */

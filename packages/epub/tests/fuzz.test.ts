@@ -1,0 +1,78 @@
+import { createSeededRandom } from '@tuckleaf/domain/dev/seeded-random';
+import { describe, expect, it } from 'vitest';
+
+import { buildZip } from '../dev/build-zip';
+import { readFixture } from '../dev/fixtures';
+import { parseWholeEpub } from '../dev/parse-whole-epub';
+import { EpubError } from '../src';
+import { listChapterTexts, parseFixture, unpackFixture } from './support/books';
+import { expectSegmentsToDisplayText } from './support/html-parser';
+
+const RUN_COUNT = 25;
+const INSERTIONS = [
+  '',
+  '<',
+  '>',
+  '"',
+  '&',
+  '&#0;',
+  '\0',
+  '%',
+  '../',
+  '<!--',
+  '<![CDATA[',
+  '</div>',
+  '<table>',
+  '<__proto__>',
+];
+
+function mutateText(random, text) {
+  const startOffset = random.nextInteger(0, text.length);
+  const endOffset = startOffset + random.pickItem([0, 1, 20, 500]);
+  return text.slice(0, startOffset) + random.pickItem(INSERTIONS) + text.slice(endOffset);
+}
+
+/** Returns `null` if parsing fails with an `EpubError`, and rethrows any other error. */
+async function parseUnlessInvalid(bytes) {
+  try {
+    return await parseWholeEpub(bytes);
+  } catch (error) {
+    if (error instanceof EpubError) return null;
+    throw error;
+  }
+}
+
+describe.each([
+  'chapter-notes.epub',
+  'wip-layout-pre-2019.epub',
+  'wip-layout-fanficfare.epub',
+  'wip-layout-fichub.epub',
+  'plain-epub3.epub',
+])('%s', { timeout: 60_000 }, (name) => {
+  it('gives its own text or an EpubError after a byte changes', async () => {
+    const random = createSeededRandom(name.length);
+    const expectedTexts = listChapterTexts(await parseFixture(name));
+    for (let run = 0; run < RUN_COUNT; run += 1) {
+      const bytes = readFixture(name);
+      bytes[random.nextInteger(0, bytes.length - 1)] ^= random.nextInteger(1, 255);
+      const epub = await parseUnlessInvalid(bytes);
+      expect([null, expectedTexts]).toContainEqual(epub && listChapterTexts(epub));
+    }
+  });
+
+  it('gives consistent sections or an EpubError after its markup is damaged', async () => {
+    const random = createSeededRandom(name.length);
+    const originalFiles = unpackFixture(name);
+    const paths = Object.keys(originalFiles).filter(
+      (path) => typeof originalFiles[path] === 'string',
+    );
+    for (let run = 0; run < RUN_COUNT; run += 1) {
+      const files = { ...originalFiles };
+      for (const path of random.shuffleItems(paths).slice(0, 4))
+        files[path] = mutateText(random, files[path]);
+      const epub = await parseUnlessInvalid(buildZip(files));
+      epub?.sections.forEach(expectSegmentsToDisplayText);
+    }
+    expect.hasAssertions();
+  });
+});
