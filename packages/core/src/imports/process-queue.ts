@@ -45,6 +45,7 @@ async function drainQueue(context: CoreContext): Promise<void> {
     context.database.runTransaction((transaction) => claimNextJob(transaction, createEpubPath()));
 
   for (let job = await claimJob(); job !== null; job = await claimJob()) {
+    await slicer.yieldIfExpired();
     if (job.attemptCount > MAX_ATTEMPT_COUNT) {
       await saveFailure(context, job, 'interrupted');
     } else {
@@ -55,7 +56,6 @@ async function drainQueue(context: CoreContext): Promise<void> {
       }
     }
     await removeUnreferencedFiles(context);
-    await slicer.yieldIfExpired();
   }
 }
 
