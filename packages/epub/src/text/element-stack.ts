@@ -30,7 +30,7 @@ export interface OpenElement extends OutputElement {
 }
 
 const BLANK_PARAGRAPH = '<p data-blank><br></p>';
-const BLANK_PARAGRAPH_PARENT_TAGS = new Set(['', 'div', 'blockquote', 'details']);
+const PARAGRAPH_PARENT_TAGS = new Set(['', 'div', 'blockquote', 'details']);
 
 export function createElement(
   parent: OpenElement | null,
@@ -53,6 +53,14 @@ export function createElement(
     isAligned: parent?.isAligned ?? false,
     nextItemNumber: 1,
   };
+}
+
+function isInSectionText({ zone }: OpenElement): boolean {
+  return zone === 'story' || zone === 'template';
+}
+
+function canContainParagraph({ isBlock, tag }: OpenElement): boolean {
+  return isBlock && PARAGRAPH_PARENT_TAGS.has(tag);
 }
 
 /**
@@ -79,7 +87,7 @@ export class ElementStack {
   push(element: OpenElement): void {
     if (element.isBlock) {
       if (this.lines.endBlock()) this.addBlankParagraph();
-      this.lines.isSectionText = element.zone === 'story' || element.zone === 'template';
+      this.lines.isSectionText = isInSectionText(element);
     }
     this.writer.openElement(element);
     this.current = element;
@@ -101,9 +109,19 @@ export class ElementStack {
       }
       this.writer.closeElement();
       this.current = parent;
-      if (isBlock) this.lines.isSectionText = parent.zone === 'story' || parent.zone === 'template';
+      if (isBlock) this.lines.isSectionText = isInSectionText(parent);
       if (hadBlankLine) this.addBlankParagraph();
     }
+  }
+
+  /** Adds a paragraph of the section's text if `current` can contain it as it is. */
+  addPlainParagraph(text: string): boolean {
+    const { current } = this;
+    if (current.isPreformatted || !isInSectionText(current) || !canContainParagraph(current))
+      return false;
+    if (this.lines.endBlock()) this.addBlankParagraph();
+    this.writer.writeParagraph(text);
+    return true;
   }
 
   /** Makes `current` a valid parent of text and inline elements. */
@@ -143,7 +161,7 @@ export class ElementStack {
   }
 
   private addBlankParagraph(): void {
-    if (!this.current.isBlock || !BLANK_PARAGRAPH_PARENT_TAGS.has(this.current.tag)) return;
+    if (!canContainParagraph(this.current)) return;
     this.lines.addEmptyElement(BLANK_PARAGRAPH);
     this.lines.endBlock();
   }

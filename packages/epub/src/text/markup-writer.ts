@@ -113,6 +113,17 @@ export class MarkupWriter {
     this.textLength += text.length;
   }
 
+  /** Writes a whole paragraph, whose `text` must need no escaping. */
+  writeParagraph(text: string): void {
+    this.splitIfFull('line');
+    this.writeStartTags();
+    this.markup += `<p>${text}`;
+    this.textNodes.push(text);
+    this.textLength += text.length;
+    this.writeLineFeed();
+    this.markup += '</p>';
+  }
+
   writeLineFeed(): void {
     this.lastLineFeedSegmentIndex = this.segments.length;
     this.lastLineFeedMarkupOffset = this.markup.length;

@@ -10,7 +10,7 @@ import type { FormatResolver } from './formats';
 import { LineWriter } from './line-writer';
 import type { MarkupWriter } from './markup-writer';
 import type { Role, RoleClassifier } from './roles';
-import type { Attributes, TokenHandler } from './tokenize';
+import { NO_ATTRIBUTES, type Attributes, type TokenHandler } from './tokenize';
 
 /** What the sanitiser needs to know about the document that it reads. */
 export interface DocumentContext {
@@ -33,6 +33,7 @@ export class Sanitizer implements TokenHandler {
 
   private readonly lines: LineWriter;
   private readonly stack: ElementStack;
+  private readonly hasParagraphFormat: boolean;
 
   constructor(
     private readonly writer: MarkupWriter,
@@ -40,6 +41,7 @@ export class Sanitizer implements TokenHandler {
   ) {
     this.lines = new LineWriter(writer);
     this.stack = new ElementStack(writer, this.lines);
+    this.hasParagraphFormat = context.getFormat('p', NO_ATTRIBUTES) !== '';
   }
 
   openTag(name: string, attributes: Attributes, isSelfClosing: boolean): void {
@@ -86,6 +88,12 @@ export class Sanitizer implements TokenHandler {
     }
     if (isPreformatted) this.lines.addPreformattedText(text);
     else this.lines.addText(text);
+  }
+
+  addPlainParagraph(text: string): boolean {
+    if (this.hasParagraphFormat) return false;
+    if (this.stack.current.zone === 'template' && this.getRole('p', NO_ATTRIBUTES)) return false;
+    return this.stack.addPlainParagraph(text);
   }
 
   endDocument(): void {

@@ -1,6 +1,8 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
 
+import { CHUNK_LENGTH, findChunkEnd, matchPlainParagraph, splitIntoChunks } from './chunks';
+
 export type Attributes = Readonly<Record<string, string | undefined>>;
 
 export interface TokenHandler {
@@ -8,61 +10,44 @@ export interface TokenHandler {
   closeTag(name: string): void;
   /** `text` is decoded and has at most `CHUNK_LENGTH` code units. */
   addText(text: string): void;
+  /** A faster equivalent of the tokens of `<p>text</p>`. Returns `false` to receive those instead. */
+  addPlainParagraph(text: string): boolean;
 }
 
 export const NO_ATTRIBUTES: Attributes = {};
 
-const CHUNK_LENGTH = 3_000;
-const MAX_GRAPHEME_LENGTH = 32;
-/** Matches two code units that belong to one grapheme: a joiner, a mark or a surrogate pair. */
-const INSEPARABLE_PAIR_PATTERN = /\u200d|.[\u0300-\u036f\u0e31-\u0e4e\udc00-\udfff\ufe0f]/;
-
-/** Returns an end offset that splits no entity or grapheme and, where possible, no word. */
-function findChunkEnd(source: string, startOffset: number): number {
-  const maxEndOffset = startOffset + CHUNK_LENGTH;
-  if (maxEndOffset >= source.length) return source.length;
-
-  const chunk = source.slice(startOffset, maxEndOffset);
-  for (const delimiter of ' <&') {
-    const index = chunk.lastIndexOf(delimiter);
-    if (index > 0) return startOffset + index;
-  }
-  let endOffset = maxEndOffset;
-  while (
-    endOffset > maxEndOffset - MAX_GRAPHEME_LENGTH &&
-    INSEPARABLE_PAIR_PATTERN.test(source.slice(endOffset - 1, endOffset + 1))
-  ) {
-    endOffset -= 1;
-  }
-  return endOffset;
+/** The progress of a tokenizer through its source. */
+interface Cursor {
+  /** The length of the source that bypassed the tokenizer, whose indexes do not count it. */
+  skippedLength: number;
+  /** The offset after the most recent end tag. There, the tokenizer is between tokens. */
+  endTagOffset: number;
 }
 
-function* splitIntoChunks(source: string): Generator<string, void> {
-  for (let startOffset = 0; startOffset < source.length;) {
-    const endOffset = findChunkEnd(source, startOffset);
-    yield source.slice(startOffset, endOffset);
-    startOffset = endOffset;
-  }
-}
-
-function createCallbacks(source: string, handler: TokenHandler): TokenizerCallbacks {
+function createCallbacks(
+  source: string,
+  cursor: Cursor,
+  handler: TokenHandler,
+): TokenizerCallbacks {
   let tagName = '';
   let attributes: Record<string, string> | null = null;
   let attributeName = '';
   let attributeValue = '';
+  const getSlice = (start: number, end: number) =>
+    source.slice(start + cursor.skippedLength, end + cursor.skippedLength);
   const ignoreToken = () => undefined;
 
   return {
     onopentagname(start, end) {
-      tagName = source.slice(start, end).toLowerCase();
+      tagName = getSlice(start, end).toLowerCase();
       attributes = null;
     },
     onattribname(start, end) {
-      attributeName = source.slice(start, end).toLowerCase();
+      attributeName = getSlice(start, end).toLowerCase();
       attributeValue = '';
     },
     onattribdata(start, end) {
-      attributeValue += source.slice(start, end);
+      attributeValue += getSlice(start, end);
     },
     onattribend() {
       attributes ??= {};
@@ -77,14 +62,16 @@ function createCallbacks(source: string, handler: TokenHandler): TokenizerCallba
       handler.openTag(tagName, attributes ?? {}, true);
     },
     onclosetag(start, end) {
-      handler.closeTag(source.slice(start, end).toLowerCase());
+      const nameEndOffset = end + cursor.skippedLength;
+      if (source[nameEndOffset] === '>') cursor.endTagOffset = nameEndOffset + 1;
+      handler.closeTag(getSlice(start, end).toLowerCase());
     },
     ontext(start, end) {
-      const text = source.slice(start, end);
+      const text = getSlice(start, end);
       handler.addText(text.includes('&') ? decodeHTML(text) : text);
     },
     oncdata(start, end, delimiterLength) {
-      for (const text of splitIntoChunks(source.slice(start, end - delimiterLength))) {
+      for (const text of splitIntoChunks(getSlice(start, end - delimiterLength))) {
         handler.addText(text);
       }
     },
@@ -102,16 +89,28 @@ function createCallbacks(source: string, handler: TokenHandler): TokenizerCallba
  * Entities are decoded per text token, which lets the tokenizer skip text with a native search.
  */
 export function createChunkTokenizer(source: string, handler: TokenHandler): () => boolean {
+  const cursor: Cursor = { skippedLength: 0, endTagOffset: -1 };
   const tokenizer = new Tokenizer(
     { decodeEntities: false, recognizeSelfClosing: true, recognizeCDATA: true },
-    createCallbacks(source, handler),
+    createCallbacks(source, cursor, handler),
   );
-  const chunks = splitIntoChunks(source);
+  let offset = 0;
+
+  function skipPlainParagraphs(): void {
+    for (const maxOffset = offset + CHUNK_LENGTH; offset < maxOffset;) {
+      const paragraph = matchPlainParagraph(source, offset);
+      if (!paragraph || !handler.addPlainParagraph(paragraph.text)) return;
+      cursor.skippedLength += paragraph.endOffset - offset;
+      offset = paragraph.endOffset;
+    }
+  }
 
   return () => {
-    const chunk = chunks.next();
-    if (chunk.done) tokenizer.end();
-    else tokenizer.write(chunk.value);
-    return !chunk.done;
+    if (offset === cursor.endTagOffset) skipPlainParagraphs();
+    const endOffset = findChunkEnd(source, offset);
+    tokenizer.write(source.slice(offset, endOffset));
+    offset = endOffset;
+    if (offset === source.length) tokenizer.end();
+    return offset < source.length;
   };
 }

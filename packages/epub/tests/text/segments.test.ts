@@ -77,6 +77,9 @@ describe('random markup', { timeout: 60_000 }, () => {
     ' class="userstuff"',
   ];
   const TEXTS = [
+    '<p>plain</p>',
+    '</p> <p>plain > text</p><p> b</p>',
+    '<!--</p><p>comment</p>-->',
     'a',
     'b c',
     ' ',
@@ -113,6 +116,14 @@ describe('random markup', { timeout: 60_000 }, () => {
       const section = prepareHtml(generateMarkup(random));
       expectSegmentsToDisplayText(section);
       expect(section.text).not.toMatch(/^\n|\s\n|\s$/);
+    }
+  });
+
+  it('gives the same result when no paragraph is plain', () => {
+    const random = createSeededRandom(3);
+    for (let run = 0; run < 1_000; run += 1) {
+      const html = generateMarkup(random);
+      expect(prepareHtml(html)).toEqual(prepareHtml(html.replaceAll('<p>', '<P>')));
     }
   });
 
