@@ -1,0 +1,68 @@
+import { isFilterEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
+import { formatStoryCount } from '@tuckleaf/domain/format';
+import { SPACING } from '@tuckleaf/theme';
+import { CircleCheck, LayoutGrid, List } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { TabHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { ImportBanner } from '../import/ImportBanner';
+import { ImportButton } from '../import/ImportButton';
+import { ContinueReading } from './ContinueReading';
+import { ActiveFilters } from './filter/ActiveFilters';
+import { LibraryToolbar } from './LibraryToolbar';
+import { setSearchText, useSearchStore } from './search-store';
+import type { Selection } from './selection/useSelection';
+import { useLibraryView } from './useLibraryView';
+import { useStoryCount } from './useLiveQuery';
+
+export function LibraryHeader({ query, selection }: { query: StoryQuery; selection: Selection }) {
+  const [view, setView] = useLibraryView();
+  const searchText = useSearchStore((state) => state.searchText);
+  const storyCount = useStoryCount(query);
+  const isGrid = view.layout === 'grid';
+
+  return (
+    <View style={styles.header}>
+      <TabHeader title="Library">
+        <IconButton
+          label="Select stories"
+          icon={CircleCheck}
+          isDisabled={selection.selectedIds !== null}
+          onPress={selection.selectNone}
+        />
+        <IconButton
+          label={isGrid ? 'Show as list' : 'Show as grid'}
+          icon={isGrid ? List : LayoutGrid}
+          onPress={() => setView({ ...view, layout: isGrid ? 'list' : 'grid' })}
+        />
+        <ImportButton />
+      </TabHeader>
+      <View style={styles.controls}>
+        <SearchField
+          label="Search library"
+          placeholder="Title, author, tag or ship"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <View>
+          <LibraryToolbar searchText={query.searchText} />
+          <ActiveFilters />
+        </View>
+      </View>
+      <ImportBanner />
+      {isFilterEmpty(query.filter) && query.searchText === '' && <ContinueReading />}
+      <AppText aria-live="polite" variant="caption" tone="textMuted" style={styles.count}>
+        {storyCount === undefined ? ' ' : formatStoryCount(storyCount)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  controls: { gap: 6, marginTop: SPACING.xs, marginBottom: -2 },
+  count: { marginTop: 6 },
+});

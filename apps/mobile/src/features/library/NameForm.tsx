@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { TextField } from '../../components/TextField';
+
+interface NameFormProps {
+  label: string;
+  nameSchema: z.ZodString;
+  defaultName?: string;
+  placeholder?: string;
+  /** Empties the field after each submission, for entering several names. */
+  isRepeating?: boolean;
+  onSubmit: (name: string) => void;
+  /** Renders the form's button and hints for the text typed so far. */
+  children: (form: { text: string; submit: () => void; clear: () => void }) => ReactNode;
+}
+
+/** A form with one validated name field. */
+export function NameForm({
+  nameSchema,
+  defaultName = '',
+  isRepeating = false,
+  onSubmit,
+  children,
+  ...fieldProps
+}: NameFormProps) {
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(z.object({ name: nameSchema })),
+    defaultValues: { name: defaultName },
+  });
+  const { field, fieldState } = useController({ control, name: 'name' });
+  const submit = () =>
+    void handleSubmit(({ name }) => {
+      onSubmit(name);
+      if (isRepeating) reset();
+    })();
+
+  return (
+    <>
+      <TextField
+        {...fieldProps}
+        autoFocus
+        autoCapitalize="none"
+        enterKeyHint="done"
+        submitBehavior="submit"
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={submit}
+      />
+      {children({ text: field.value, submit, clear: () => reset() })}
+    </>
+  );
+}

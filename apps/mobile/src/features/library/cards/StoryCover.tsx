@@ -1,0 +1,62 @@
+import type { StorySummary } from '@tuckleaf/core/library';
+import { COVER_LEAF_COLOR, COVER_TEXT_COLOR, getCoverColor, RADIUS } from '@tuckleaf/theme';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { useLocalQuery } from '../../../state/useLocalQuery';
+import { FONTS } from '../../../theme/typography';
+
+const HEIGHT_RATIO = 1.45;
+
+interface StoryCoverProps {
+  story: Pick<StorySummary, 'title' | 'fandoms' | 'coverPath'>;
+  width: number;
+}
+
+/** A decorative cover. The drawn one stays under the file's, in case that fails to load. */
+export function StoryCover({ story, width }: StoryCoverProps) {
+  const coverStyle = {
+    width,
+    height: width * HEIGHT_RATIO,
+    padding: width * 0.09,
+    paddingRight: width * 0.04,
+    backgroundColor: getCoverColor(story.fandoms[0] ?? story.title),
+  };
+  const leafStyle = {
+    width: width * 0.68,
+    height: width * 0.68,
+    right: -width * 0.08,
+    bottom: -width * 0.08,
+    borderTopLeftRadius: width * 0.62,
+    borderBottomRightRadius: width * 0.62,
+  };
+  const titleStyle = { fontSize: width * 0.132, lineHeight: width * 0.16 };
+
+  return (
+    <View aria-hidden style={[styles.cover, coverStyle]}>
+      <View style={[styles.leaf, leafStyle]} />
+      <AppText maxFontSizeMultiplier={1} numberOfLines={5} style={[styles.title, titleStyle]}>
+        {story.title}
+      </AppText>
+      {story.coverPath !== null && <CoverImage key={story.coverPath} path={story.coverPath} />}
+    </View>
+  );
+}
+
+function CoverImage({ path }: { path: string }) {
+  const { data: uri } = useLocalQuery({
+    queryKey: ['coverUri', path],
+    topics: [],
+    queryFn: (core) => core.libraryFiles.getUri(path),
+  });
+  if (uri === undefined) return null;
+  return (
+    <Image accessibilityIgnoresInvertColors source={{ uri }} style={StyleSheet.absoluteFill} />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { overflow: 'hidden', borderRadius: RADIUS.cover },
+  leaf: { position: 'absolute', backgroundColor: COVER_LEAF_COLOR },
+  title: { fontFamily: FONTS.display, color: COVER_TEXT_COLOR },
+});

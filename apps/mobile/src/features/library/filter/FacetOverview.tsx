@@ -1,0 +1,90 @@
+import { getFacetSizes } from '@tuckleaf/core/library';
+import { FACET_LABELS, FACETS, isEnumFacet, type Facet } from '@tuckleaf/domain/filters';
+import { formatNumber } from '@tuckleaf/domain/format';
+import { SPACING } from '@tuckleaf/theme';
+import { Fragment } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { layout } from '../../../theme/layout';
+import { ChipSection } from '../ChipSection';
+import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useLiveQuery } from '../useLiveQuery';
+import { getChipState } from './chip-state';
+import { FacetControls, FacetStatus } from './FacetControls';
+import { DateLimits, WordLimits } from './LimitFields';
+import { useFacetOptions } from './useFacetOptions';
+import type { FilterDraft } from './useFilterDraft';
+
+/** Enough for all of the archive's ratings, warnings and categories. */
+const OVERVIEW_VALUE_COUNT = 6;
+
+interface FacetOverviewProps {
+  draft: FilterDraft;
+  onShowAll: (facet: Facet) => void;
+}
+
+/** The most frequent values of every facet, and the word and date limits. */
+export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
+  const isCompact = useIsCompactHeight();
+  const options = useFacetOptions({ query: draft.query, limit: OVERVIEW_VALUE_COUNT });
+  const { data: facetSizes } = useLiveQuery(['facetSizes'], getFacetSizes);
+  const controls = <FacetControls searchLabel="Find a tag" draft={draft} options={options} />;
+  const showsLimits = options.result.data !== undefined && !options.isSearching;
+
+  function renderFacet(facet: Facet) {
+    const showsUnmatched = options.isSearching || isEnumFacet(facet);
+    const shownOptions = options
+      .getOptions(facet)
+      .filter((option) => showsUnmatched || option.mode !== null || option.storyCount !== 0);
+    const facetSize = facetSizes?.[facet] ?? 0;
+    const hasAllMatches = options.isSearching && shownOptions.length < OVERVIEW_VALUE_COUNT;
+    const hasMore = facetSize > shownOptions.length && !hasAllMatches;
+    if (shownOptions.length === 0 && !hasMore) return null;
+
+    return (
+      <ChipSection title={FACET_LABELS[facet]}>
+        {shownOptions.map((option) => (
+          <Chip
+            key={option.value}
+            role="checkbox"
+            label={option.label}
+            count={option.storyCount ?? undefined}
+            state={getChipState(option.mode)}
+            onPress={() => draft.toggleValue(option)}
+          />
+        ))}
+        {hasMore && (
+          <Chip
+            label={`All ${formatNumber(facetSize)}`}
+            labelContext={FACET_LABELS[facet]}
+            onPress={() => onShowAll(facet)}
+          />
+        )}
+      </ChipSection>
+    );
+  }
+
+  return (
+    <>
+      {!isCompact && controls}
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {isCompact && controls}
+        <View style={[layout.column, styles.sections]}>
+          <FacetStatus options={options} />
+          {FACETS.map((facet) => (
+            <Fragment key={facet}>
+              {options.result.data && renderFacet(facet)}
+              {showsLimits && facet === 'completion' && <WordLimits draft={draft} />}
+            </Fragment>
+          ))}
+          {showsLimits && <DateLimits draft={draft} />}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.gutter },
+});

@@ -1,0 +1,67 @@
+import { applyFilter, type Facet } from '@tuckleaf/domain/filters';
+import { formatStoryCount } from '@tuckleaf/domain/format';
+import { SPACING } from '@tuckleaf/theme';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { showToast } from '../../../state/toast-store';
+import { layout } from '../../../theme/layout';
+import { useTheme } from '../../../theme/useTheme';
+import { useLibraryView } from '../useLibraryView';
+import { useStoryCount } from '../useLiveQuery';
+import { FacetOverview } from './FacetOverview';
+import { FacetValueList } from './FacetValueList';
+import { useFilterDraft } from './useFilterDraft';
+
+interface FilterEditorProps extends Pick<SheetProps, 'onClose'> {
+  /** The Library's search text, which the counts include. */
+  searchText: string;
+}
+
+export function FilterSheet({ isOpen, ...props }: FilterEditorProps & { isOpen: boolean }) {
+  return (
+    <Sheet isOpen={isOpen} title="Filter" size="full" onClose={props.onClose}>
+      <FilterEditor {...props} />
+    </Sheet>
+  );
+}
+
+function FilterEditor({ searchText, onClose }: FilterEditorProps) {
+  const { palette } = useTheme();
+  const [view, setView] = useLibraryView();
+  const [listedFacet, setListedFacet] = useState<Facet | null>(null);
+  const draft = useFilterDraft({ filter: view.filter, searchText });
+  const storyCount = useStoryCount(draft.query);
+  const [limitError] = Object.values(draft.limitErrors);
+
+  function applyDraft() {
+    // The field with the error may be scrolled out of view.
+    if (limitError !== undefined) return showToast({ message: limitError });
+    setView(applyFilter(view, draft.query.filter));
+    onClose();
+  }
+
+  return (
+    <>
+      {listedFacet === null ? (
+        <FacetOverview draft={draft} onShowAll={setListedFacet} />
+      ) : (
+        <FacetValueList facet={listedFacet} draft={draft} onBack={() => setListedFacet(null)} />
+      )}
+      <View style={[layout.column, styles.footer, { borderColor: palette.border }]}>
+        <Button label="Clear" variant="secondary" onPress={draft.clearFilter} />
+        <Button
+          label={storyCount === undefined ? 'Apply' : `Apply · ${formatStoryCount(storyCount)}`}
+          onPress={applyDraft}
+          style={layout.fill}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,23 @@
+import type { CoreContext } from '@tuckleaf/core';
+import type { UndoEdit } from '@tuckleaf/core/stories';
+
+import { showErrorToast } from '../../state/query-client';
+import { showToast } from '../../state/toast-store';
+import { useLocalMutation } from '../../state/useLocalMutation';
+
+export interface UndoableEdit {
+  /** Says what was done, in the toast that offers Undo. */
+  message: string;
+  write: (core: CoreContext) => Promise<UndoEdit>;
+}
+
+/** Returns the function that runs an edit and then offers Undo. */
+export function useUndoableEdit(): (edit: UndoableEdit) => void {
+  return useLocalMutation((core, edit: UndoableEdit) => edit.write(core), {
+    onSuccess(undoEdit, { message }) {
+      const onPress = () =>
+        void undoEdit().catch((error: unknown) => showErrorToast(error, "Couldn't undo that."));
+      showToast({ message, action: { label: 'Undo', onPress } });
+    },
+  }).mutate;
+}

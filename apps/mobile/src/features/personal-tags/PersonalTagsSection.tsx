@@ -1,0 +1,42 @@
+import { Pencil, Plus } from 'lucide-react-native';
+import { useState } from 'react';
+
+import { Chip } from '../../components/Chip';
+import { useLocalMutation } from '../../state/useLocalMutation';
+import { ChipSection } from '../library/ChipSection';
+import { useShowInLibrary } from '../library/useShowInLibrary';
+import type { UndoableEdit } from '../library/useUndoableEdit';
+import { PersonalTagSheet } from './PersonalTagSheet';
+import { usePersonalTags } from './usePersonalTags';
+
+export function PersonalTagsSection({ storyId }: { storyId: string }) {
+  const [isEditing, setIsEditing] = useState(false);
+  const { data: tags = [] } = usePersonalTags([storyId]);
+  const showInLibrary = useShowInLibrary();
+  // No Undo toast: it would cover the open sheet, where one tap reverses the edit.
+  const editTags = useLocalMutation((core, edit: UndoableEdit) => edit.write(core));
+
+  return (
+    <ChipSection title="Personal tags">
+      {tags.map((tag) => (
+        <Chip
+          key={tag.id}
+          label={tag.name}
+          labelContext="show in library"
+          onPress={() => showInLibrary({ facet: 'personalTag', value: tag.name })}
+        />
+      ))}
+      <Chip
+        label={tags.length === 0 ? 'Add tag' : 'Edit tags'}
+        icon={tags.length === 0 ? Plus : Pencil}
+        onPress={() => setIsEditing(true)}
+      />
+      <PersonalTagSheet
+        isOpen={isEditing}
+        storyIds={[storyId]}
+        onEdit={editTags.mutate}
+        onClose={() => setIsEditing(false)}
+      />
+    </ChipSection>
+  );
+}

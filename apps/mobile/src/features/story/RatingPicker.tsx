@@ -1,0 +1,73 @@
+import { setUserRating } from '@tuckleaf/core/library';
+import { MAX_USER_RATING, type Story } from '@tuckleaf/domain';
+import { formatCount } from '@tuckleaf/domain/format';
+import { Star, StarOff } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useLocalMutation } from '../../state/useLocalMutation';
+import { layout } from '../../theme/layout';
+
+const RATINGS = Array.from({ length: MAX_USER_RATING + 1 }, (_, rating) => rating);
+
+export function RatingPicker({ story: { id, userRating } }: { story: Story }) {
+  const setRating = useLocalMutation((core, rating: number | null) =>
+    setUserRating(core, id, rating),
+  );
+
+  function renderOption(rating: number) {
+    const isActive = rating === 0 ? userRating === 0 : rating <= (userRating ?? 0);
+    return (
+      <Touchable
+        key={rating}
+        label={formatCount(rating, 'star')}
+        role="radio"
+        aria-checked={rating === userRating}
+        onPress={() => setRating.mutate(rating)}
+        style={styles.option}
+      >
+        <Icon
+          icon={rating === 0 ? StarOff : Star}
+          size={rating === 0 ? 20 : 26}
+          tone={rating > 0 || isActive ? 'accent' : 'textMuted'}
+          isFilled={rating > 0 && isActive}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <View style={[layout.wrap, styles.titleRow]}>
+        <AppText>Your rating</AppText>
+        <AppText variant="small" tone="textMuted" style={styles.value}>
+          {userRating === null ? 'Not rated' : `${userRating} of ${MAX_USER_RATING}`}
+        </AppText>
+        {userRating !== null && (
+          <Touchable
+            label="Clear rating"
+            onPress={() => setRating.mutate(null)}
+            style={styles.clear}
+          >
+            <AppText variant="smallStrong" tone="accent">
+              Clear
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      <View role="radiogroup" aria-label="Your rating" style={styles.options}>
+        {RATINGS.map(renderOption)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { minHeight: 32 },
+  value: { flexGrow: 1 },
+  clear: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -8 },
+  options: { flexDirection: 'row', maxWidth: 288, marginHorizontal: -10 },
+  option: { flex: 1, minWidth: 44, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,52 @@
+import { SPACING } from '@tuckleaf/theme';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TabView } from 'react-native-tab-view';
+
+import { useReducedMotion } from '../../theme/useReducedMotion';
+import { useIsCompactHeight } from '../library/useIsCompactHeight';
+import { RecordTab } from './RecordTab';
+import { StoryHeader } from './StoryHeader';
+import { StoryTab } from './StoryTab';
+import { StoryTabBar } from './StoryTabBar';
+import type { StoryDetails } from './useStoryDetails';
+
+const ROUTES = [
+  { key: 'story', title: 'Story' },
+  { key: 'record', title: 'Your record' },
+];
+
+/** A title and authors longer than this would leave a pinned header too little room under it. */
+const MAX_PINNED_TEXT_LENGTH = 90;
+
+/** The header is pinned above the tabs where it fits, and otherwise scrolls inside each tab. */
+export function StoryTabs({ story }: { story: StoryDetails }) {
+  const [index, setIndex] = useState(0);
+  const isMotionReduced = useReducedMotion();
+  const headerTextLength = story.title.length + story.authors.join().length;
+  const isPinned = !useIsCompactHeight() && headerTextLength <= MAX_PINNED_TEXT_LENGTH;
+  const scrollingHeader = !isPinned && (
+    <View style={styles.scrollingHeader}>
+      <StoryHeader story={story} />
+    </View>
+  );
+
+  return (
+    <>
+      {isPinned && <StoryHeader story={story} />}
+      <TabView
+        lazy
+        navigationState={{ index, routes: ROUTES }}
+        onIndexChange={setIndex}
+        animationEnabled={!isMotionReduced}
+        renderTabBar={(props) => <StoryTabBar {...props} />}
+        renderScene={({ route }) => {
+          const Tab = route.key === 'story' ? StoryTab : RecordTab;
+          return <Tab story={story} header={scrollingHeader} />;
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ scrollingHeader: { paddingTop: SPACING.lg } });

@@ -1,0 +1,41 @@
+import { EMPTY_QUERY } from '@tuckleaf/domain/filters';
+import { View } from 'react-native';
+
+import { Screen } from '../components/Screen';
+import { TabHeader } from '../components/ScreenHeader';
+import { EmptyLibrary } from '../features/import/EmptyLibrary';
+import { ImportBanner } from '../features/import/ImportBanner';
+import { ImportButton } from '../features/import/ImportButton';
+import { LibraryList } from '../features/library/LibraryList';
+import { SelectionActions } from '../features/library/selection/SelectionActions';
+import { useSelection } from '../features/library/selection/useSelection';
+import { useLibraryQuery } from '../features/library/useLibraryQuery';
+import { useStoryCount } from '../features/library/useLiveQuery';
+import { useSearchIndexing } from '../features/library/useSearchIndexing';
+import { layout } from '../theme/layout';
+
+export function LibraryScreen() {
+  const query = useLibraryQuery();
+  const selection = useSelection(query);
+  const isLibraryEmpty = useStoryCount(EMPTY_QUERY) === 0;
+  useSearchIndexing();
+
+  return (
+    <Screen hasTabBar>
+      {isLibraryEmpty ? (
+        <>
+          <View style={[layout.column, layout.stack]}>
+            <TabHeader title="Library">
+              <ImportButton />
+            </TabHeader>
+            <ImportBanner />
+          </View>
+          <EmptyLibrary />
+        </>
+      ) : (
+        <LibraryList query={query} selection={selection} />
+      )}
+      <SelectionActions query={query} selection={selection} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { QueryFallback } from '../components/QueryFallback';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { PersonalTagList } from '../features/personal-tags/PersonalTagList';
+import { usePersonalTags } from '../features/personal-tags/usePersonalTags';
+
+export function PersonalTagsScreen() {
+  const query = usePersonalTags();
+  return (
+    <Screen>
+      <ScreenHeader title="Personal tags" />
+      {query.data ? (
+        <PersonalTagList tags={query.data} />
+      ) : (
+        <QueryFallback query={query} errorTitle="Couldn't load your tags" />
+      )}
+    </Screen>
+  );
+}
