@@ -5,6 +5,35 @@ import type { SqlReader } from '../database/database';
 import { ENUM_FACET_EXPRESSIONS } from './filter-sql';
 import { querySql } from './fragment-sql';
 
+/** Below this share of the library, a list of keys is cheaper than the condition that gave it. */
+const KEY_LIST_MAX_SHARE = 0.25;
+
+export interface MatchingStories {
+  /** A subquery of their keys. */
+  keyList: Sql;
+  /** Their share of the rows of `story`, from 0 to 1. */
+  share: number;
+  /** The cheapest condition on `story` that selects them again. */
+  condition: Sql;
+}
+
+/** Evaluates `condition` once for the several statements that count its stories' values. */
+export async function selectMatchingStories(
+  reader: SqlReader,
+  condition: Sql,
+): Promise<MatchingStories> {
+  const [row] = await querySql<{ keysJson: string; share: number | null }>(
+    reader,
+    sql`SELECT json_group_array(key) AS keysJson,
+        1.0 * count(*) / (SELECT count(*) FROM story) AS share
+      FROM story WHERE ${condition}`,
+  );
+  const keyList = sql`(SELECT value FROM json_each(${row?.keysJson ?? '[]'}))`;
+  const share = row?.share ?? 0;
+  const keyCondition = sql`story.key IN ${keyList}`;
+  return { keyList, share, condition: share < KEY_LIST_MAX_SHARE ? keyCondition : condition };
+}
+
 export type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: number };
 
 /** Counts the matching stories for each combination of enum values, in one scan. */

@@ -15,7 +15,12 @@ import {
 
 import type { RecordContext } from '../context';
 import type { SqlReader } from '../database/database';
-import { selectEnumCounts, selectPersonalTagCounts, selectValueCounts } from './facet-repository';
+import {
+  selectEnumCounts,
+  selectMatchingStories,
+  selectPersonalTagCounts,
+  selectValueCounts,
+} from './facet-repository';
 import { buildStoryCondition } from './filter-sql';
 import type { Sql } from './fragment-sql';
 import { prepareSearch } from './search-index';
@@ -55,14 +60,15 @@ export async function countFacetValues(
 ): Promise<FacetCount[]> {
   await prepareSearch(context, query.searchText, nameText);
   const { database } = context;
-  const condition = buildStoryCondition(query);
+  const matching = await selectMatchingStories(database, buildStoryCondition(query));
+  const { condition } = matching;
   const tagFacets = facets.filter(isTagFacet);
   const matchesName = (count: FacetCount) =>
     nameText === '' || matchesSearchText(getValueLabel(count), nameText);
 
   const [tagCounts, enumCounts, personalTagCounts] = await Promise.all([
     tagFacets.length > 0
-      ? selectTagCounts(database, { facets: tagFacets, condition, nameText, limit })
+      ? selectTagCounts(database, matching, { facets: tagFacets, nameText, limit })
       : [],
     countEnumValues(database, condition, facets.filter(isEnumFacet)),
     facets.includes('personalTag') ? countPersonalTags(database, condition) : [],

@@ -145,11 +145,11 @@ export function selectSummary(reader: SqlReader, storyId: string): Promise<Story
 }
 
 export function selectSummaryToContinue(reader: SqlReader): Promise<StorySummary | null> {
-  // The unary plus keeps SQLite on the last-opened index, where the first match ends the scan.
   return selectLastReadSummary(
     reader,
-    sql`coalesce(story.last_opened_at, 0) > 0 AND +story.status = 'Reading' AND EXISTS
-      (SELECT 1 FROM epub_version WHERE id = story.current_version_id AND NOT is_file_missing)`,
+    sql`story.status = 'Reading' AND story.last_opened_at IS NOT NULL
+      AND story.current_version_id IS NOT NULL
+      AND NOT (SELECT is_file_missing FROM epub_version WHERE id = story.current_version_id)`,
   );
 }
 

@@ -39,7 +39,10 @@ export type LimitTexts = Record<LimitName, string>;
 const WORDS_MESSAGE = 'Enter a number, like 50,000 or 50k';
 const DATE_MESSAGE = 'Enter a date, like 2024 or 2024-03-15';
 
-function isReversed<Limit>(lower: Limit | null, upper: Limit | null): boolean {
+function isReversed<Limit extends number | string>(
+  lower: Limit | null,
+  upper: Limit | null,
+): boolean {
   return lower !== null && upper !== null && lower > upper;
 }
 

@@ -27,9 +27,12 @@ const PLAIN_FORMS: Record<string, string> = {
 };
 const PLAIN_FORM_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
-/** A symbol, or a character of a script written without spaces: Thai, Lao, kana and Han. */
+/**
+ * A symbol, or a character of a script written without spaces: Thai, Lao, kana and Han. The
+ * lookahead spares most characters the slow Unicode property test.
+ */
 const SINGLE_CHARACTER_TOKEN =
-  /[^ \p{L}\p{N}\p{M}]|[\u0e00-\u0eff\u3005-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]/gu;
+  /(?![ a-z])(?:[^\p{L}\p{N}\p{M}]|[\u0e00-\u0eff\u3005-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}])/gu;
 
 /** Removes the differences of case, accents, width and typographic punctuation, in any script. */
 export function foldSearchText(text: string): string {

@@ -32,8 +32,10 @@ export const LIBRARY_TABLES = [
   'CREATE INDEX story_by_added ON story (added_at) WHERE deleted_at IS NULL',
   'CREATE INDEX story_by_title ON story (sort_title, added_at) WHERE deleted_at IS NULL',
   'CREATE INDEX story_by_words ON story (words, added_at) WHERE deleted_at IS NULL',
-  `CREATE INDEX story_by_facets ON story (status, is_complete, user_rating, fandom_count)
-    WHERE deleted_at IS NULL`,
+  `CREATE INDEX story_by_facets
+    ON story (status, is_complete, user_rating, fandom_count, deleted_at)`,
+  `CREATE INDEX story_to_continue ON story (status, coalesce(last_opened_at, 0), added_at)
+    WHERE deleted_at IS NULL AND status = 'Reading' AND current_version_id IS NOT NULL`,
 
   `CREATE TABLE saved_filter (
     folded_name TEXT PRIMARY KEY,
