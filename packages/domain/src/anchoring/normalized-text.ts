@@ -2,6 +2,8 @@
 const IGNORED_CHARACTERS =
   /[\0-/:-@[-`{-\u00bf\u060c\u061b\u061f\u2000-\u206f\u3000-\u3004\u3008-\u303f\ufeff\uff01-\uff0f\uff1a-\uff20\uff5b-\uff65]+|[\u0300-\u036f]/g;
 
+export const SENTENCE_END = /[.!?。！？\n]/;
+
 /** The number of source characters between two recorded offsets. */
 const BLOCK_LENGTH = 1024;
 

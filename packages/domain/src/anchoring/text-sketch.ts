@@ -1,4 +1,4 @@
-import { normalizeText } from './normalized-text';
+import { normalizeText, SENTENCE_END } from './normalized-text';
 
 /** The smallest hashes of a text's passages in ascending order: a bottom-k MinHash sketch. */
 export type TextSketch = number[];
@@ -8,7 +8,6 @@ const SKETCH_SIZE = 32;
 const EDGE_LENGTH = 24;
 /** The opening is also split into sentences, so that a text of few paragraphs has enough hashes. */
 const OPENING_LENGTH = 1000;
-const SENTENCE_END = /[.!?。！？\n]/;
 /** Shorter passages, such as scene breaks and "I know.", occur in unrelated chapters too. */
 const MIN_PASSAGE_LENGTH = 8;
 

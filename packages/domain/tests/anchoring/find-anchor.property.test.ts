@@ -1,0 +1,40 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+
+import { createSeededRandom } from '../../dev/seeded-random';
+import { findAnchor } from '../../src';
+import { createEditTrial, isMisplaced, isPlaced } from './support/edit-trial';
+import { createChineseProse, createEnglishProse } from './support/prose';
+
+const STORY_COUNT = Number(process.env.ANCHOR_STORY_COUNT ?? 30);
+
+function runTrial(seed) {
+  const random = createSeededRandom(seed);
+  const prose = seed % 3 === 0 ? createChineseProse(random) : createEnglishProse(random);
+  const { chapterTexts, highlights } = createEditTrial(random, prose);
+  return highlights.map((highlight) => ({
+    ...highlight,
+    seed,
+    anchor: findAnchor(highlight.query, chapterTexts),
+  }));
+}
+
+describe('after stories are edited as authors edit them', () => {
+  let results;
+  beforeAll(() => {
+    results = Array.from({ length: STORY_COUNT }, (_, index) => runTrial(index + 1)).flat();
+  }, STORY_COUNT * 2_000);
+
+  test('at least 99% of the highlights whose passage survives land on it', () => {
+    const survivors = results.filter((result) => result.survivingRange !== null);
+
+    expect(survivors.filter(isPlaced).length / survivors.length).toBeGreaterThanOrEqual(0.99);
+  });
+
+  test('no highlight lands on another passage', () => {
+    const misplaced = results
+      .filter(isMisplaced)
+      .map(({ seed, query, anchor }) => ({ seed, query, anchor }));
+
+    expect(misplaced).toEqual([]);
+  });
+});
