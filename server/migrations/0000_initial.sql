@@ -61,5 +61,6 @@ CREATE INDEX "auth_session_by_expiry" ON "auth_session" USING btree ("expires_at
 CREATE INDEX "subscription_by_user" ON "subscription" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscription_by_next_check" ON "subscription" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "sync_record_by_change" ON "sync_record" USING btree ("user_id","changed_at");--> statement-breakpoint
+CREATE INDEX "sync_record_by_type" ON "sync_record" USING btree ("user_id","type");--> statement-breakpoint
 CREATE INDEX "sync_record_by_story" ON "sync_record" USING btree ("user_id","story_id");--> statement-breakpoint
 CREATE INDEX "sync_record_by_activity" ON "sync_record" USING btree ("user_id","activity_at") WHERE "sync_record"."activity_at" is not null;

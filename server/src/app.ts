@@ -14,6 +14,7 @@ import { MAX_BODY_BYTES, RATE_LIMITS, type RateLimits } from './limits';
 import { createLoggerOptions, type LogOptions } from './logging';
 import { authenticationPlugin } from './plugins/authentication';
 import { browserLibraryPlugin } from './plugins/browser-library';
+import { connectionDrainingPlugin } from './plugins/connection-draining';
 import { errorRepliesPlugin } from './plugins/error-replies';
 import { maintenancePlugin } from './plugins/maintenance';
 import { openApiPlugin } from './plugins/openapi';
@@ -74,6 +75,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   });
 
   await app.register(errorRepliesPlugin);
+  await app.register(connectionDrainingPlugin);
   await app.register(openApiPlugin);
   await app.register(securityPlugin, { allowedOrigins: dependencies.allowedOrigins ?? [] });
   await app.register(compress, {

@@ -6,6 +6,7 @@ const STATUS_CODES = {
   unauthorized: 401,
   payment_required: 402,
   not_found: 404,
+  story_changed: 409,
   receipt_in_use: 409,
   payload_too_large: 413,
   invalid_receipt: 422,

@@ -381,6 +381,8 @@ export interface components {
        * @description The `revision` whose `body` the sender last applied.
        */
       baseRevision?: string;
+      /** @description Keeps a story that has changes after this cursor. */
+      since?: number;
       /**
        * Format: uuid
        * @description The new id of a renamed or merged personal tag.
@@ -404,6 +406,7 @@ export interface components {
         | 'unauthorized'
         | 'payment_required'
         | 'not_found'
+        | 'story_changed'
         | 'receipt_in_use'
         | 'payload_too_large'
         | 'invalid_receipt'
@@ -651,6 +654,8 @@ export interface components {
        * @description The `revision` whose `body` the sender last applied.
        */
       baseRevision?: string;
+      /** @description Keeps a story that has changes after this cursor. */
+      since?: number;
       /**
        * Format: uuid
        * @description The new id of a renamed or merged personal tag.
@@ -671,7 +676,7 @@ export interface components {
       index: number;
       storyId: string | null;
       /** @enum {string} */
-      reason: 'limit_reached' | 'story_deleted' | 'incomplete';
+      reason: 'limit_reached' | 'story_deleted' | 'story_changed' | 'incomplete';
     };
     PushResult: {
       records: components['schemas']['SyncRecord'][];
@@ -1130,6 +1135,8 @@ export interface operations {
       query?: {
         clientId?: string;
         updatedAt?: number;
+        /** @description Refuses with 409 if the story has changes after this cursor. */
+        since?: number;
       };
       header?: never;
       path: {
@@ -1157,6 +1164,15 @@ export interface operations {
       };
       /** @description Default Response */
       401: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorReply'];
+        };
+      };
+      /** @description Default Response */
+      409: {
         headers: {
           [name: string]: unknown;
         };

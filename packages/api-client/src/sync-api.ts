@@ -14,8 +14,11 @@ export interface SyncApi {
   /** Resolves on 403 `limit_reached` too, because the rest of the batch is stored. */
   pushChanges(changes: SyncChange[]): Promise<PushResult>;
   pullChanges(query: PullQuery): Promise<PullPage>;
-  /** `updatedAt` is the timestamp of the local deletion. */
-  deleteStory(storyId: string, updatedAt: number): Promise<void>;
+  /**
+   * `updatedAt` is the timestamp of the local deletion. With `since`, it rejects with
+   * `story_changed` if the story has changes after that cursor.
+   */
+  deleteStory(storyId: string, updatedAt: number, since?: number): Promise<void>;
 }
 
 export function createSyncApi(
@@ -35,9 +38,9 @@ export function createSyncApi(
       }
     },
     pullChanges: (query) => sendAuthorized({ method: 'get', path: '/sync', query }, userId),
-    deleteStory: (id, updatedAt) =>
+    deleteStory: (id, updatedAt, since) =>
       sendAuthorized(
-        { method: 'delete', path: '/stories/{id}', id, query: { clientId, updatedAt } },
+        { method: 'delete', path: '/stories/{id}', id, query: { clientId, updatedAt, since } },
         userId,
       ),
   };

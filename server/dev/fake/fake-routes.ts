@@ -8,7 +8,11 @@ import { HttpError } from '../../src/errors';
 import { computeStats } from '../../src/stats/compute-stats';
 import { getPeriod } from '../../src/stats/period';
 import { StatsQuerySchema } from '../../src/stats/schemas';
-import { createPushReply, createStoryDeletion } from '../../src/sync/push-messages';
+import {
+  assertStoryDeleted,
+  createPushReply,
+  createStoryDeletion,
+} from '../../src/sync/push-messages';
 import {
   DeleteStoryQuerySchema,
   PullQuerySchema,
@@ -66,7 +70,8 @@ export const FAKE_ROUTES: Record<string, (request: FakeRequest) => FakeReply | P
     'DELETE /stories/:id': ({ getAccount, path, query, now }) => {
       const account = getAccount();
       const { id } = StoryParamsSchema.parse({ id: path.split('/').at(-1) });
-      account.pushChanges(createStoryDeletion(id, DeleteStoryQuerySchema.parse(query)), now);
+      const deletion = createStoryDeletion(id, DeleteStoryQuerySchema.parse(query));
+      assertStoryDeleted(account.pushChanges(deletion, now));
       return NO_CONTENT;
     },
     'GET /stats': ({ getAccount, query, now }) => {

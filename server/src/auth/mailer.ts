@@ -18,7 +18,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendSignInCode(email, code) {
-      await transport.sendMail({
+      const message = {
         from,
         to: { name: '', address: email },
         subject: 'Your Tuckleaf sign-in code',
@@ -27,6 +27,10 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
           `It works once, for the next ${CODE_LIFETIME_MS / MINUTE_MS} minutes.`,
           "If you didn't ask for it, you can ignore this message.",
         ].join('\n\n'),
+      };
+      await transport.sendMail(message).catch((error: Error) => {
+        // A mail server's refusal can quote the address or the message, and errors are logged.
+        throw new Error(error.message.replaceAll(email, '[address]').replaceAll(code, '[code]'));
       });
     },
   };

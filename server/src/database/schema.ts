@@ -63,6 +63,7 @@ export const syncRecord = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.key] }),
     index('sync_record_by_change').on(table.userId, table.changedAt),
+    index('sync_record_by_type').on(table.userId, table.type),
     index('sync_record_by_story').on(table.userId, table.storyId),
     index('sync_record_by_activity')
       .on(table.userId, table.activityAt)

@@ -184,6 +184,7 @@ const TombstoneSchema = z
     storyId: IdSchema.nullable().describe('`null` for a personal tag.'),
     updatedAt: TimestampSchema,
     baseRevision: BaseRevisionSchema.optional(),
+    since: TimestampSchema.optional().describe('Keeps a story that has changes after this cursor.'),
     replacedBy: IdSchema.optional().describe('The new id of a renamed or merged personal tag.'),
   })
   .refine(({ recordType, storyId }) => (recordType === 'personalTag') === (storyId === null), {

@@ -11,13 +11,12 @@ import { getKey, getRecordType, getStoryId, type StoredRecord } from './records'
 export function listRecords(
   database: Queryable,
   userId: string,
-  { keys = [], types, taggedStoryIds }: RecordSelection,
+  { keys = [], types = [], storyIds = [] }: RecordSelection,
 ): Promise<StoredRecord[]> {
   const isSelected = or(
     equalsAny(syncRecord.key, keys),
-    types && inArray(syncRecord.type, types),
-    taggedStoryIds &&
-      and(eq(syncRecord.type, 'storyTag'), equalsAny(syncRecord.storyId, taggedStoryIds)),
+    types.length > 0 ? inArray(syncRecord.type, types) : undefined,
+    storyIds.length > 0 ? equalsAny(syncRecord.storyId, storyIds) : undefined,
   );
   const { record, mergeState, changedAt } = syncRecord;
   return database

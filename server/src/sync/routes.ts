@@ -5,7 +5,7 @@ import { createValidationError } from '../errors';
 import { MAX_PUSH_BODY_BYTES } from '../limits';
 import { describeErrors, NoContentSchema } from '../plugins/openapi';
 import { readPage } from './pages';
-import { createPushReply, createStoryDeletion } from './push-messages';
+import { assertStoryDeleted, createPushReply, createStoryDeletion } from './push-messages';
 import { createPageSource } from './repository';
 import {
   BatchSizeSchema,
@@ -76,12 +76,12 @@ export const syncRoutes: FastifyPluginCallbackZod<AppContext> = (
         summary: 'Replace a story and its records with a tombstone',
         params: StoryParamsSchema,
         querystring: DeleteStoryQuerySchema,
-        response: { 204: NoContentSchema, ...describeErrors(400, 401, 429) },
+        response: { 204: NoContentSchema, ...describeErrors(400, 401, 409, 429) },
       },
     },
     async (request, reply) => {
       const deletion = createStoryDeletion(request.params.id, request.query);
-      await pushChanges(database, request.account.userId, deletion, getTime());
+      assertStoryDeleted(await pushChanges(database, request.account.userId, deletion, getTime()));
       return reply.code(204).send();
     },
   );

@@ -18,7 +18,7 @@ const RejectionSchema = z
   .object({
     index: z.int().describe('The index in `changes`.'),
     storyId: IdSchema.nullable(),
-    reason: z.enum(['limit_reached', 'story_deleted', 'incomplete']),
+    reason: z.enum(['limit_reached', 'story_deleted', 'story_changed', 'incomplete']),
   })
   .meta({ id: 'Rejection' });
 
@@ -52,7 +52,13 @@ export const PullPageSchema = z
 export const StoryParamsSchema = z.strictObject({ id: IdSchema });
 
 export const DeleteStoryQuerySchema = z
-  .strictObject({ clientId: ClientIdSchema.optional(), updatedAt: QueryTimestampSchema.optional() })
+  .strictObject({
+    clientId: ClientIdSchema.optional(),
+    updatedAt: QueryTimestampSchema.optional(),
+    since: QueryTimestampSchema.optional().describe(
+      'Refuses with 409 if the story has changes after this cursor.',
+    ),
+  })
   .refine(({ clientId, updatedAt }) => (clientId === undefined) === (updatedAt === undefined), {
     error: 'clientId and updatedAt must be given together',
   });

@@ -5,40 +5,48 @@ import { acceptTombstone, isDeletedBy, isRestoredBy } from './tombstones';
 
 type StoryTag = RecordOf<'storyTag'>;
 
-/** Follows renames and merges from `tagId` to a tag that still exists. */
-function findReplacementId(records: RecordSet, tagId: string): string | undefined {
+/** Follows renames and merges from `tombstone` to a tag, a plain deletion or an unknown id. */
+function followReplacements(records: RecordSet, tombstone: Tombstone) {
   const visitedIds = new Set<string>();
-  let tag = records.findRecord('personalTag', tagId);
+  let tag: RecordOf<'personalTag'> | Tombstone | undefined = tombstone;
   while (tag?.type === 'tombstone' && tag.replacedBy && !visitedIds.has(tag.id)) {
     visitedIds.add(tag.id);
     tag = records.findRecord('personalTag', tag.replacedBy);
   }
-  return tag?.type === 'personalTag' ? tag.id : undefined;
+  return tag;
 }
 
-/** Deletes a link to a deleted tag, and links its story to `replacementId` if there is one. */
-function replaceLink(records: RecordSet, link: StoryTag, replacementId: string | undefined): void {
-  const { storyId, isDeleted } = link;
+/** Deletes a link to `deletedTag`, and links its story to the tag's replacement if it has one. */
+function replaceLink(records: RecordSet, link: StoryTag, deletedTag: Tombstone): void {
+  const { storyId } = link;
+  const updatedAt = Math.max(link.isDeleted.updatedAt, deletedTag.updatedAt);
   records.saveRecord({
     type: 'tombstone',
     recordType: 'storyTag',
     id: link.id,
     storyId,
-    updatedAt: isDeleted.updatedAt,
+    updatedAt,
   });
-  if (!replacementId) return;
-  const id = `${storyId}:${replacementId}`;
+
+  const replacement = followReplacements(records, deletedTag);
+  if (replacement?.type !== 'personalTag') return;
+  const id = `${storyId}:${replacement.id}`;
   const stored = records.findRecord('storyTag', id);
-  if (!stored || (stored.type === 'tombstone' && stored.updatedAt < isDeleted.updatedAt)) {
-    records.saveRecord({ ...link, id, personalTagId: replacementId });
+  if (!stored || (stored.type === 'tombstone' && stored.updatedAt <= updatedAt)) {
+    records.saveRecord({
+      ...link,
+      id,
+      personalTagId: replacement.id,
+      isDeleted: { value: false, updatedAt },
+    });
   }
 }
 
 /** A link follows a renamed tag, and restores a tag that was deleted before the link was made. */
 function resolveDeletedTag(records: RecordSet, link: StoryTag, tag: Tombstone): void {
-  const replacementId = findReplacementId(records, tag.id);
+  const isReplaced = followReplacements(records, tag)?.type === 'personalTag';
   const { deletedName } = records.getMergeState(tag);
-  if (!replacementId && deletedName && link.isDeleted.updatedAt > tag.updatedAt) {
+  if (!isReplaced && deletedName && link.isDeleted.updatedAt > tag.updatedAt) {
     records.saveRecord({
       type: 'personalTag',
       id: tag.id,
@@ -46,7 +54,7 @@ function resolveDeletedTag(records: RecordSet, link: StoryTag, tag: Tombstone): 
       isDeleted: link.isDeleted,
     });
   } else {
-    replaceLink(records, link, replacementId);
+    replaceLink(records, link, tag);
   }
 }
 
@@ -101,12 +109,15 @@ export function deletePersonalTag(
   const stored = records.findRecord('personalTag', change.id);
   const tombstone = acceptTombstone(merger, change);
   if (!tombstone || !isDeletedBy(stored, tombstone)) return;
+  // The tag stays if its links have nowhere to go, as when two tags are merged into each other.
+  const replacement = followReplacements(records, tombstone);
+  if (stored?.type === 'personalTag' && (!replacement || replacement === stored)) return;
   records.saveRecord(
     tombstone,
     merger.getState(stored?.type === 'personalTag' ? { deletedName: stored.name } : {}),
   );
-  const replacementId = findReplacementId(records, change.id);
+
   for (const link of records.listRecords('storyTag')) {
-    if (link.personalTagId === change.id) replaceLink(records, link, replacementId);
+    if (link.personalTagId === change.id) replaceLink(records, link, tombstone);
   }
 }

@@ -26,8 +26,8 @@ import { acceptTombstone, isDeletedBy } from './tombstones';
 export interface RecordSelection {
   keys?: string[];
   types?: RecordType[];
-  /** The stories whose links to personal tags are selected. */
-  taggedStoryIds?: string[];
+  /** Stories whose every record is selected. */
+  storyIds?: string[];
 }
 
 function isTombstoneOf(type: RecordType, change: SyncChange): boolean {
@@ -39,16 +39,24 @@ export function getPushSelection(changes: SyncChange[]): RecordSelection {
   const keys = [
     ...new Set(changes.flatMap((change) => [getKey(change), ...getParentKeys(change)])),
   ];
+  const storyIds = changes
+    .filter(
+      (change) =>
+        change.type === 'storyTag' || (change.type === 'tombstone' && change.since !== undefined),
+    )
+    .flatMap((change) => getStoryId(change) ?? []);
   if (changes.some((change) => isTombstoneOf('personalTag', change))) {
-    return { keys, types: ['personalTag', 'storyTag'] };
+    return { keys, storyIds, types: ['personalTag', 'storyTag'] };
   }
-  const taggedStoryIds = changes.flatMap((change) =>
-    change.type === 'storyTag' ? [change.storyId] : [],
-  );
-  return taggedStoryIds.length > 0 ? { keys, types: ['personalTag'], taggedStoryIds } : { keys };
+  const hasLinks = changes.some((change) => change.type === 'storyTag');
+  return { keys, storyIds, types: hasLinks ? ['personalTag'] : [] };
 }
 
-function mergeTombstone(records: RecordSet, merger: FieldMerger, change: Tombstone): undefined {
+function mergeTombstone(
+  records: RecordSet,
+  merger: FieldMerger,
+  change: Tombstone,
+): Rejection['reason'] | undefined {
   if (change.recordType === 'story') return deleteStory(records, merger, change);
   if (change.recordType === 'note') return deleteNote(records, merger, change);
   if (change.recordType === 'personalTag') return deletePersonalTag(records, merger, change);
@@ -56,6 +64,7 @@ function mergeTombstone(records: RecordSet, merger: FieldMerger, change: Tombsto
   if (tombstone && isDeletedBy(records.findRecord(change.recordType, change.id), tombstone)) {
     records.saveRecord(tombstone, merger.getState());
   }
+  return undefined;
 }
 
 function checkParentStory(records: RecordSet, change: SyncChange): Rejection['reason'] | undefined {
@@ -94,10 +103,21 @@ function mergeChange(
   }
 }
 
-/** Deleted stories free their slots first. A tag is deleted last, when its replacement exists. */
+/**
+ * Deleted stories come first, to free their slots. Deleted tags come last, and the latest of them
+ * first, so that each finds its replacement.
+ */
 function getMergeRank(change: SyncChange): number {
   if (isTombstoneOf('story', change)) return -1;
   return isTombstoneOf('personalTag', change) ? Number.MAX_SAFE_INTEGER : getApplyRank(change);
+}
+
+function compareMergeOrder(first: SyncChange, second: SyncChange): number {
+  const getDeletionTime = (change: SyncChange) =>
+    change.type === 'tombstone' ? change.updatedAt : 0;
+  return (
+    getMergeRank(first) - getMergeRank(second) || getDeletionTime(second) - getDeletionTime(first)
+  );
 }
 
 /** Merges a batch into `storedRecords`, without side effects. */
@@ -111,8 +131,8 @@ export function planPush(
   const replyKeys = new Set(changes.map(getKey));
   const rejections: Rejection[] = [];
   const storyRejections = new Map<string | null, Rejection['reason']>();
-  const entries = [...changes.entries()].sort(
-    ([, first], [, second]) => getMergeRank(first) - getMergeRank(second),
+  const entries = [...changes.entries()].sort(([, first], [, second]) =>
+    compareMergeOrder(first, second),
   );
 
   for (const [index, change] of entries) {

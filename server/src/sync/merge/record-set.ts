@@ -84,6 +84,12 @@ export class RecordSet {
     this.writes.set(key, stored);
   }
 
+  hasChangesAfter(storyId: string, cursor: number): boolean {
+    return [...this.records.values()].some(
+      ({ record, changedAt }) => changedAt > cursor && getStoryId(record) === storyId,
+    );
+  }
+
   purgeChildren(storyId: string): void {
     this.purgedStoryIds.push(storyId);
     for (const [key, { record }] of this.records) {

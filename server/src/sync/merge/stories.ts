@@ -1,5 +1,5 @@
 import { FREE_STORY_LIMIT } from '../../limits';
-import type { ChangeOf, RecordOf, Tombstone } from '../records';
+import type { ChangeOf, Field, RecordOf, Tombstone } from '../records';
 import type { Rejection } from '../schemas';
 import type { FieldMerger } from './field-merger';
 import { mergeMetadata } from './metadata';
@@ -35,13 +35,31 @@ function createStory(merger: FieldMerger, change: ChangeOf<'story'>): Story | un
 }
 
 function updateStory(merger: FieldMerger, stored: Story, change: ChangeOf<'story'>): Story {
+  /** Any value replaces a default, including one that has no timestamp itself. */
+  function mergeOverDefault<Value>(
+    fieldName: string,
+    defaultField: Field<Value>,
+    storedField: Field<Value>,
+    incoming: Field<Value> | undefined,
+  ): Field<Value> {
+    const isDefault = JSON.stringify(storedField) === JSON.stringify(defaultField);
+    return isDefault && incoming
+      ? merger.acceptField(fieldName, incoming)
+      : merger.mergeField(fieldName, storedField, incoming);
+  }
+
   return {
     ...stored,
     addedAt: Math.min(stored.addedAt, change.addedAt ?? stored.addedAt),
     metadata: mergeMetadata(stored.metadata, merger.acceptNewField('metadata', change.metadata)),
-    status: merger.mergeField('status', stored.status, change.status),
-    userRating: merger.mergeField('userRating', stored.userRating, change.userRating),
-    lastOpenedAt: merger.mergeField('lastOpenedAt', stored.lastOpenedAt, change.lastOpenedAt),
+    status: mergeOverDefault('status', DEFAULT_STATUS, stored.status, change.status),
+    userRating: mergeOverDefault('userRating', DEFAULT_NULL, stored.userRating, change.userRating),
+    lastOpenedAt: mergeOverDefault(
+      'lastOpenedAt',
+      DEFAULT_NULL,
+      stored.lastOpenedAt,
+      change.lastOpenedAt,
+    ),
     isDeleted: merger.mergeField('isDeleted', stored.isDeleted, change.isDeleted),
   };
 }
@@ -73,12 +91,23 @@ export function mergeStory(
   return undefined;
 }
 
-/** A deletion always applies, whatever its timestamp, unless the same client has superseded it. */
-export function deleteStory(records: RecordSet, merger: FieldMerger, change: Tombstone): undefined {
+/**
+ * A deletion applies whatever its timestamp, unless the same client has superseded it. A client
+ * that keeps the story local-only sets `since`, so that it first pulls what it would destroy.
+ */
+export function deleteStory(
+  records: RecordSet,
+  merger: FieldMerger,
+  { since, ...change }: Tombstone,
+): 'story_changed' | undefined {
   const tombstone = acceptTombstone(merger, change);
-  if (!tombstone) return;
+  if (!tombstone) return undefined;
   const stored = records.findRecord('story', change.id);
-  if (stored?.type === 'story') records.purgeChildren(change.id);
+  if (stored?.type === 'story') {
+    if (since !== undefined && records.hasChangesAfter(change.id, since)) return 'story_changed';
+    records.purgeChildren(change.id);
+  }
   const isStoredLater = stored?.type === 'tombstone' && stored.updatedAt > tombstone.updatedAt;
   records.saveRecord(isStoredLater ? stored : tombstone, merger.getState());
+  return undefined;
 }
