@@ -67,7 +67,7 @@ export class SectionReader {
       if (startOffset === undefined) writer.recordAnchor('');
       const body = source.slice(startOffset ?? bodyOffset, endOffset);
       const tokenizeChunk = createChunkTokenizer(
-        removeRedundantClasses(body, getFormat),
+        await removeRedundantClasses(body, getFormat, slicer),
         sanitizer,
       );
       while (tokenizeChunk()) if (slicer.isExpired()) await slicer.yieldIfExpired();

@@ -38,7 +38,8 @@ export class LineWriter {
 
   /** Adds an element that is displayed and has no text, such as an image. */
   addEmptyElement(markup: string): void {
-    this.startContent('word');
+    // A line of images can wrap between any two of them.
+    this.startContent(this.lineContent === 'image' ? 'line' : 'word');
     this.writer.writeMarkup(markup);
     if (this.lineContent === 'none') this.lineContent = 'image';
   }

@@ -3,6 +3,9 @@ import type { Segment } from '@tuckleaf/domain';
 /** The markup length after which a segment ends at the next boundary of each kind. */
 const SPLIT_LENGTHS = { line: 7_000, word: 16_000, grapheme: 20_000 };
 
+/** The Reader loads all images of a segment before it displays the segment. */
+const IMAGE_EQUIVALENT_LENGTH = 2_500;
+
 export type Boundary = keyof typeof SPLIT_LENGTHS;
 
 /** Elements that are split later than others, because their halves are laid out differently. */
@@ -60,6 +63,7 @@ export class MarkupWriter {
   /** The number of `openElements` whose start tags are in the current segment. */
   private writtenDepth = 0;
   private markup = '';
+  private imageCount = 0;
   private textNodes: string[] = [];
   private readonly segments: Segment[] = [];
   private readonly segmentTexts: string[] = [];
@@ -81,7 +85,8 @@ export class MarkupWriter {
   /** Ends the current segment if it is long enough, and returns whether it did. */
   splitIfFull(boundary: Boundary): boolean {
     const { length } = this.markup;
-    if (length < SPLIT_LENGTHS.line || length < SPLIT_LENGTHS[boundary]) return false;
+    const imageLength = boundary === 'line' ? this.imageCount * IMAGE_EQUIVALENT_LENGTH : 0;
+    if (length + imageLength < SPLIT_LENGTHS[boundary]) return false;
     if (length < (this.openElements[this.writtenDepth - 1]?.splitLength ?? 0)) return false;
     this.endSegment();
     return true;
@@ -104,6 +109,7 @@ export class MarkupWriter {
 
   /** Writes markup that adds nothing to the section's text. */
   writeMarkup(markup: string): void {
+    if (markup.startsWith('<img')) this.imageCount += 1;
     this.markup += markup;
   }
 
@@ -170,6 +176,7 @@ export class MarkupWriter {
     this.textNodeGroups.push(this.textNodes);
     this.writtenDepth = 0;
     this.markup = '';
+    this.imageCount = 0;
     this.textNodes = [];
   }
 }

@@ -1,6 +1,6 @@
 import type { TimeSlicer } from '@tuckleaf/domain';
-import { Inflate } from 'fflate';
 import JSZip from 'jszip';
+import { Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from 'pako';
 
 import { EpubError } from '../errors';
 import {
@@ -23,12 +23,14 @@ export type ChunkConsumer = (chunk: Uint8Array) => void;
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-const INPUT_CHUNK_BYTES = 8 * 1024;
+const RAW_DEFLATE_WINDOW_BITS = -15;
+const CHUNK_BYTES = 32 * 1024;
 /**
- * `JSZip.loadAsync` visits every byte of its input in one synchronous loop, which takes about
- * 70 ms per megabyte without a JIT compiler. So it receives one entry at a time, up to this size.
+ * `JSZip.loadAsync` visits every byte of its input in one synchronous loop, which takes 50 ms or
+ * more per megabyte without a JIT compiler. So it receives one entry at a time, up to this size. A
+ * larger entry goes directly to pako, the inflater that JSZip uses.
  */
-const MAX_JSZIP_INPUT_BYTES = 128 * 1024;
+const MAX_JSZIP_ENTRY_BYTES = 128 * 1024;
 
 /** Returns a zip whose only entry has the compressed `data` and a name of one byte. */
 function buildSingleEntryZip(data: Uint8Array, size: number): Uint8Array {
@@ -80,20 +82,11 @@ async function inflateSmallEntry(
       stream.on('end', () => {
         resolve(consumed);
       });
-      stream.on('error', reject);
+      stream.on('error', (error) => {
+        resolve(consumed.then(() => Promise.reject(error)));
+      });
       stream.resume();
     });
-  }
-}
-
-async function forEachChunk(
-  data: Uint8Array,
-  consumeChunk: ChunkConsumer,
-  slicer: TimeSlicer,
-): Promise<void> {
-  for (let offset = 0; offset < data.length; offset += INPUT_CHUNK_BYTES) {
-    consumeChunk(data.subarray(offset, offset + INPUT_CHUNK_BYTES));
-    await slicer.yieldIfExpired();
   }
 }
 
@@ -102,12 +95,17 @@ async function inflateLargeEntry(
   consumeChunk: ChunkConsumer,
   slicer: TimeSlicer,
 ): Promise<void> {
-  const inflater = new Inflate(consumeChunk);
-  const pushChunk: ChunkConsumer = (chunk) => {
-    inflater.push(chunk);
-  };
-  await forEachChunk(data, pushChunk, slicer);
-  inflater.push(new Uint8Array(), true);
+  const stream = Object.assign(new ZStream(), { input: data, avail_in: data.length });
+  let status = zlibInflateInit2(stream, RAW_DEFLATE_WINDOW_BITS);
+  while (status === Z_OK) {
+    const output = new Uint8Array(CHUNK_BYTES);
+    Object.assign(stream, { output, next_out: 0, avail_out: output.length });
+    status = zlibInflate(stream, Z_NO_FLUSH);
+    consumeChunk(output.subarray(0, stream.next_out));
+    await slicer.yieldIfExpired();
+  }
+  if (status !== Z_STREAM_END)
+    throw new EpubError('unreadable', `Inflate ended with status ${status}`);
 }
 
 /** Passes the content of `entry`, whose compressed form is `data`, to `consumeChunk` in slices. */
@@ -119,13 +117,16 @@ export async function decompressEntry(
 ): Promise<void> {
   const { name, compressionMethod, size } = entry;
   if (compressionMethod === STORED_METHOD || data.length === 0) {
-    await forEachChunk(data, consumeChunk, slicer);
+    for (let offset = 0; offset < data.length; offset += CHUNK_BYTES) {
+      consumeChunk(data.subarray(offset, offset + CHUNK_BYTES));
+      await slicer.yieldIfExpired();
+    }
   } else if (compressionMethod !== DEFLATE_METHOD) {
     throw new EpubError(
       'unreadable',
       `Zip entry ${name} has compressionMethod ${compressionMethod}`,
     );
-  } else if (data.length <= MAX_JSZIP_INPUT_BYTES) {
+  } else if (Math.max(size, data.length) <= MAX_JSZIP_ENTRY_BYTES) {
     await inflateSmallEntry(data, size, consumeChunk, slicer);
   } else {
     await inflateLargeEntry(data, consumeChunk, slicer);

@@ -48,3 +48,9 @@ it.each([
 ])('gives %s the cover %s', async (name, expected) => {
   expect((await parseFixture(name)).outline.coverPath).toBe(expected);
 });
+
+it('divides a chapter of images into segments of a few', async () => {
+  const pages = [{ path: 'a.xhtml', body: `<p>${'<img src="a.png"/>'.repeat(30)}</p>` }];
+  const { chapters } = await parsePlainBook({ pages, files: { 'a.png': 'PNG' } });
+  expect(chapters[0].segments).toHaveLength(10);
+});
