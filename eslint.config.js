@@ -89,6 +89,18 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['packages/reader/src/document/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['at', 'hasOwn'].map((property) => ({
+          property,
+          message: 'The WebView of iOS 15.1 lacks it.',
+        })),
+      ],
+    },
+  },
   importDirectionConfigs,
   hermesConfig,
 );
