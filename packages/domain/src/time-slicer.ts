@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 16;
 
 export interface TimeSlicer {
   /** Whether the current slice has expired. Use it to avoid an `await` in a hot loop. */
