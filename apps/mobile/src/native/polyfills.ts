@@ -3,4 +3,4 @@ import 'react-native-get-random-values';
 
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-Object.assign(globalThis, { TextDecoder: TextDecoder as unknown });
+Object.assign(globalThis, { TextDecoder });
