@@ -13,3 +13,13 @@ declare class AbortController {
   readonly signal: AbortSignal;
   abort(): void;
 }
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array;
+}
+
+/** Hermes has none: the app's entry installs a polyfill for UTF-8, UTF-16 and one-byte encodings. */
+declare class TextDecoder {
+  constructor(encoding?: string);
+  decode(bytes?: Uint8Array, options?: { stream: boolean }): string;
+}

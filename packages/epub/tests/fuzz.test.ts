@@ -5,7 +5,7 @@ import { buildZip } from '../dev/build-zip';
 import { readFixture } from '../dev/fixtures';
 import { parseWholeEpub } from '../dev/parse-whole-epub';
 import { EpubError } from '../src';
-import { listChapterTexts, parseFixture, unpackFixture } from './support/books';
+import { LAYOUT_FIXTURES, listChapterTexts, parseFixture, unpackFixture } from './support/books';
 import { expectSegmentsToDisplayText } from './support/html-parser';
 
 const RUN_COUNT = 25;
@@ -42,13 +42,7 @@ async function parseUnlessInvalid(bytes) {
   }
 }
 
-describe.each([
-  'chapter-notes.epub',
-  'wip-layout-pre-2019.epub',
-  'wip-layout-fanficfare.epub',
-  'wip-layout-fichub.epub',
-  'plain-epub3.epub',
-])('%s', { timeout: 60_000 }, (name) => {
+describe.each(LAYOUT_FIXTURES)('%s', { timeout: 60_000 }, (name) => {
   it('gives its own text or an EpubError after a byte changes', async () => {
     const random = createSeededRandom(name.length);
     const expectedTexts = listChapterTexts(await parseFixture(name));

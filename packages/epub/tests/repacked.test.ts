@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { buildZip } from '../dev/build-zip';
 import { parseWholeEpub } from '../dev/parse-whole-epub';
 import {
+  LAYOUT_FIXTURES,
   mapPaths,
   mapTexts,
   omitFiles,
@@ -61,13 +62,7 @@ const TRANSFORMS = {
     ),
 };
 
-describe.each([
-  'chapter-notes.epub',
-  'wip-layout-pre-2019.epub',
-  'wip-layout-fanficfare.epub',
-  'wip-layout-fichub.epub',
-  'plain-epub3.epub',
-])('%s gives the same story', (name) => {
+describe.each(LAYOUT_FIXTURES)('%s gives the same story', (name) => {
   it.each(Object.entries(TRANSFORMS))('with %s', async (_, transformFiles) => {
     const repackedEpub = await parseFiles(transformFiles(unpackFixture(name)));
     expect(getStory(repackedEpub)).toEqual(getStory(await parseFixture(name)));

@@ -27,7 +27,7 @@ export function parseCalendarDate(text: string): CalendarDate | null {
 
 /** Parses `3/10` or `3/?`. A work is complete when both counts are equal. */
 export function parseChapterCounts(text: string): ChapterCounts | null {
-  const [, published = '', total = ''] = /([\d,]+)\s*\/\s*([\d,]+|\?)/.exec(text) ?? [];
+  const [, published = '', total = ''] = /([\d,]{1,13})\s*\/\s*([\d,]+|\?)/.exec(text) ?? [];
   const chaptersPublished = parseCount(published);
   if (chaptersPublished === null) return null;
   const chaptersTotal = parseCount(total);

@@ -11,13 +11,7 @@ import { DomUtils } from 'htmlparser2';
 
 import { findElements, getBlockText, getInlineText } from '../package/dom';
 import type { OpfElement } from '../package/opf';
-import {
-  getDescription,
-  getLanguageCode,
-  getSourceWorkId,
-  getTitle,
-  listCreators,
-} from '../package/package-metadata';
+import { readPackageMetadata } from '../package/package-metadata';
 import { hasClass } from '../text/roles';
 
 /** Before 2023, the stats of a complete work with one chapter had no chapter counts. */
@@ -68,12 +62,12 @@ function readAuthors(byline: Element): string[] {
   return [...new Set(names.map((name) => name.trim()))].filter(Boolean);
 }
 
-function readSummary(byline: Element): string | undefined {
+function readSummary(byline: Element): string {
   const label = byline.parent?.children
     .filter(isTag)
     .find((element) => element.name === 'p' && getInlineText(element) === 'Summary');
   const summary = label && DomUtils.nextElementSibling(label);
-  return summary ? getBlockText(summary.children) : undefined;
+  return summary ? getBlockText(summary.children) : '';
 }
 
 /** `tagsTree` has the message and the tag list; `titleTree` has the title, byline and summary. */
@@ -89,21 +83,23 @@ export function readPreface(
     return [...new Set(names)].filter(Boolean);
   };
 
+  const packageMetadata = readPackageMetadata(packageElements);
   const workUrl = readWorkUrl(tagsTree);
   const byline = findByClass(titleTree, 'div', 'byline');
   const authors = byline ? readAuthors(byline) : [];
   const ratings = listTags('Rating', 'Ratings');
-  const language = normalizeLanguage(
-    getInlineText(valuesByLabel.get('Language')) || getLanguageCode(packageElements),
-  );
+  const summary = byline ? readSummary(byline) : '';
+  const language =
+    normalizeLanguage(getInlineText(valuesByLabel.get('Language'))) || packageMetadata.language;
   const stats = parseStats(getInlineText(valuesByLabel.get('Stats')));
   const publishedAt = stats.publishedAt ?? null;
 
   return {
-    sourceWorkId: workUrl === undefined ? getSourceWorkId(packageElements) : parseWorkId(workUrl),
-    title: getInlineText(findElements(titleTree, 'h1')[0]) || getTitle(packageElements),
-    authors: authors.length > 0 ? authors : listCreators(packageElements),
-    summary: (byline && readSummary(byline)) ?? getDescription(packageElements),
+    sourceWorkId: workUrl === undefined ? packageMetadata.sourceWorkId : parseWorkId(workUrl),
+    title: getInlineText(findElements(titleTree, 'h1')[0]) || packageMetadata.title,
+    authors: authors.length > 0 ? authors : packageMetadata.authors,
+    // A summary that contains a heading continues in another document. The package has all of it.
+    summary: packageMetadata.summary.startsWith(summary) ? packageMetadata.summary : summary,
     rating: RATINGS_BY_RESTRICTION.find((rating) => ratings.includes(rating)) ?? ratings[0] ?? '',
     warnings: [...new Set(listTags('Archive Warning', 'Archive Warnings').map(normalizeWarning))],
     categories: listTags('Category', 'Categories'),

@@ -1,15 +1,10 @@
-import { normalizeLanguage } from '@tuckleaf/domain/archive';
 import { decodeHTMLStrict } from 'entities/decode';
 
 import {
-  getDescription,
   getEventDate,
-  getLanguageCode,
-  getSourceWorkId,
-  getTitle,
-  listCreators,
   listSeries,
   listValues,
+  readPackageMetadata,
 } from '../package/package-metadata';
 import { findFrontPage, type Book, type BookContent } from './book';
 import { readLinkedWorkId, readTitlePage } from './fanficfare-title-page';
@@ -35,22 +30,16 @@ export async function readFanFicFareLayout(book: Book): Promise<BookContent | nu
   // Some versions escape the subjects twice.
   const subjects = listValues(elements, 'subject').map((subject) => decodeHTMLStrict(subject));
   const tags = subjects.filter((subject) => !GENERATED_SUBJECT_PATTERN.test(subject));
+  const packageMetadata = readPackageMetadata(elements);
   const ranges = await splitSpineByDocument(book);
 
   return {
     metadata: {
-      sourceWorkId: getSourceWorkId(elements) ?? (titlePage && readLinkedWorkId(titlePage.tree)),
-      title: getTitle(elements),
-      authors: listCreators(elements),
-      summary: getDescription(elements),
+      ...packageMetadata,
+      sourceWorkId: packageMetadata.sourceWorkId ?? (titlePage && readLinkedWorkId(titlePage.tree)),
       series: listSeries(elements),
-      language: normalizeLanguage(getLanguageCode(elements)),
-      publishedAt: getEventDate(elements, 'publication'),
       updatedAt: getEventDate(elements, 'modification'),
-      ...subjects
-        .filter((subject) => !tags.includes(subject))
-        .map(parseCompletion)
-        .find(Boolean),
+      ...subjects.map(parseCompletion).find(Boolean),
       ...(titlePage ? readTitlePage(titlePage.tree, tags) : readSubjectTags(tags)),
     },
     sections: await createSections(

@@ -2,7 +2,7 @@ import type { StoryMetadata } from '@tuckleaf/domain';
 import { normalizeLanguage, parseStats, parseWorkId } from '@tuckleaf/domain/archive';
 
 import { findElements, getInlineText } from '../package/dom';
-import { getDescription, getTitle, listCreators } from '../package/package-metadata';
+import { readPackageMetadata } from '../package/package-metadata';
 import { findFrontPage, type Book, type BookContent } from './book';
 import { createSections, getDeclaredMatterTitle, splitSpineByDocument } from './matter';
 import { parseCompletion } from './stated-values';
@@ -37,7 +37,7 @@ export async function readFicHubLayout(book: Book): Promise<BookContent | null> 
   const introduction = await findFrontPage(book, INTRODUCTION_PATTERN);
   if (!introduction) return null;
 
-  const elements = book.metadataElements;
+  const { title, authors, summary } = readPackageMetadata(book.metadataElements);
   const valuesByLabel = parseLabelledValues(
     findElements(introduction.tree, 'p').map(getInlineText),
   );
@@ -49,9 +49,9 @@ export async function readFicHubLayout(book: Book): Promise<BookContent | null> 
     // The package's language is left out, because FicHub always writes "en".
     metadata: {
       sourceWorkId: parseWorkId(valuesByLabel.get('Original source') ?? ''),
-      title: getTitle(elements),
-      authors: listCreators(elements),
-      summary: getDescription(elements),
+      title,
+      authors,
+      summary,
       publishedAt,
       updatedAt: publishedAt,
       ...stats,

@@ -1,16 +1,5 @@
-import { normalizeLanguage } from '@tuckleaf/domain/archive';
-
 import type { SectionSource } from '../outline';
-import {
-  getDescription,
-  getEventDate,
-  getLanguageCode,
-  getSourceWorkId,
-  getTitle,
-  listCreators,
-  listSeries,
-  listValues,
-} from '../package/package-metadata';
+import { listSeries, listValues, readPackageMetadata } from '../package/package-metadata';
 import { countWords, extractText } from '../text';
 import { readPart, type Book, type BookContent } from './book';
 import {
@@ -88,12 +77,7 @@ export async function readGenericLayout(book: Book): Promise<BookContent> {
 
   return {
     metadata: {
-      sourceWorkId: getSourceWorkId(elements),
-      title: getTitle(elements),
-      authors: listCreators(elements),
-      summary: getDescription(elements),
-      language: normalizeLanguage(getLanguageCode(elements)),
-      publishedAt: getEventDate(elements, 'publication'),
+      ...readPackageMetadata(elements),
       ...(series.length > 0 && { series }),
       ...readSubjectTags(
         listValues(elements, 'subject').filter((name) => name !== ARCHIVE_SUBJECT),

@@ -2,21 +2,27 @@ import type { TimeSlicer } from '@tuckleaf/domain';
 
 import type { ZipReader } from '../zip/zip-reader';
 
-/** In UTF-16 code units. The most recent document is kept whatever its length. */
+/** In UTF-16 code units. Of longer documents, only the most recent is kept. */
 const MAX_CACHED_LENGTH = 1_000_000;
 
 /** Reads text entries. Metadata and sections can share a document, so recent ones are cached. */
 export class DocumentStore {
   private readonly sourcesByPath = new Map<string, string>();
   private cachedLength = 0;
+  private longDocument: { path: string; source: string } | null = null;
 
   constructor(readonly zip: ZipReader) {}
 
   async readDocument(path: string, slicer: TimeSlicer): Promise<string> {
+    if (this.longDocument?.path === path) return this.longDocument.source;
     const cachedSource = this.sourcesByPath.get(path);
     if (cachedSource !== undefined) return cachedSource;
 
     const source = await this.zip.readText(path, slicer);
+    if (source.length > MAX_CACHED_LENGTH) {
+      this.longDocument = { path, source };
+      return source;
+    }
     if (this.cachedLength + source.length > MAX_CACHED_LENGTH) {
       this.sourcesByPath.clear();
       this.cachedLength = 0;

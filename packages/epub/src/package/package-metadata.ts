@@ -1,5 +1,10 @@
-import type { CalendarDate, SeriesEntry } from '@tuckleaf/domain';
-import { parseCalendarDate, parseCount, parseWorkId } from '@tuckleaf/domain/archive';
+import type { CalendarDate, SeriesEntry, StoryMetadata } from '@tuckleaf/domain';
+import {
+  normalizeLanguage,
+  parseCalendarDate,
+  parseCount,
+  parseWorkId,
+} from '@tuckleaf/domain/archive';
 
 import { extractText } from '../text';
 import { collapseWhitespace } from '../text/whitespace';
@@ -29,7 +34,7 @@ function getRefinement(
     ?.text.trim();
 }
 
-export function getTitle(elements: Elements): string {
+function getTitle(elements: Elements): string {
   const titles = filterByName(elements, 'title');
   const mainTitles = titles.filter(
     (title) => getRefinement(elements, title, 'title-type') === 'main',
@@ -38,7 +43,7 @@ export function getTitle(elements: Elements): string {
 }
 
 /** Lists authors before translators and other creators, since the first identifies the story. */
-export function listCreators(elements: Elements): string[] {
+function listCreators(elements: Elements): string[] {
   const creators = filterByName(elements, 'creator');
   const authors = creators.filter(
     (creator) =>
@@ -48,7 +53,7 @@ export function listCreators(elements: Elements): string[] {
 }
 
 /** A description is escaped HTML, or plain text whose line feeds separate paragraphs. */
-export function getDescription(elements: Elements): string {
+function getDescription(elements: Elements): string {
   const description = filterByName(elements, 'description')[0]?.text ?? '';
   const isHtml = /<\/\w+>|<br\s*\/?>/i.test(description);
   return extractText(
@@ -88,11 +93,23 @@ export function listSeries(elements: Elements): SeriesEntry[] {
 }
 
 /** Returns the id of the archive work that a source or an identifier names. */
-export function getSourceWorkId(elements: Elements): string | null {
+function getSourceWorkId(elements: Elements): string | null {
   for (const value of [...listValues(elements, 'source'), ...listValues(elements, 'identifier')]) {
     // Calibre prefixes an identifier with its scheme in EPUB 3.
     const workId = parseWorkId(value.replace(/^ur[il]:/i, ''));
     if (workId !== null) return workId;
   }
   return null;
+}
+
+/** Returns the fields that every package document can state. */
+export function readPackageMetadata(elements: Elements) {
+  return {
+    sourceWorkId: getSourceWorkId(elements),
+    title: getTitle(elements),
+    authors: listCreators(elements),
+    summary: getDescription(elements),
+    language: normalizeLanguage(getLanguageCode(elements)),
+    publishedAt: getEventDate(elements, 'publication'),
+  } satisfies Partial<StoryMetadata>;
 }

@@ -31,22 +31,24 @@ const getFanFicFareRole: RoleClassifier = (element) => {
 
 /** Calibre renames the classes of the blocks that hold notes, so they are found by structure. */
 function createArchiveClassifier(): RoleClassifier {
-  let headingParentAttributes: Attributes | null = null;
+  let notesParentAttributes: Attributes | null = null;
 
   return ({ name, attributes, parentAttributes, isBeforeTitle }) => {
     if (name === 'h2' && (hasClass(attributes, 'heading') || hasClass(attributes, 'toc-heading'))) {
-      if (hasClass(attributes, 'heading')) headingParentAttributes = parentAttributes;
+      if (hasClass(attributes, 'heading')) notesParentAttributes = parentAttributes;
       return isBeforeTitle ? 'title' : 'heading';
     }
     if (name === 'div' && attributes.id !== 'chapters' && hasClass(attributes, 'userstuff')) {
       return 'story';
     }
-    if (
-      parentAttributes === headingParentAttributes ||
-      parentAttributes.id?.startsWith('endnotes')
-    ) {
+    // Calibre starts a new document at a heading, even one inside a note.
+    if (name === 'blockquote' && hasClass(attributes, 'userstuff'))
+      notesParentAttributes = parentAttributes;
+    if (parentAttributes === notesParentAttributes || parentAttributes.id?.startsWith('endnotes')) {
       if (name !== 'p') return 'notes';
-      return hasClass(attributes, 'byline') ? 'heading' : 'notes-label';
+      // Calibre merges classes that have the same style, as these two can.
+      const isByline = hasClass(attributes, 'byline') || hasClass(attributes, 'message');
+      return isByline ? 'heading' : 'notes-label';
     }
     return null;
   };

@@ -9,7 +9,7 @@ const PARAGRAPH_START_PATTERN = /[ \r\n]*<p>/y;
 const PARAGRAPH_END_TAG = '</p>';
 const NON_PLAIN_PATTERN = /[&\0\t\n\f\r]/;
 /** Matches two code units that belong to one grapheme: a joiner, a mark or a surrogate pair. */
-const INSEPARABLE_PAIR_PATTERN = /\u200d|.[\u0300-\u036f\u0e31-\u0e4e\udc00-\udfff\ufe0f]/;
+const INSEPARABLE_PAIR_PATTERN = /\u200d|.\ufe0f|.[\u0300-\u036f\u0e31-\u0e4e\udc00-\udfff]/;
 
 /** Returns an end offset that splits no entity or grapheme and, where possible, no word. */
 export function findChunkEnd(source: string, startOffset: number): number {

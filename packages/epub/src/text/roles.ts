@@ -27,5 +27,5 @@ export type RoleClassifier = (element: TemplateElement) => Role | null;
 export function hasClass(attributes: Attributes, className: string): boolean {
   const classList = attributes.class;
   if (!classList?.includes(className)) return false;
-  return classList.split(/\s+/).some((name) => name.replace(/\d+$/, '') === className);
+  return classList.split(/\s+/).some((name) => name.replace(/\d{1,6}$/, '') === className);
 }

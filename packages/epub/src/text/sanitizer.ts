@@ -107,7 +107,7 @@ export class Sanitizer implements TokenHandler {
       attributes,
       parentAttributes: this.stack.current.sourceAttributes,
       isBeforeText: this.writer.textLength === 0,
-      isBeforeTitle: this.title.trim() === '',
+      isBeforeTitle: !/\S/.test(this.title),
     });
   }
 

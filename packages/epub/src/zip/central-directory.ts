@@ -14,7 +14,7 @@ export interface ZipEntry {
 }
 
 /** The signature, fixed length and field offsets of each record, from PKWARE's APPNOTE. */
-export const LOCAL_HEADER = { signature: 0x04034b50, length: 30, nameLength: 26, extraLength: 28 };
+const LOCAL_HEADER = { signature: 0x04034b50, length: 30, nameLength: 26, extraLength: 28 };
 export const CENTRAL_HEADER = {
   signature: 0x02014b50,
   length: 46,
@@ -32,7 +32,7 @@ export const END_RECORD = {
   signature: 0x06054b50,
   length: 22,
   entryCount: 10,
-  directorySize: 12,
+
   directoryOffset: 16,
 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20, endRecordOffset: 8 };
@@ -98,7 +98,10 @@ function applyZip64Fields(
   }
 }
 
-/** Lists the entries with their declared sizes and checksums, which JSZip does not expose. */
+/**
+ * Lists the entries without reading their data. JSZip cannot do this: it hides the declared sizes,
+ * and it visits every byte of the file in one synchronous loop.
+ */
 export function* readCentralDirectory(bytes: Uint8Array): Generator<ZipEntry> {
   const view = createView(bytes);
   const { entryCount, directoryOffset } = locateDirectory(view);

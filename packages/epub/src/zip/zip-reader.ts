@@ -10,7 +10,7 @@ import {
   MAX_UNPACKED_BYTES,
 } from '../limits';
 import { getEntryData, readCentralDirectory, type ZipEntry } from './central-directory';
-import { decompressEntry, type ChunkConsumer } from './decompress';
+import { decompressEntry } from './decompress';
 import {
   decodePercents,
   foldPath,
@@ -20,6 +20,8 @@ import {
   type Reference,
 } from './paths';
 import { getDeclaredEncoding } from './text-encoding';
+
+type ChunkConsumer = (chunk: Uint8Array) => void;
 
 const MARKUP_PATH_PATTERN = /\.(?:x?html?|xml|opf|ncx)$/i;
 /** Directories, and the resource forks that macOS adds. */
@@ -125,15 +127,15 @@ export class ZipReader {
     assertWithinLimit(`The size of ${path}`, entry.size, maxBytes);
     let size = 0;
     let checksum = 0;
-    const verifyChunk: ChunkConsumer = (chunk) => {
+    for (const chunk of decompressEntry(entry, getEntryData(this.bytes, entry))) {
       size += chunk.length;
       assertWithinLimit(`The real size of ${path}`, size, maxBytes);
+      if (slicer.isExpired()) await slicer.yieldIfExpired();
       // Content past the declared size is only measured, to report the right error.
-      if (size > entry.size || chunk.length === 0) return;
+      if (size > entry.size) continue;
       checksum = CRC32.buf(chunk, checksum);
       consumeChunk(chunk);
-    };
-    await decompressEntry(entry, getEntryData(this.bytes, entry), verifyChunk, slicer);
+    }
     if (size !== entry.size || checksum !== entry.checksum) {
       throw new EpubError('unreadable', `${path} differs from its declared size or CRC-32`);
     }

@@ -105,6 +105,14 @@ describe('a chapter', () => {
     expect(listChapterTexts(epub)).toEqual(listChapterTexts(await parseFixture('co-authors.epub')));
   });
 
+  it('leaves out of its text a note that continues from another document', async () => {
+    const pattern = /<h2 class="heading"[^>]*>[^<]*<\/h2>\s*<p[^>]*>Chapter Summary<\/p>/;
+    const epub = await parseEditedFixture('chapter-notes.epub', pattern, '');
+    expect(listChapterTexts(epub)).toEqual(
+      listChapterTexts(await parseFixture('chapter-notes.epub')),
+    );
+  });
+
   it('keeps text that imitates the template', async () => {
     const html = '<h2 class="heading">One</h2><div id="endnotes1"><p>Two</p></div>';
     expect(listChapterTexts(await parseGeneratedEpub({ chapters: [{ html }] }))).toEqual([

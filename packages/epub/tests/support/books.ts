@@ -6,6 +6,15 @@ import { generateEpub } from '../../dev/generate-epub';
 import { createPackageFiles, formatPage } from '../../dev/package-files';
 import { parseWholeEpub } from '../../dev/parse-whole-epub';
 
+/** One fixture of each layout. */
+export const LAYOUT_FIXTURES = [
+  'chapter-notes.epub',
+  'wip-layout-pre-2019.epub',
+  'wip-layout-fanficfare.epub',
+  'wip-layout-fichub.epub',
+  'plain-epub3.epub',
+];
+
 /** Returns the entries of a fixture, as strings unless they are binary. */
 export function unpackFixture(name) {
   const entries = Object.entries(unzipSync(readFixture(name))).filter(
