@@ -4,6 +4,7 @@ export * from './delete-version';
 export * from './export-version';
 export * from './restore-version';
 export * from './store-version';
+export * from './version-changes';
 export * from './version-error';
 export * from './version-files';
 export * from './version-mapper';

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@tuckleaf/domain';
 import { openStoredEpub, type StoredEpub } from '@tuckleaf/epub';
 
 import type { SqlReader } from '../database/database';
@@ -38,4 +39,18 @@ export async function loadVersion(
       return text;
     },
   };
+}
+
+/** Returns the text of each chapter, or `''` for one that `isIncluded` rejects. */
+export async function readChapterTexts(
+  version: LoadedVersion,
+  isIncluded: (chapterIndex: number) => boolean = () => true,
+): Promise<string[]> {
+  const slicer = createTimeSlicer();
+  const chapterTexts: string[] = [];
+  for (const { index } of version.chapters) {
+    chapterTexts.push(isIncluded(index) ? await version.readChapterText(index) : '');
+    await slicer.yieldIfExpired();
+  }
+  return chapterTexts;
 }

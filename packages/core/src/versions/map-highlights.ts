@@ -1,34 +1,17 @@
-import { createTimeSlicer, findAnchors, type Highlight } from '@tuckleaf/domain';
+import { findAnchors, type Highlight } from '@tuckleaf/domain';
 
-import type { VersionTransition } from './version-transition';
-
-/**
- * A chapter whose text is unchanged cannot have gained a passage, so an approximate match there
- * would be another passage. Without the previous file, no orphan has been searched for in it yet.
- */
-function isChapterChanged({ previous, matches }: VersionTransition, chapterIndex: number): boolean {
-  return previous?.isFileMissing === true || matches[chapterIndex]?.basis !== 'hash';
-}
+import { readChapterTexts } from './loaded-version';
+import { readChangedTexts, type VersionTransition } from './version-transition';
 
 async function searchHighlights(
   transition: VersionTransition,
   highlights: readonly Highlight[],
 ): Promise<void> {
-  const { next, anchorCache } = transition;
+  const changedTexts = await readChangedTexts(transition);
   const hasOrphan = highlights.some((highlight) => highlight.orphaned);
-  const slicer = createTimeSlicer();
-  const chapterTexts: string[] = [];
-  for (const { index } of next.chapters) {
-    const isSearched = hasOrphan || isChapterChanged(transition, index);
-    chapterTexts.push(isSearched ? await next.readChapterText(index) : '');
-    await slicer.yieldIfExpired();
-  }
-
-  const changedTexts = chapterTexts.map((text, index) =>
-    isChapterChanged(transition, index) ? text : '',
-  );
+  const chapterTexts = hasOrphan ? await readChapterTexts(transition.next) : changedTexts;
   const anchors = await findAnchors(highlights, chapterTexts, changedTexts);
-  highlights.forEach(({ id }, index) => anchorCache.set(id, anchors[index] ?? null));
+  highlights.forEach(({ id }, index) => transition.anchorCache.set(id, anchors[index] ?? null));
 }
 
 /** Returns `highlights` as they lie in the next version. One that is not found is orphaned. */

@@ -22,9 +22,11 @@ function placeNote(
   if (!previousChapter) return { chapterIndex, orphaned: chapterIndex >= next.chapters.length };
 
   const successor = successors.get(chapterIndex);
+  // A chapter that was merged into another has no successor, but its text is still there.
+  const chapter = successor?.chapter ?? findChapterByText(next, previousChapter);
   return {
-    chapterIndex: successor?.chapter.index ?? chapterIndex,
-    orphaned: !successor,
+    chapterIndex: chapter?.index ?? chapterIndex,
+    orphaned: !chapter,
     originChapter: originChapter ?? (isTextMatch(successor) ? undefined : previousChapter),
   };
 }

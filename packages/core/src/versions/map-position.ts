@@ -1,29 +1,33 @@
 import { findAnchors, type TextQuote } from '@tuckleaf/domain';
-import { extractQuote, resolveTextOffset, type ChapterPosition } from '@tuckleaf/domain/reading';
+import {
+  extractQuote,
+  getOffsetRatio,
+  resolveTextOffset,
+  type ChapterPosition,
+} from '@tuckleaf/domain/reading';
 import { EpubError } from '@tuckleaf/epub';
 
 import { FileError } from '../ports/files';
+import type { SketchedChapter } from './chapter-repository';
 import type { LoadedVersion } from './loaded-version';
-import type { PositionOrigin } from './origin-repository';
-import { isTextMatch, type VersionTransition } from './version-transition';
-
-export interface MappedPosition {
-  position: ChapterPosition;
-  /** Set if the text at the position is not in the next version, so `position` is only near it. */
-  origin: PositionOrigin | null;
-}
+import {
+  isTextMatch,
+  readChangedTexts,
+  type MappedPosition,
+  type VersionTransition,
+} from './version-transition';
 
 const PASSAGE_LENGTH = 80;
 /** Where text is looked for if the position's own is gone. Going back skips nothing unread. */
-const BACKWARD_DISTANCES = [0, 100, 200, 400, 800, 1600, 3200];
+const BACKWARD_DISTANCES = [100, 200, 400, 800, 1600, 3200];
 
-/** Returns `null` for a missing or damaged file, which must not prevent its own replacement. */
+/** Returns `''` for a missing or damaged file, which must not prevent its own replacement. */
 async function readTextIfIntact(version: LoadedVersion, chapterIndex: number) {
   try {
     return await version.readChapterText(chapterIndex);
   } catch (error) {
     const isMissing = error instanceof FileError && error.code === 'notFound';
-    if (isMissing || error instanceof EpubError) return null;
+    if (isMissing || error instanceof EpubError) return '';
     throw error;
   }
 }
@@ -32,28 +36,27 @@ function extractPassage(text: string, textOffset: number): TextQuote {
   return extractQuote(text, textOffset, Math.min(textOffset + PASSAGE_LENGTH, text.length));
 }
 
-/** Finds `textOffset` of `previousText` in `nextText`, or else the nearest text before it. */
-async function mapOffset(previousText: string, textOffset: number, nextText: string) {
-  if (textOffset === 0) return { textOffset, isExact: true };
-  const passageOffset = Math.max(0, Math.min(textOffset, previousText.length - PASSAGE_LENGTH));
-  const queries = BACKWARD_DISTANCES.map((distance) => passageOffset - distance)
-    .filter((startOffset) => startOffset >= 0)
-    .map((startOffset) => ({
-      ...extractPassage(previousText, startOffset),
-      chapterIndex: 0,
-      startOffset,
-    }));
+/** Finds the text at `position` of `previousText`. `position.chapterIndex` is searched first. */
+async function findPosition(
+  previousText: string,
+  { chapterIndex, textOffset }: ChapterPosition,
+  chapterTexts: readonly string[],
+): Promise<ChapterPosition | null> {
+  // Near the end of a chapter, the passage starts before the position.
+  const startOffset = Math.max(0, Math.min(textOffset, previousText.length - PASSAGE_LENGTH));
+  const query = { ...extractPassage(previousText, startOffset), chapterIndex, startOffset };
+  const [anchor] = await findAnchors([query], chapterTexts);
+  if (!anchor) return null;
+  const offsetFromEnd = Math.max(0, anchor.endOffset - (previousText.length - textOffset));
+  return {
+    chapterIndex: anchor.chapterIndex,
+    textOffset: startOffset === textOffset ? anchor.startOffset : offsetFromEnd,
+  };
+}
 
-  const [ownAnchor, ...earlierAnchors] = await findAnchors(queries, [nextText]);
-  if (ownAnchor) {
-    const mappedOffset =
-      passageOffset === textOffset
-        ? ownAnchor.startOffset
-        : Math.max(0, ownAnchor.endOffset - (previousText.length - textOffset));
-    return { textOffset: mappedOffset, isExact: true };
-  }
-  const earlierAnchor = earlierAnchors.find((anchor) => anchor !== null);
-  return earlierAnchor ? { textOffset: earlierAnchor.endOffset, isExact: false } : null;
+export function getPositionAtRatio(chapter: SketchedChapter, offsetRatio: number): ChapterPosition {
+  const textOffset = resolveTextOffset({ textOffset: null, offsetRatio }, chapter.textLength);
+  return { chapterIndex: chapter.index, textOffset };
 }
 
 /** Returns the position that follows the last surviving chapter before the removed one. */
@@ -70,8 +73,18 @@ function getPositionAfterRemoval(
     : { chapterIndex: preceding.index, textOffset: preceding.textLength };
 }
 
-/** Maps a position of the previous version to the same text in the next one. */
-export async function mapPosition(
+/** Returns a position for when none of the nearby text was found. */
+function estimatePosition(
+  transition: VersionTransition,
+  chapterIndex: number,
+  offsetRatio: number,
+): ChapterPosition {
+  const successor = transition.successors.get(chapterIndex);
+  if (!successor) return getPositionAfterRemoval(transition, chapterIndex);
+  return getPositionAtRatio(successor.chapter, isTextMatch(successor) ? offsetRatio : 0);
+}
+
+async function searchPosition(
   transition: VersionTransition,
   { chapterIndex, textOffset }: ChapterPosition,
 ): Promise<MappedPosition> {
@@ -81,27 +94,40 @@ export async function mapPosition(
     return { position: getPositionAfterRemoval(transition, chapterIndex), origin: null };
   }
   const successor = successors.get(chapterIndex);
-  if (successor?.basis === 'hash') {
-    return { position: { chapterIndex: successor.chapter.index, textOffset }, origin: null };
+  const nextIndex = successor?.chapter.index ?? chapterIndex;
+  if (successor?.basis === 'hash' || (textOffset === 0 && isTextMatch(successor))) {
+    return { position: { chapterIndex: nextIndex, textOffset }, origin: null };
   }
 
   const previousText = await readTextIfIntact(previous, chapterIndex);
-  const offsetRatio = textOffset / Math.max(chapter.textLength, 1);
-  const passage = previousText === null ? null : extractPassage(previousText, textOffset);
+  const offsetRatio = getOffsetRatio(textOffset, chapter.textLength);
   const displaceTo = (substitute: ChapterPosition): MappedPosition => ({
     position: substitute,
-    origin: { chapter, offsetRatio, passage, substitute },
+    origin: { chapter, offsetRatio, passage: extractPassage(previousText, textOffset), substitute },
   });
-  if (!successor) return displaceTo(getPositionAfterRemoval(transition, chapterIndex));
 
-  const { index, textLength } = successor.chapter;
-  const mapped =
-    previousText === null
-      ? null
-      : await mapOffset(previousText, textOffset, await next.readChapterText(index));
-  const estimatedOffset = isTextMatch(successor)
-    ? resolveTextOffset({ textOffset: null, offsetRatio }, textLength)
-    : 0;
-  const position = { chapterIndex: index, textOffset: mapped?.textOffset ?? estimatedOffset };
-  return mapped?.isExact ? { position, origin: null } : displaceTo(position);
+  const findOffset = (offset: number, chapterTexts: string[]) =>
+    findPosition(previousText, { chapterIndex: nextIndex, textOffset: offset }, chapterTexts);
+  const ownTexts = await readChapterTexts(next, (index) => index === successor?.chapter.index);
+  const position =
+    (await findOffset(textOffset, ownTexts)) ??
+    (await findOffset(textOffset, await readChangedTexts(transition)));
+  if (position) return { position, origin: null };
+
+  for (const distance of BACKWARD_DISTANCES) {
+    const earlierPosition = await findOffset(Math.max(0, textOffset - distance), ownTexts);
+    if (earlierPosition) return displaceTo(earlierPosition);
+  }
+  return displaceTo(estimatePosition(transition, chapterIndex, offsetRatio));
+}
+
+/** Maps a position of the previous version to the same text in the next one. */
+export async function mapPosition(
+  transition: VersionTransition,
+  position: ChapterPosition,
+): Promise<MappedPosition> {
+  const key = `${position.chapterIndex}:${position.textOffset}`;
+  const mapped = transition.positionCache.get(key) ?? (await searchPosition(transition, position));
+  transition.positionCache.set(key, mapped);
+  return mapped;
 }

@@ -1,8 +1,7 @@
 import { findAnchors, type Progress } from '@tuckleaf/domain';
 import { measureProgress, resolveTextOffset, type ChapterPosition } from '@tuckleaf/domain/reading';
 
-import type { SketchedChapter } from './chapter-repository';
-import { mapPosition } from './map-position';
+import { getPositionAtRatio, mapPosition } from './map-position';
 import type { PositionOrigin } from './origin-repository';
 import { findChapterByText, isTextMatch, type VersionTransition } from './version-transition';
 
@@ -23,11 +22,6 @@ function isNearSubstitute({ substitute }: PositionOrigin, position: ChapterPosit
   );
 }
 
-function getPositionAtRatio(chapter: SketchedChapter, offsetRatio: number): ChapterPosition {
-  const textOffset = resolveTextOffset({ textOffset: null, offsetRatio }, chapter.textLength);
-  return { chapterIndex: chapter.index, textOffset };
-}
-
 async function findOriginPosition(
   { next, matches }: VersionTransition,
   { chapter: fingerprint, offsetRatio, passage }: PositionOrigin,
@@ -36,8 +30,8 @@ async function findOriginPosition(
   if (!chapter) return null;
   if (chapter.textHash === fingerprint.textHash) return getPositionAtRatio(chapter, offsetRatio);
 
-  const queries = passage ? [{ ...passage, chapterIndex: 0 }] : [];
-  const [anchor] = await findAnchors(queries, [await next.readChapterText(chapter.index)]);
+  const text = await next.readChapterText(chapter.index);
+  const [anchor] = await findAnchors([{ ...passage, chapterIndex: 0 }], [text]);
   if (anchor) return { chapterIndex: chapter.index, textOffset: anchor.startOffset };
   const hasChapterReturned = !isTextMatch(matches[chapter.index]);
   return hasChapterReturned ? getPositionAtRatio(chapter, offsetRatio) : null;

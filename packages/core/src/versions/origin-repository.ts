@@ -14,8 +14,8 @@ export interface NoteOrigin {
 export interface PositionOrigin {
   chapter: ChapterFingerprint;
   offsetRatio: number;
-  /** The text from the position onwards; `null` if its file could not be read. */
-  passage: TextQuote | null;
+  /** The text from the position onwards; empty if its file could not be read. */
+  passage: TextQuote;
   /** The position that the reader was given instead. */
   substitute: ChapterPosition;
 }

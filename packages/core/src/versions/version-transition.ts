@@ -4,17 +4,25 @@ import {
   type ChapterMatch,
   type TextRange,
 } from '@tuckleaf/domain';
+import type { ChapterPosition } from '@tuckleaf/domain/reading';
 
 import type { SqlReader, Transaction } from '../database/database';
 import type { FileStore } from '../ports/files';
 import type { SketchedChapter } from './chapter-repository';
-import { loadVersion, type LoadedVersion } from './loaded-version';
+import { loadVersion, readChapterTexts, type LoadedVersion } from './loaded-version';
+import type { PositionOrigin } from './origin-repository';
 import { findCurrentVersion } from './version-repository';
 
 /** The chapter of the next version that an earlier chapter became. */
 export interface Successor {
   chapter: SketchedChapter;
   basis: ChapterMatch['basis'];
+}
+
+export interface MappedPosition {
+  position: ChapterPosition;
+  /** Set if the text at the position is not in the next version, so `position` is only near it. */
+  origin: PositionOrigin | null;
 }
 
 /** A change of a story's current version. */
@@ -28,6 +36,8 @@ export interface VersionTransition {
   successors: Map<number, Successor>;
   /** Search results by highlight id, so that the commit repeats no search of the preparation. */
   anchorCache: Map<string, TextRange | null>;
+  /** The same for positions, keyed by `chapterIndex:textOffset`. */
+  positionCache: Map<string, MappedPosition>;
 }
 
 export function createTransition(
@@ -40,7 +50,7 @@ export function createTransition(
     const chapter = next.chapters[index];
     if (chapter && previousIndex !== null) successors.set(previousIndex, { chapter, basis });
   });
-  return { previous, next, matches, successors, anchorCache: new Map() };
+  return { previous, next, matches, successors, anchorCache: new Map(), positionCache: new Map() };
 }
 
 /** Creates the transition from the story's current version to `next`. */
@@ -74,4 +84,19 @@ export function findChapterByText(
   fingerprint: ChapterFingerprint,
 ): SketchedChapter | undefined {
   return version.chapters[alignChapters([fingerprint], version.chapters).findIndex(isTextMatch)];
+}
+
+/**
+ * Reads the chapters that can have gained a passage; a match in an unchanged one would be another
+ * passage. Without the previous file no chapter has been searched yet, so all are read.
+ */
+export function readChangedTexts({
+  previous,
+  next,
+  matches,
+}: VersionTransition): Promise<string[]> {
+  return readChapterTexts(
+    next,
+    (index) => previous?.isFileMissing === true || matches[index]?.basis !== 'hash',
+  );
 }

@@ -3,6 +3,7 @@ import { diffArrays } from 'diff';
 import { alignChapters, type ChapterFingerprint, type ChapterMatch } from '../anchoring';
 import type { CalendarDate, StoryMetadata } from '../story';
 import { compareTags, type TagChange } from './compare-tags';
+import { MAX_EDIT_COUNT } from './diff-words';
 
 export interface ComparableVersion {
   /** A field is absent if the file's format cannot state it. */
@@ -28,9 +29,6 @@ interface ArchiveState {
   chapterCount: number;
 }
 
-/** Bounds the quadratic search for the fewest moves that explain a new chapter order. */
-const MAX_ORDER_EDITS = 200;
-
 /** Whether `candidate` has an earlier update date, or the same date and fewer chapters. */
 export function isOlderCopy(candidate: ArchiveState, current: ArchiveState): boolean {
   if (candidate.updatedAt && current.updatedAt && candidate.updatedAt !== current.updatedAt) {
@@ -43,7 +41,7 @@ export function isOlderCopy(candidate: ArchiveState, current: ArchiveState): boo
 function findMovedIndexes(matches: readonly ChapterMatch[]): Set<number> {
   const nextOrder = matches.flatMap((match) => match.previousIndex ?? []);
   const previousOrder = [...nextOrder].sort((left, right) => left - right);
-  const parts = diffArrays(previousOrder, nextOrder, { maxEditLength: MAX_ORDER_EDITS });
+  const parts = diffArrays(previousOrder, nextOrder, { maxEditLength: MAX_EDIT_COUNT });
   return new Set(
     parts?.flatMap((part) => (part.added ? part.value : [])) ??
       nextOrder.filter((index, rank) => index !== previousOrder[rank]),
