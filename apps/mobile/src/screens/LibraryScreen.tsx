@@ -17,7 +17,7 @@ import { layout } from '../theme/layout';
 export function LibraryScreen() {
   const query = useLibraryQuery();
   const selection = useSelection(query);
-  const isLibraryEmpty = useStoryCount(EMPTY_QUERY) === 0;
+  const isLibraryEmpty = useStoryCount(EMPTY_QUERY).data === 0;
   useSearchIndexing();
 
   return (

@@ -3,6 +3,7 @@ export { buildStoryCondition } from './filter-sql';
 export * from './groups';
 export * from './record-edits';
 export { updateSearchIndex } from './search-index';
-export { querySql, type Sql } from './fragment-sql';
+export { buildValueList, querySql, type Sql } from './fragment-sql';
+export * from './search-syntax';
 export * from './stories';
 export type { StoryCursor, StoryPage, StorySummary } from './summary-repository';

@@ -1,5 +1,12 @@
 import { formatCalendarDate, formatCount } from '../format';
-import { getValueKey, getValueLabel, type Facet, type FacetCount, type FacetValue } from './facets';
+import {
+  getValueKey,
+  getValueLabel,
+  isEnumFacet,
+  type Facet,
+  type FacetCount,
+  type FacetValue,
+} from './facets';
 import { getValueMode, isSameValue, setValueMode } from './filter-operations';
 import { matchesSearchText } from './search-text';
 import type { FilterMode, StoryFilter } from './story-filter';
@@ -45,17 +52,34 @@ export function listFacetOptions(
   counts: readonly FacetCount[],
   nameText = '',
 ): FacetOption[] {
-  const facetCounts = counts.filter((count) => count.facet === facet);
+  const facetCounts = counts.filter(
+    (count) => count.facet === facet && getValueMode(filter, count) !== 'exclude',
+  );
   const uncountedValues = filter.selections
     .filter((selection) => selection.facet === facet)
     .filter((selection) => !facetCounts.some((count) => isSameValue(count, selection)))
     .filter((selection) => matchesSearchText(getValueLabel(selection), nameText))
     .map(({ value }) => ({ facet, value, storyCount: null }));
 
-  return [...uncountedValues, ...facetCounts].map((option) => {
-    const mode = getValueMode(filter, option);
-    const storyCount = mode === 'exclude' ? null : option.storyCount;
-    return { ...option, label: getValueLabel(option), mode, storyCount };
+  return [...uncountedValues, ...facetCounts].map((option) => ({
+    ...option,
+    label: getValueLabel(option),
+    mode: getValueMode(filter, option),
+  }));
+}
+
+/** The values to count for an overview: enough for every rating, warning and category. */
+export const OVERVIEW_VALUE_LIMIT = 6;
+const OPEN_FACET_VALUE_LIMIT = 4;
+const CLOSED_TAG_FACETS: readonly Facet[] = ['rating', 'warning', 'category'];
+
+/** Shortens one facet's options to the selected values and the most frequent others. */
+export function listOverviewOptions(options: readonly FacetOption[]): FacetOption[] {
+  return options.filter(({ facet, mode, storyCount }, index) => {
+    if (mode !== null || isEnumFacet(facet)) return true;
+    return (
+      storyCount !== 0 && (index < OPEN_FACET_VALUE_LIMIT || CLOSED_TAG_FACETS.includes(facet))
+    );
   });
 }
 

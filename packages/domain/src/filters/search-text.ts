@@ -25,6 +25,7 @@ const PLAIN_FORMS: Record<string, string> = {
   '–': '-',
   '—': '-',
 };
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const PLAIN_FORM_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /**
@@ -36,6 +37,8 @@ const SINGLE_CHARACTER_TOKEN =
 
 /** Removes the differences of case, accents, width and typographic punctuation, in any script. */
 export function foldSearchText(text: string): string {
+  // On Android each `normalize` is a call into Java, and most tags need none.
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase().replace(/ {2,}/g, ' ').trim();
   return foldName(text)
     .normalize('NFD')
     .replace(IGNORED_CHARACTERS, '')

@@ -24,9 +24,9 @@ export function describeStoryLength(story: LengthFields): string {
   return `${words} · ${story.isComplete ? 'Complete' : formatChapterTally(story)}`;
 }
 
-/** Returns `inkandember · Starfall Chronicles`, leaving out what the story does not state. */
-export function describeByline(story: Pick<StoryMetadata, 'authors' | 'fandoms'>): string {
-  return [story.authors.join(', '), story.fandoms.join(', ')].filter(Boolean).join(' · ');
+/** Returns a line of authors and a line of fandoms, leaving out what the story does not state. */
+export function listBylines(story: Pick<StoryMetadata, 'authors' | 'fandoms'>): string[] {
+  return [story.authors.join(', '), story.fandoms.join(', ')].filter(Boolean);
 }
 
 /** Returns a story's archive tags as filter values under their headings, without empty sections. */

@@ -1,10 +1,8 @@
 import { isFilterEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
-import { formatStoryCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { CircleCheck, LayoutGrid, List } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
@@ -13,15 +11,14 @@ import { ImportButton } from '../import/ImportButton';
 import { ContinueReading } from './ContinueReading';
 import { ActiveFilters } from './filter/ActiveFilters';
 import { LibraryToolbar } from './LibraryToolbar';
+import { ResultSummary } from './ResultSummary';
 import { setSearchText, useSearchStore } from './search-store';
 import type { Selection } from './selection/useSelection';
 import { useLibraryView } from './useLibraryView';
-import { useStoryCount } from './useLiveQuery';
 
 export function LibraryHeader({ query, selection }: { query: StoryQuery; selection: Selection }) {
   const [view, setView] = useLibraryView();
   const searchText = useSearchStore((state) => state.searchText);
-  const storyCount = useStoryCount(query);
   const isGrid = view.layout === 'grid';
 
   return (
@@ -54,9 +51,7 @@ export function LibraryHeader({ query, selection }: { query: StoryQuery; selecti
       </View>
       <ImportBanner />
       {isFilterEmpty(query.filter) && query.searchText === '' && <ContinueReading />}
-      <AppText aria-live="polite" variant="caption" tone="textMuted" style={styles.count}>
-        {storyCount === undefined ? ' ' : formatStoryCount(storyCount)}
-      </AppText>
+      <ResultSummary query={query} />
     </View>
   );
 }
@@ -64,5 +59,4 @@ export function LibraryHeader({ query, selection }: { query: StoryQuery; selecti
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   controls: { gap: 6, marginTop: SPACING.xs, marginBottom: -2 },
-  count: { marginTop: 6 },
 });

@@ -44,7 +44,11 @@ export function LibraryToolbar({ searchText }: { searchText: string }) {
         onPress={() => setOpenSheet('sort')}
       />
       <Chip
-        label={view.groupBy === null ? 'Group by' : GROUP_FACET_LABELS[view.groupBy]}
+        label={
+          view.groupBy === null
+            ? 'Group by'
+            : `By ${GROUP_FACET_LABELS[view.groupBy].toLowerCase()}`
+        }
         labelContext={view.groupBy === null ? undefined : 'Group by'}
         icon={Layers}
         onPress={() => setOpenSheet('group')}

@@ -20,6 +20,6 @@ export function useLiveQuery<Data>(
   return useLocalQuery<Data>({ ...LIVE_QUERY_OPTIONS, queryKey, queryFn, topics: MATCH_TOPICS });
 }
 
-export function useStoryCount(query: StoryQuery): number | undefined {
-  return useLiveQuery(['storyCount', query], (core) => countStories(core, query)).data;
+export function useStoryCount(query: StoryQuery) {
+  return useLiveQuery(['storyCount', query], (core) => countStories(core, query));
 }

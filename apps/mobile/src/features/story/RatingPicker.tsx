@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useLocalMutation } from '../../state/useLocalMutation';
 import { layout } from '../../theme/layout';
+import { TextButton } from '../library/TextButton';
 
 const RATINGS = Array.from({ length: MAX_USER_RATING + 1 }, (_, rating) => rating);
 
@@ -41,20 +42,14 @@ export function RatingPicker({ story: { id, userRating } }: { story: Story }) {
   return (
     <View>
       <View style={[layout.wrap, styles.titleRow]}>
-        <AppText>Your rating</AppText>
-        <AppText variant="small" tone="textMuted" style={styles.value}>
-          {userRating === null ? 'Not rated' : `${userRating} of ${MAX_USER_RATING}`}
+        <AppText style={styles.title}>
+          {'Your rating  '}
+          <AppText variant="small" tone="textMuted">
+            {userRating === null ? 'Not rated' : `${userRating} of ${MAX_USER_RATING}`}
+          </AppText>
         </AppText>
         {userRating !== null && (
-          <Touchable
-            label="Clear rating"
-            onPress={() => setRating.mutate(null)}
-            style={styles.clear}
-          >
-            <AppText variant="smallStrong" tone="accent">
-              Clear
-            </AppText>
-          </Touchable>
+          <TextButton label="Clear rating" onPress={() => setRating.mutate(null)} />
         )}
       </View>
       <View role="radiogroup" aria-label="Your rating" style={styles.options}>
@@ -65,9 +60,8 @@ export function RatingPicker({ story: { id, userRating } }: { story: Story }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: 32 },
-  value: { flexGrow: 1 },
-  clear: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -8 },
+  titleRow: { minHeight: 34, marginTop: 4 },
+  title: { flexGrow: 1, flexShrink: 1 },
   options: { flexDirection: 'row', maxWidth: 288, marginHorizontal: -10 },
   option: { flex: 1, minWidth: 44, alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useIsLargeText } from '../../state/useSystemState';
 import { layout } from '../../theme/layout';
 import { ImportButton } from '../import/ImportButton';
 import { FileMissingBadge } from '../library/cards/StoryBadges';
@@ -13,6 +14,7 @@ import type { StoryDetails } from './useStoryDetails';
 
 export function ReadButtons({ story }: { story: StoryDetails }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id: storyId, chapterIndex } = story;
 
   if (!story.hasFile) {
@@ -33,7 +35,7 @@ export function ReadButtons({ story }: { story: StoryDetails }) {
     <View style={styles.buttons}>
       <Button
         label={chapterIndex === null ? 'Read' : `Continue · Chapter ${chapterIndex + 1}`}
-        icon={BookOpen}
+        icon={isLargeText ? undefined : BookOpen}
         onPress={() => navigation.navigate('Reader', { storyId })}
         style={styles.primaryButton}
       />

@@ -2,7 +2,7 @@
  * Text is folded and split into tokens before it is indexed, so every ASCII symbol is a token
  * character and only whitespace separates tokens. The tables store no text.
  */
-const SEARCH_TABLE_OPTIONS = `content = '', contentless_delete = 1,
+export const SEARCH_TABLE_OPTIONS = `content = '', contentless_delete = 1,
   tokenize = "ascii tokenchars '!""#$%&''()*+,-./:;<=>?@[\\]^_\`{|}~'"`;
 
 /** Creates a trigger that queues the stories that match `condition` for the search index. */

@@ -21,8 +21,8 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }) {
 const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
-    top: 4,
-    right: 4,
+    top: -6,
+    right: -6,
     width: 26,
     height: 26,
     alignItems: 'center',

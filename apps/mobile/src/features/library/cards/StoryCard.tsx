@@ -1,4 +1,4 @@
-import { describeByline, describeStoryLength } from '@tuckleaf/domain/filters';
+import { describeStoryLength, listBylines } from '@tuckleaf/domain/filters';
 import { formatPercent } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { memo } from 'react';
@@ -19,8 +19,6 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
   const { story, isSelected } = props;
   const { palette } = useTheme();
   const isLargeText = useIsLargeText();
-  const lineCount = isLargeText ? 3 : 2;
-  const byline = describeByline(story);
 
   return (
     <TouchableCard
@@ -28,19 +26,24 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
       style={[styles.card, isSelected && { borderColor: palette.accent }]}
     >
       <View>
-        <StoryCover story={story} width={isLargeText ? 44 : 62} />
+        <StoryCover story={story} width={isLargeText ? 44 : 68} />
         {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>
       <View style={styles.body}>
         <View>
-          <AppText variant="heading" numberOfLines={lineCount}>
+          <AppText variant="heading" numberOfLines={isLargeText ? 4 : 2}>
             {story.title}
           </AppText>
-          {byline !== '' && (
-            <AppText variant="small" tone="textMuted" numberOfLines={lineCount}>
-              {byline}
+          {listBylines(story).map((line, index) => (
+            <AppText
+              key={index}
+              variant="small"
+              tone="textMuted"
+              numberOfLines={isLargeText ? 2 : 1}
+            >
+              {line}
             </AppText>
-          )}
+          ))}
         </View>
         <View style={layout.wrap}>
           <AppText variant="small" tone="textMuted" style={layout.shrink}>

@@ -7,6 +7,8 @@ import { useLocalQuery } from '../../../state/useLocalQuery';
 import { FONTS } from '../../../theme/typography';
 
 const HEIGHT_RATIO = 1.45;
+/** In degrees. They vary the covers of one fandom, which share a colour. */
+const LEAF_ANGLES = [-12, 2, 16, 28];
 
 interface StoryCoverProps {
   story: Pick<StorySummary, 'title' | 'fandoms' | 'coverPath'>;
@@ -22,19 +24,23 @@ export function StoryCover({ story, width }: StoryCoverProps) {
     paddingRight: width * 0.04,
     backgroundColor: getCoverColor(story.fandoms[0] ?? story.title),
   };
+  const leafSize = width * 0.66;
   const leafStyle = {
-    width: width * 0.68,
-    height: width * 0.68,
-    right: -width * 0.08,
-    bottom: -width * 0.08,
-    borderTopLeftRadius: width * 0.62,
-    borderBottomRightRadius: width * 0.62,
+    width: leafSize,
+    height: leafSize,
+    right: -leafSize * 0.16,
+    bottom: -leafSize * 0.16,
+    borderTopRightRadius: leafSize * 0.85,
+    borderBottomLeftRadius: leafSize * 0.85,
+    transform: [{ rotate: `${LEAF_ANGLES[story.title.length % LEAF_ANGLES.length]}deg` }],
   };
   const titleStyle = { fontSize: width * 0.132, lineHeight: width * 0.16 };
 
   return (
     <View aria-hidden style={[styles.cover, coverStyle]}>
-      <View style={[styles.leaf, leafStyle]} />
+      <View style={[styles.leaf, leafStyle]}>
+        <View style={[styles.vein, { backgroundColor: coverStyle.backgroundColor }]} />
+      </View>
       <AppText maxFontSizeMultiplier={1} numberOfLines={5} style={[styles.title, titleStyle]}>
         {story.title}
       </AppText>
@@ -57,6 +63,7 @@ function CoverImage({ path }: { path: string }) {
 
 const styles = StyleSheet.create({
   cover: { overflow: 'hidden', borderRadius: RADIUS.cover },
-  leaf: { position: 'absolute', backgroundColor: COVER_LEAF_COLOR },
+  leaf: { position: 'absolute', justifyContent: 'center', backgroundColor: COVER_LEAF_COLOR },
+  vein: { height: '2.5%', transform: [{ rotate: '45deg' }, { translateX: '14%' }] },
   title: { fontFamily: FONTS.display, color: COVER_TEXT_COLOR },
 });

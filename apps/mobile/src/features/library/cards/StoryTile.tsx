@@ -1,3 +1,4 @@
+import { listBylines } from '@tuckleaf/domain/filters';
 import { formatPercent } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { memo } from 'react';
@@ -15,7 +16,6 @@ import { StoryCover } from './StoryCover';
 export const StoryTile = memo(function StoryTile(props: StoryControlProps & { width: number }) {
   const { story, isSelected, width } = props;
   const isLargeText = useIsLargeText();
-  const detailLines = [story.authors.join(', '), story.fandoms.join(', ')].filter(Boolean);
 
   return (
     <Touchable {...getControlProps(props)} style={[styles.tile, { width }]}>
@@ -31,7 +31,7 @@ export const StoryTile = memo(function StoryTile(props: StoryControlProps & { wi
       <AppText variant="smallStrong" numberOfLines={isLargeText ? 3 : 1}>
         {story.title}
       </AppText>
-      {detailLines.map((line, index) => (
+      {listBylines(story).map((line, index) => (
         <AppText key={index} tone="textMuted" numberOfLines={1} style={styles.detail}>
           {line}
         </AppText>

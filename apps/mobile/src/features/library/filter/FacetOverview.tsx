@@ -1,5 +1,11 @@
 import { getFacetSizes } from '@tuckleaf/core/library';
-import { FACET_LABELS, FACETS, isEnumFacet, type Facet } from '@tuckleaf/domain/filters';
+import {
+  FACET_LABELS,
+  FACETS,
+  listOverviewOptions,
+  OVERVIEW_VALUE_LIMIT,
+  type Facet,
+} from '@tuckleaf/domain/filters';
 import { formatNumber } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { Fragment } from 'react';
@@ -12,33 +18,29 @@ import { useIsCompactHeight } from '../useIsCompactHeight';
 import { useLiveQuery } from '../useLiveQuery';
 import { getChipState } from './chip-state';
 import { FacetControls, FacetStatus } from './FacetControls';
+import type { FacetListing } from './FacetValueList';
 import { DateLimits, WordLimits } from './LimitFields';
 import { useFacetOptions } from './useFacetOptions';
 import type { FilterDraft } from './useFilterDraft';
 
-/** Enough for all of the archive's ratings, warnings and categories. */
-const OVERVIEW_VALUE_COUNT = 6;
-
 interface FacetOverviewProps {
   draft: FilterDraft;
-  onShowAll: (facet: Facet) => void;
+  onShowAll: (listing: FacetListing) => void;
 }
 
 /** The most frequent values of every facet, and the word and date limits. */
 export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
   const isCompact = useIsCompactHeight();
-  const options = useFacetOptions({ query: draft.query, limit: OVERVIEW_VALUE_COUNT });
+  const options = useFacetOptions({ query: draft.query, limit: OVERVIEW_VALUE_LIMIT });
   const { data: facetSizes } = useLiveQuery(['facetSizes'], getFacetSizes);
   const controls = <FacetControls searchLabel="Find a tag" draft={draft} options={options} />;
   const showsLimits = options.result.data !== undefined && !options.isSearching;
 
   function renderFacet(facet: Facet) {
-    const showsUnmatched = options.isSearching || isEnumFacet(facet);
-    const shownOptions = options
-      .getOptions(facet)
-      .filter((option) => showsUnmatched || option.mode !== null || option.storyCount !== 0);
+    const facetOptions = options.getOptions(facet);
+    const shownOptions = options.isSearching ? facetOptions : listOverviewOptions(facetOptions);
     const facetSize = facetSizes?.[facet] ?? 0;
-    const hasAllMatches = options.isSearching && shownOptions.length < OVERVIEW_VALUE_COUNT;
+    const hasAllMatches = options.isSearching && shownOptions.length < OVERVIEW_VALUE_LIMIT;
     const hasMore = facetSize > shownOptions.length && !hasAllMatches;
     if (shownOptions.length === 0 && !hasMore) return null;
 
@@ -58,7 +60,7 @@ export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
           <Chip
             label={`All ${formatNumber(facetSize)}`}
             labelContext={FACET_LABELS[facet]}
-            onPress={() => onShowAll(facet)}
+            onPress={() => onShowAll({ facet, initialText: options.typedText })}
           />
         )}
       </ChipSection>

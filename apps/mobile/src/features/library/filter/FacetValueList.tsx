@@ -16,17 +16,22 @@ import type { FilterDraft } from './useFilterDraft';
 
 const INITIAL_VALUE_COUNT = 50;
 
-interface FacetValueListProps {
+export interface FacetListing {
   facet: Facet;
+  /** The text that the search field starts with. */
+  initialText: string;
+}
+
+interface FacetValueListProps extends FacetListing {
   draft: FilterDraft;
   onBack: () => void;
 }
 
 /** Every value of one facet, most frequent first, loaded as the list scrolls. */
-export function FacetValueList({ facet, draft, onBack }: FacetValueListProps) {
+export function FacetValueList({ facet, initialText, draft, onBack }: FacetValueListProps) {
   const isCompact = useIsCompactHeight();
   const [limit, setLimit] = useState(INITIAL_VALUE_COUNT);
-  const options = useFacetOptions({ query: draft.query, facets: [facet], limit });
+  const options = useFacetOptions({ query: draft.query, facets: [facet], limit }, initialText);
   const searchLabel = `Search ${FACET_LABELS[facet].toLowerCase()}`;
 
   const header = (

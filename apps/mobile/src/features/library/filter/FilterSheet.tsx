@@ -1,5 +1,5 @@
-import { applyFilter, type Facet } from '@tuckleaf/domain/filters';
-import { formatStoryCount } from '@tuckleaf/domain/format';
+import { applyFilter } from '@tuckleaf/domain/filters';
+import { formatNumber, formatStoryCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { showToast } from '../../../state/toast-store';
+import { useIsLargeText } from '../../../state/useSystemState';
 import { layout } from '../../../theme/layout';
 import { useTheme } from '../../../theme/useTheme';
 import { useLibraryView } from '../useLibraryView';
 import { useStoryCount } from '../useLiveQuery';
 import { FacetOverview } from './FacetOverview';
-import { FacetValueList } from './FacetValueList';
+import { FacetValueList, type FacetListing } from './FacetValueList';
 import { useFilterDraft } from './useFilterDraft';
 
 interface FilterEditorProps extends Pick<SheetProps, 'onClose'> {
@@ -31,9 +32,10 @@ export function FilterSheet({ isOpen, ...props }: FilterEditorProps & { isOpen: 
 function FilterEditor({ searchText, onClose }: FilterEditorProps) {
   const { palette } = useTheme();
   const [view, setView] = useLibraryView();
-  const [listedFacet, setListedFacet] = useState<Facet | null>(null);
+  const [listing, setListing] = useState<FacetListing | null>(null);
+  const formatTotal = useIsLargeText() ? formatNumber : formatStoryCount;
   const draft = useFilterDraft({ filter: view.filter, searchText });
-  const storyCount = useStoryCount(draft.query);
+  const { data: storyCount } = useStoryCount(draft.query);
   const [limitError] = Object.values(draft.limitErrors);
 
   function applyDraft() {
@@ -45,15 +47,21 @@ function FilterEditor({ searchText, onClose }: FilterEditorProps) {
 
   return (
     <>
-      {listedFacet === null ? (
-        <FacetOverview draft={draft} onShowAll={setListedFacet} />
-      ) : (
-        <FacetValueList facet={listedFacet} draft={draft} onBack={() => setListedFacet(null)} />
-      )}
+      <View style={layout.fill}>
+        {/* The overview stays mounted under a facet's list, to keep its scroll position. */}
+        <View aria-hidden={listing !== null} style={layout.fill}>
+          <FacetOverview draft={draft} onShowAll={setListing} />
+        </View>
+        {listing && (
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.surface }]}>
+            <FacetValueList {...listing} draft={draft} onBack={() => setListing(null)} />
+          </View>
+        )}
+      </View>
       <View style={[layout.column, styles.footer, { borderColor: palette.border }]}>
         <Button label="Clear" variant="secondary" onPress={draft.clearFilter} />
         <Button
-          label={storyCount === undefined ? 'Apply' : `Apply · ${formatStoryCount(storyCount)}`}
+          label={storyCount === undefined ? 'Apply' : `Apply · ${formatTotal(storyCount)}`}
           onPress={applyDraft}
           style={layout.fill}
         />

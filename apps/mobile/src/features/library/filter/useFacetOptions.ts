@@ -8,8 +8,11 @@ import { useLiveQuery } from '../useLiveQuery';
 export type FacetOptions = ReturnType<typeof useFacetOptions>;
 
 /** Counts the values of the requested facets, narrowed by the text of a search field. */
-export function useFacetOptions(baseRequest: Omit<FacetCountRequest, 'nameText'>) {
-  const [typedText, setTypedText] = useState('');
+export function useFacetOptions(
+  baseRequest: Omit<FacetCountRequest, 'nameText'>,
+  initialText = '',
+) {
+  const [typedText, setTypedText] = useState(initialText);
   const request = { ...baseRequest, nameText: useDebouncedText(typedText.trim()) };
   const result = useLiveQuery(['facetCounts', request], (core) => listFacetCounts(core, request));
 

@@ -24,7 +24,7 @@ export function SelectionActions({ query, selection }: SelectionActionsProps) {
   const [openSheet, setOpenSheet] = useState<'status' | 'tags' | 'delete' | null>(null);
   const { selectedIds, endSelection } = selection;
   const storyIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
-  const storyCount = useStoryCount(query) ?? 0;
+  const { data: storyCount = 0 } = useStoryCount(query);
   const runEdit = useUndoableEdit();
   const closeSheet = () => setOpenSheet(null);
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { listStoryIds } from '@tuckleaf/core/library';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { useLocalMutation } from '../../../state/useLocalMutation';
 
@@ -41,7 +41,7 @@ export function useSelection(query: StoryQuery): Selection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) return;
+      if (!isSelecting || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setState(null);
         return true;
