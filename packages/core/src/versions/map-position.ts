@@ -9,7 +9,7 @@ import { EpubError } from '@tuckleaf/epub';
 
 import { FileError } from '../ports/files';
 import type { SketchedChapter } from './chapter-repository';
-import type { LoadedVersion } from './loaded-version';
+import { readChapterTexts, type LoadedVersion } from './loaded-version';
 import {
   isTextMatch,
   readChangedTexts,
