@@ -6,6 +6,8 @@ import type { DirectoryName } from './phone/shared-storage';
 export interface DeviceControls {
   getSettings(): SystemSettings;
   setSettings(changes: Partial<SystemSettings>): void;
+  /** Queues `files` as one pick, without a dialog. */
+  importFiles(files: File[]): Promise<void>;
   /** Delivers `files` as "Open with Tuckleaf" does. */
   openFiles(files: File[]): Promise<void>;
   /** `path` starts with a `DirectoryName`, as in `Downloads/Fics/Story.epub`. */
@@ -14,7 +16,7 @@ export interface DeviceControls {
   removeSharedFile(path: string): Promise<void>;
   listSharedFiles(directory: DirectoryName): Promise<string[]>;
   revokeAccess(directory: DirectoryName): void;
-  /** Runs `sql` on the app's connection, once the app has opened it. */
+  /** Runs `sql` on the app's database, between its transactions. */
   queryDatabase(sql: string): Promise<unknown[]>;
   systemLog: SystemLog;
 }

@@ -1,6 +1,6 @@
 // Hermes has neither `crypto.getRandomValues` nor `TextDecoder`.
 import 'react-native-get-random-values';
 
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 Object.assign(globalThis, { TextDecoder });

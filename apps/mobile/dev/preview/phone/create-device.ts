@@ -1,6 +1,8 @@
-import { systemClock, type SqlConnection } from '@tuckleaf/core';
+import { systemClock } from '@tuckleaf/core';
+import { enqueueImports } from '@tuckleaf/core/imports';
 import { openWasmConnection } from '@tuckleaf/sqlite-wasm';
 
+import { openCore } from '../../../src/features/startup/open-core';
 import type { AppPlatform } from '../../../src/platform/app-platform';
 import { createIframeReaderHost } from '../../reader-host/iframe-reader-host';
 import { createIncomingFileQueue } from '../../stand-ins/incoming-files';
@@ -23,13 +25,9 @@ export async function createDevice(deviceName: string) {
   const { settings, overrideSettings } = createBrowserSystemSettings(systemStorage);
   const { systemActions, systemLog } = createFakeSystemActions();
   const incomingFiles = createIncomingFileQueue();
-  let connection: SqlConnection | undefined;
 
   const platform: AppPlatform = {
-    async openSqlConnection() {
-      connection = await openWasmConnection(deviceId);
-      return connection;
-    },
+    openSqlConnection: () => openWasmConnection(deviceId),
     getDeviceId: async () => deviceId,
     clock: systemClock,
     libraryFiles: createBrowserFileStore(files, sharedStorage, 'library'),
@@ -47,11 +45,11 @@ export async function createDevice(deviceName: string) {
   const controls: DeviceControls = {
     getSettings: settings.getState,
     setSettings: overrideSettings,
+    async importFiles(pickedFiles) {
+      await enqueueImports(await openCore(platform), await sharedStorage.addDocuments(pickedFiles));
+    },
     async openFiles(openedFiles) {
-      const documents = await Promise.all(
-        openedFiles.map((file) => sharedStorage.addDocument(file)),
-      );
-      documents.forEach(incomingFiles.addFile);
+      for (const file of await sharedStorage.addDocuments(openedFiles)) incomingFiles.addFile(file);
     },
     writeSharedFile: (path, content) => files.writeFile(path, content),
     readSharedFile: (path) => files.readFile(path),
@@ -59,11 +57,7 @@ export async function createDevice(deviceName: string) {
     listSharedFiles: async (directory) =>
       (await files.listFiles(directory)).map(({ path }) => path),
     revokeAccess: (directory) => sharedStorage.revokeAccess(directory),
-    queryDatabase(sql) {
-      if (!connection)
-        throw new Error('queryDatabase was called before the app opened its database');
-      return connection.execute(sql, []);
-    },
+    queryDatabase: async (sql) => (await openCore(platform)).database.query(sql),
     systemLog,
   };
 

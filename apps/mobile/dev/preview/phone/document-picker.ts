@@ -44,14 +44,11 @@ export function createBrowserDocumentPicker(
   sharedStorage: SharedStorage,
 ): DocumentPicker {
   return {
-    async pickEpubFiles() {
-      const pickedFiles = await showFileDialog('.epub', true);
-      return Promise.all(pickedFiles.map((file) => sharedStorage.addDocument(file)));
-    },
+    pickEpubFiles: async () => sharedStorage.addDocuments(await showFileDialog('.epub', true)),
 
     async pickJsonFile() {
-      const [file] = await showFileDialog('.json', false);
-      return file ? sharedStorage.addDocument(file) : null;
+      const [file] = await sharedStorage.addDocuments(await showFileDialog('.json', false));
+      return file ?? null;
     },
 
     async pickDirectory() {

@@ -37,3 +37,10 @@ body,
   margin-top: 8px;
   font: inherit;
 }
+
+/* A phone keeps the layout of a covered screen, so its lists keep their scroll position. */
+[aria-hidden='true'][style*='display: none'],
+[hidden][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -16,8 +16,8 @@ export type DirectoryName = (typeof DIRECTORY_NAMES)[number];
 /** The simulated device's storage outside the app. */
 export interface SharedStorage extends DirectoryScanner, DirectoryWriter {
   readFile(file: ExternalFile): Promise<Blob>;
-  /** Stores a picked or opened file, so that it stays readable after a reload. */
-  addDocument(file: File): Promise<ExternalFile>;
+  /** Stores picked or opened files, so that they stay readable after a reload. */
+  addDocuments(documents: File[]): Promise<ExternalFile[]>;
   grantAccess(directory: DirectoryName): void;
   revokeAccess(directory: DirectoryName): void;
 }
@@ -29,6 +29,12 @@ export function createSharedStorage(files: FileDatabase, grants: KeyValueStore):
     if (directoryUri !== null && grants.getString(getAccessKey(directoryUri)) === undefined) {
       throw new FileError('accessLost', `No access to ${directoryUri}`);
     }
+  }
+
+  async function addDocument(file: File): Promise<ExternalFile> {
+    const uri = `Documents/${crypto.randomUUID()}`;
+    await files.writeFile(uri, file);
+    return { uri, name: file.name, size: file.size, directoryUri: null };
   }
 
   return {
@@ -61,11 +67,7 @@ export function createSharedStorage(files: FileDatabase, grants: KeyValueStore):
       return files.readFile(file.uri, 'accessLost');
     },
 
-    async addDocument(file) {
-      const uri = `Documents/${crypto.randomUUID()}`;
-      await files.writeFile(uri, file);
-      return { uri, name: file.name, size: file.size, directoryUri: null };
-    },
+    addDocuments: (documents) => Promise.all(documents.map(addDocument)),
 
     grantAccess: (directory) => grants.setString(getAccessKey(directory), 'granted'),
     revokeAccess: (directory) => grants.removeKey(getAccessKey(directory)),

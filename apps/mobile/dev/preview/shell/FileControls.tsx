@@ -23,8 +23,6 @@ function FileButton({ label, onPick }: FileButtonProps) {
 }
 
 export function FileControls({ controls }: { controls: DeviceControls }) {
-  const openFiles = (files: File[]) => controls.openFiles(files);
-
   async function addDownloads(files: File[]) {
     for (const file of files) await controls.writeSharedFile(`Downloads/${file.name}`, file);
   }
@@ -32,8 +30,10 @@ export function FileControls({ controls }: { controls: DeviceControls }) {
   return (
     <fieldset>
       <legend>Files</legend>
-      <button onClick={() => void loadDemoStories().then(openFiles)}>Load demo stories</button>
-      <FileButton label="Open with Tuckleaf…" onPick={openFiles} />
+      <button onClick={() => void loadDemoStories().then(controls.importFiles)}>
+        Load demo stories
+      </button>
+      <FileButton label="Open with Tuckleaf…" onPick={controls.openFiles} />
       <FileButton label="Add to Downloads…" onPick={addDownloads} />
       <button onClick={() => controls.revokeAccess('Downloads')}>Revoke access to Downloads</button>
     </fieldset>
