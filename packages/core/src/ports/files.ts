@@ -48,7 +48,7 @@ export interface FileStore {
   computeSha256(path: string): Promise<string>;
   /** Returns the size in bytes, or `null` if `path` does not exist. */
   getSize(path: string): Promise<number | null>;
-  /** Returns a URI that an image view, a save dialog or a `DirectoryWriter` can read. */
+  /** Returns a URI for an image, a save dialog, `copyExternalFile` or a `DirectoryWriter`. */
   getUri(path: string): Promise<string>;
   /** Returns the direct children, or `[]` if `directoryPath` does not exist. */
   listEntries(directoryPath: string): Promise<StoredEntry[]>;
@@ -71,7 +71,7 @@ export interface DirectoryScanner {
 }
 
 export interface DirectoryWriter {
-  /** Copies the stored file at `sourceUri` to a new file `fileName` in a picked directory. */
+  /** Copies `sourceUri` to `fileName`, which must not exist, in a picked directory. */
   createFile(directoryUri: string, fileName: string, sourceUri: string): Promise<void>;
   removeFile(file: ExternalFile): Promise<void>;
 }

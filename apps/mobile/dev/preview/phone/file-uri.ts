@@ -11,6 +11,7 @@ export async function getFileUri(files: FileDatabase, path: string): Promise<str
   return `${objectUrl}#${encodeURIComponent(path)}`;
 }
 
+/** Reverses `getFileUri`. The URI of a file outside the app's storage is already its path. */
 export function getFilePath(uri: string): string {
-  return decodeURIComponent(new URL(uri).hash.slice(1));
+  return uri.startsWith('blob:') ? decodeURIComponent(new URL(uri).hash.slice(1)) : uri;
 }

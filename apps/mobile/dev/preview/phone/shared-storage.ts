@@ -64,7 +64,7 @@ export function createSharedStorage(files: FileDatabase, grants: KeyValueStore):
 
     async readFile(file) {
       assertAccess(file.directoryUri);
-      return files.readFile(file.uri, 'accessLost');
+      return files.readFile(getFilePath(file.uri), 'accessLost');
     },
 
     addDocuments: (documents) => Promise.all(documents.map(addDocument)),
