@@ -1,5 +1,5 @@
 import type { Timestamp } from '@tuckleaf/domain';
-import type { ChangeSummary } from '@tuckleaf/domain/changes';
+import type { ChangeSummary, HighlightCounts } from '@tuckleaf/domain/changes';
 
 import type { ImportErrorCode } from './import-error';
 
@@ -13,13 +13,7 @@ export type ImportDetails =
   | { type: 'created' }
   /** The first file of a story whose records came from sync or a backup. */
   | { type: 'attached' }
-  | {
-      type: 'activated';
-      previousVersionId: string;
-      change: ChangeSummary;
-      keptHighlightCount: number;
-      orphanedHighlightCount: number;
-    }
+  | ({ type: 'activated'; previousVersionId: string; change: ChangeSummary } & HighlightCounts)
   /** An older copy that did not become current. */
   | { type: 'storedOnly' }
   | { type: 'duplicate'; isCurrent: boolean }
@@ -49,7 +43,6 @@ export interface ImportJob {
   batchNumber: number;
   sourceUri: string;
   fileName: string;
-  isFromScan: boolean;
   queuedAt: Timestamp;
   state: ImportState;
   category: ImportCategory;

@@ -26,12 +26,15 @@ export interface RunningJob extends JobSource {
   isDeferred: boolean;
 }
 
-/** Keeps the retryable failures of scans, because no later scan would queue their files again. */
+/**
+ * Beyond the limit, keeps the jobs whose summary is still shown, and the retryable failures of
+ * scans, because no later scan would queue their files again.
+ */
 function pruneHistory(transaction: Transaction): Promise<void> {
   return transaction.execute(
     `DELETE FROM import_job
      WHERE key <= (SELECT key FROM import_job ORDER BY key DESC LIMIT 1 OFFSET ?)
-       AND (watched_path IS NOT NULL AND ${IS_RETRYABLE}) IS NOT TRUE`,
+       AND is_dismissed AND (watched_path IS NOT NULL AND ${IS_RETRYABLE}) IS NOT TRUE`,
     [MAX_HISTORY_JOB_COUNT],
   );
 }

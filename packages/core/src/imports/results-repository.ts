@@ -10,8 +10,7 @@ export interface ImportProgress {
   totalCount: number;
 }
 
-type JobRow = Omit<ImportJob, 'isFromScan' | 'details' | 'story'> & {
-  isFromScan: number;
+type JobRow = Omit<ImportJob, 'details' | 'story'> & {
   detailsJson: string | null;
   storyJson: string | null;
 };
@@ -31,7 +30,7 @@ async function queryJobs(
 ): Promise<ImportJob[]> {
   const rows = await reader.query<JobRow>(
     `SELECT import_job.id, batch_number AS batchNumber, source_uri AS sourceUri,
-       file_name AS fileName, watched_path IS NOT NULL AS isFromScan, queued_at AS queuedAt, state,
+       file_name AS fileName, queued_at AS queuedAt, state,
        ${CATEGORY} AS category, outcome, details_json AS detailsJson, error,
        story_id AS storyId, version_id AS versionId,
        iif(story_id IS NULL, NULL, json_object('title', story.title, 'words', story.words, 'fandom',
@@ -40,14 +39,14 @@ async function queryJobs(
        )) AS storyJson,
        (SELECT CASE story.current_version_id
            WHEN import_job.version_id THEN 'restorable' WHEN previous.id THEN 'restored' END
-         FROM epub_version AS previous WHERE previous.id = import_job.details_json ->> 'previousVersionId'
+         FROM epub_version AS previous
+         WHERE previous.id = import_job.details_json ->> 'previousVersionId'
        ) AS previousVersionState
      FROM ${VISIBLE_JOBS} ${clauses}`,
     parameters,
   );
   return rows.map(({ detailsJson, storyJson, ...row }) => ({
     ...row,
-    isFromScan: row.isFromScan === 1,
     details: JSON.parse(detailsJson ?? 'null') as ImportJob['details'],
     story: JSON.parse(storyJson ?? 'null') as ImportJob['story'],
   }));

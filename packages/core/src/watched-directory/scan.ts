@@ -41,8 +41,8 @@ async function enqueueChangedFiles(
   if (outdatedPaths.length === 0) return 0;
 
   await deleteUnimportedScanJobs(transaction, outdatedPaths);
-  await deleteRecordedFiles(transaction, removedPaths);
-  await saveRecordedFiles(transaction, changedFiles);
+  await deleteRecordedFiles(transaction, outdatedPaths);
+  await saveRecordedFiles(transaction, files);
   // Of two copies with the same archive date and chapter count, the later download ends up current.
   changedFiles.sort((first, second) => first.modifiedAt - second.modifiedAt);
   await insertBatch(

@@ -70,7 +70,7 @@ export function saveRecordedFiles(
   files: readonly DirectoryFile[],
 ): Promise<void> {
   return transaction.execute(
-    `INSERT OR REPLACE INTO watched_file (path, size, modified_at)
+    `INSERT OR IGNORE INTO watched_file (path, size, modified_at)
      SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
     [serializeFiles(files)],
   );

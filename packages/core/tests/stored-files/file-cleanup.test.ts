@@ -33,6 +33,17 @@ test('a candidate that a version refers to is kept', async () => {
   expect(await listStoredPaths(context.libraryFiles)).toEqual([path]);
 });
 
+test('a version can be deleted while its file is already a candidate', async () => {
+  const context = await createTestContext();
+  await importFixture(context, 'one-shot.epub');
+  await context.database.query('INSERT INTO removal_candidate SELECT file_path FROM epub_version');
+
+  await context.database.query('DELETE FROM story');
+  await removeUnreferencedFiles(context);
+
+  expect(await listStoredPaths(context.libraryFiles)).toEqual([]);
+});
+
 test('a failed removal is repeated by the next cleanup', async () => {
   const context = await createTestContext();
   await importFixture(context, 'one-shot.epub');

@@ -51,6 +51,20 @@ test('a rescan queues no unchanged file, good or bad', async () => {
   expect(await library.scanDirectory()).toBe(0);
 });
 
+test('two files with one path are each queued once', async () => {
+  const { context } = await createWatchedLibrary();
+  const file = { name: 'a.epub', relativePath: 'a.epub', directoryUri: 'drive', modifiedAt: 1 };
+  const scanner = {
+    listFiles: async () => [
+      { ...file, uri: 'first', size: 10 },
+      { ...file, uri: 'second', size: 20 },
+    ],
+  };
+
+  expect(await scanWatchedDirectory(context, scanner)).toBe(2);
+  expect(await scanWatchedDirectory(context, scanner)).toBe(0);
+});
+
 test('the number of statements does not depend on the number of files', async () => {
   async function countStatements(fileCount) {
     const execute = vi.fn();

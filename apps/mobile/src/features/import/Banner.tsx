@@ -50,7 +50,9 @@ export function Banner({
         </View>
         {!onDismiss && <Icon icon={ChevronRight} size={18} />}
       </Touchable>
-      {onDismiss && <IconButton label="Dismiss" icon={X} tone="textMuted" onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton label="Dismiss import summary" icon={X} tone="textMuted" onPress={onDismiss} />
+      )}
     </Card>
   );
 }

@@ -57,6 +57,7 @@ export function ImportJobRow({ job, onRetry, onRestore }: ImportJobRowProps) {
           style={styles.footer}
         />
       )}
+      <ChangesButton job={job} title={title} />
       {restorableVersionId !== null && (
         <Button
           label="Restore previous version"
@@ -72,6 +73,24 @@ export function ImportJobRow({ job, onRetry, onRestore }: ImportJobRowProps) {
         </View>
       )}
     </Card>
+  );
+}
+
+function ChangesButton({ job, title }: { job: ImportJob; title: string }) {
+  const navigation = useNavigation();
+  const { details, versionId, previousVersionState } = job;
+  if (details?.type !== 'activated' || versionId === null || previousVersionState === null)
+    return null;
+
+  const versionIds = { fromVersionId: details.previousVersionId, toVersionId: versionId };
+  return (
+    <Button
+      label="What changed"
+      labelContext={title}
+      variant="secondary"
+      onPress={() => navigation.navigate('Changes', versionIds)}
+      style={styles.footer}
+    />
   );
 }
 

@@ -8,6 +8,7 @@ import {
 import { describeChange, describeHighlightCounts } from '@tuckleaf/domain/changes';
 import { formatCompactNumber, formatNumber } from '@tuckleaf/domain/format';
 
+const NO_BREAK_SPACE = '\u00a0';
 const SUMMARY_CATEGORIES = ['New', 'Updated', 'Unchanged', 'Failed'] as const;
 
 const joinParts = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
@@ -21,7 +22,8 @@ export function describeCounts(counts: ImportCounts): string {
   return joinParts(
     SUMMARY_CATEGORIES.map(
       (category) =>
-        counts[category] > 0 && `${formatNumber(counts[category])} ${category.toLowerCase()}`,
+        counts[category] > 0 &&
+        `${formatNumber(counts[category])}${NO_BREAK_SPACE}${category.toLowerCase()}`,
     ),
   );
 }
@@ -29,7 +31,7 @@ export function describeCounts(counts: ImportCounts): string {
 function describeDetails(details: ImportDetails, story: NonNullable<ImportJob['story']>): string {
   switch (details.type) {
     case 'created':
-      return joinParts([story.fandom, `${formatCompactNumber(story.words)} words`]);
+      return joinParts([story.fandom, `${formatCompactNumber(story.words)}${NO_BREAK_SPACE}words`]);
     case 'attached':
       return 'File added to this device';
     case 'activated':

@@ -44,10 +44,12 @@ export const IMPORT_TABLES = [
     is_access_lost INTEGER NOT NULL DEFAULT 0
   )`,
   // Keyed by relative path, because choosing the same directory again can change every URI.
+  // A cloud drive can hold several files with one path.
   `CREATE TABLE watched_file (
-    path TEXT PRIMARY KEY,
+    path TEXT NOT NULL,
     size INTEGER NOT NULL,
-    modified_at INTEGER NOT NULL
+    modified_at INTEGER NOT NULL,
+    PRIMARY KEY (path, size, modified_at)
   ) WITHOUT ROWID`,
   // Outlives the version, so that a scan recognises a deleted story's file under any name or date.
   'CREATE TABLE scanned_hash (file_hash TEXT PRIMARY KEY) WITHOUT ROWID',
