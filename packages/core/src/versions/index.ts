@@ -2,6 +2,12 @@ export * from './anchor-records';
 export { listChapters, NEW_CHAPTER_COUNT_SQL, type Chapter } from './chapter-repository';
 export * from './delete-version';
 export * from './export-version';
+export {
+  saveNoteOrigins,
+  savePositionOrigin,
+  type PositionOrigin,
+  type StoryOrigins,
+} from './origin-repository';
 export * from './restore-version';
 export * from './store-version';
 export * from './version-changes';

@@ -43,3 +43,23 @@ export function saveOrigins(
     [storyId, JSON.stringify(origins)],
   );
 }
+
+export async function savePositionOrigin(
+  transaction: Transaction,
+  storyId: string,
+  position: PositionOrigin | null,
+): Promise<void> {
+  const origins = await findOrigins(transaction, storyId);
+  await saveOrigins(transaction, storyId, { ...origins, position });
+}
+
+/** Adds `noteOrigins` to those that the story has. */
+export async function saveNoteOrigins(
+  transaction: Transaction,
+  storyId: string,
+  noteOrigins: StoryOrigins['notesById'],
+): Promise<void> {
+  const origins = await findOrigins(transaction, storyId);
+  const notesById = { ...origins.notesById, ...noteOrigins };
+  await saveOrigins(transaction, storyId, { ...origins, notesById });
+}

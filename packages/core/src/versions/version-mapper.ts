@@ -1,4 +1,4 @@
-import type { Highlight } from '@tuckleaf/domain';
+import type { Highlight, Note } from '@tuckleaf/domain';
 import {
   measureProgress,
   type ChapterPosition,
@@ -8,15 +8,21 @@ import {
 import type { CoreContext } from '../context';
 import { loadVersion } from './loaded-version';
 import { mapHighlights } from './map-highlights';
+import { mapNotes } from './map-notes';
 import { mapPosition } from './map-position';
+import type { PositionOrigin } from './origin-repository';
 import { createTransition } from './version-transition';
 
 /** Translates locations from one version of a story to another. */
 export interface VersionMapper {
   /** Returns `null` if the chapter is not in the other version. */
   mapChapterIndex(chapterIndex: number): number | null;
-  /** Returns the nearest position if the text at `position` is not in the other version. */
-  mapPosition(position: ChapterPosition): Promise<MeasuredPosition>;
+  /** If the text is gone, returns the nearest position and an `origin` for `savePositionOrigin`. */
+  mapPosition(
+    position: ChapterPosition,
+  ): Promise<MeasuredPosition & { origin: PositionOrigin | null }>;
+  /** Pass the `origins` of new notes to `saveNoteOrigins`. */
+  mapNotes(notes: readonly Note[]): ReturnType<typeof mapNotes>;
   /** Returns an orphaned highlight if its passage is not in the other version. */
   mapHighlight(highlight: Highlight): Promise<Highlight>;
   mapHighlights(highlights: readonly Highlight[]): Promise<Highlight[]>;
@@ -38,8 +44,12 @@ export async function openVersionMapper(
       transition.successors.get(chapterIndex)?.chapter.index ?? null,
     async mapPosition(position) {
       const mapped = await mapPosition(transition, position);
-      return measureProgress(transition.next.sections, mapped.position);
+      return {
+        ...measureProgress(transition.next.sections, mapped.position),
+        origin: mapped.origin,
+      };
     },
+    mapNotes: (notes) => mapNotes(transition, notes, {}),
     async mapHighlight(highlight) {
       const [mappedHighlight = highlight] = await mapHighlights(transition, [highlight]);
       return mappedHighlight;
