@@ -37,6 +37,7 @@ export function Screen({ hasTabBar = false, children }: ScreenProps) {
 export function ScrollContent({ children }: { children: ReactNode }) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, styles.content]}
     >

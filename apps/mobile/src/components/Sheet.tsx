@@ -131,6 +131,7 @@ function SheetPanel({
             <View style={layout.fill}>{children}</View>
           ) : (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.body}
