@@ -41,6 +41,7 @@ export async function activateVersion(
     currentVersionId: transition.next.id,
     hasUpdate: cause !== 'restore' && transition.previous !== null,
   });
+  transaction.markChanged('versions');
   const counts = await commitReanchoring(transaction, transition, { isUpdate: cause === 'update' });
 
   // A position at the very end means that the added chapters were read before, or elsewhere.

@@ -40,13 +40,8 @@ export function VersionCard({
   });
   const labelContext = `version ${describeVersion(version)}`;
 
-  function openChanges(otherVersionId: string) {
-    // The comparison runs forwards in the story's history, whichever file was imported first.
-    const [fromVersionId, toVersionId] = version.change?.isOlderCopy
-      ? [version.id, otherVersionId]
-      : [otherVersionId, version.id];
-    navigation.navigate('Changes', { fromVersionId, toVersionId });
-  }
+  const openChanges = (fromVersionId: string) =>
+    navigation.navigate('Changes', { fromVersionId, toVersionId: version.id });
 
   return (
     <Card style={styles.card}>

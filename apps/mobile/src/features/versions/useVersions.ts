@@ -6,7 +6,7 @@ import { useLocalQuery } from '../../state/useLocalQuery';
 export function useVersions(storyId: string) {
   return useLocalQuery({
     queryKey: ['versions', storyId],
-    topics: ['versions', 'stories'],
+    topics: ['versions'],
     queryFn: (core) => listVersions(core.database, [storyId]),
   });
 }

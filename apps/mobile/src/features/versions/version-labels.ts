@@ -27,7 +27,7 @@ export function describeVersion({ importedAt, chapterCount }: EpubVersion): stri
 
 export function describeVersionChange({ change }: EpubVersion): string {
   if (!change) return 'First import';
-  return change.isOlderCopy ? 'Older copy' : describeChange(change);
+  return (change.isOlderCopy ? 'Older copy · ' : '') + describeChange(change);
 }
 
 export function getVersionErrorMessage(error: Error, fallbackMessage: string): string {

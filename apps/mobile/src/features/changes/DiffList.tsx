@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import type { DiffBlock, DiffPart } from '@tuckleaf/domain/changes';
+import { formatCount } from '@tuckleaf/domain/format';
+import { SPACING } from '@tuckleaf/theme';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, type AppTextProps } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { layout } from '../../theme/layout';
+import { CHANGE_APPEARANCES, ChangeBadge } from './ChangeBadge';
+
+const LEGEND: DiffPart[] = [
+  { kind: 'added', text: 'Added words' },
+  { kind: 'same', text: ' are underlined. ' },
+  { kind: 'removed', text: 'Removed words' },
+  { kind: 'same', text: ' are struck through.' },
+];
+
+function DiffText({ parts, ...props }: AppTextProps & { parts: DiffPart[] }) {
+  return (
+    <AppText {...props}>
+      {parts.map(({ kind, text }, index) =>
+        kind === 'same' ? (
+          text
+        ) : (
+          <AppText
+            key={index}
+            variant={props.variant}
+            tone={CHANGE_APPEARANCES[kind].tone}
+            style={styles[kind]}
+          >
+            {text}
+          </AppText>
+        ),
+      )}
+    </AppText>
+  );
+}
+
+/** A screen reader announces no text decoration, so the label says where each change is. */
+function describePart({ kind, text }: DiffPart): string {
+  return kind === 'same' ? text : `(${kind}: ${text})`;
+}
+
+function DiffRow({ block }: { block: DiffBlock }) {
+  if (block.kind === 'unchanged') {
+    return (
+      <AppText variant="caption" tone="textMuted" style={styles.unchanged}>
+        {formatCount(block.paragraphCount, 'unchanged paragraph')}
+      </AppText>
+    );
+  }
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={block.parts.map(describePart).join('')}
+      style={styles.card}
+    >
+      <ChangeBadge kind={block.kind} />
+      <DiffText variant="prose" parts={block.parts} />
+    </Card>
+  );
+}
+
+export function DiffList({ title, blocks }: { title: string; blocks: DiffBlock[] }) {
+  return (
+    <FlashList
+      // The list has no control of its own, so a keyboard needs this to scroll it.
+      tabIndex={0}
+      data={blocks}
+      getItemType={(block) => block.kind}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <View style={[layout.column, styles.row]}>
+          <DiffRow block={item} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={[layout.column, styles.card]}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <DiffText variant="small" tone="textMuted" parts={LEGEND} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl },
+  row: { paddingTop: SPACING.md },
+  card: { gap: SPACING.sm },
+  unchanged: { textAlign: 'center' },
+  added: { textDecorationLine: 'underline' },
+  removed: { textDecorationLine: 'line-through' },
+});
