@@ -1,6 +1,7 @@
 import type { SectionSource } from '../outline';
+import { findBodyOffset } from '../package/document-store';
 import { listSeries, listValues, readPackageMetadata } from '../package/package-metadata';
-import { countWords, extractText } from '../text';
+import { countWords } from '../text';
 import { readPart, type Book, type BookContent } from './book';
 import {
   createSections,
@@ -14,7 +15,7 @@ import { readSubjectTags } from './stated-values';
 
 const MAX_DIVIDER_LENGTH = 4_000;
 const MAX_DIVIDER_WORDS = 20;
-const HEADING_PATTERN = /<h[1-6]\b[^]*?<\/h[1-6]>/gi;
+const HEADING_OR_TAG_PATTERN = /<h[1-6]\b[^]*?<\/h[1-6]>|<[^<>]*>/gi;
 const IMAGE_PATTERN = /<(?:img|image)\b/i;
 /** An unlisted document before the first entry is front matter only up to this size. */
 const MAX_UNLISTED_MATTER_BYTES = 16 * 1024;
@@ -31,7 +32,7 @@ async function isDivider(book: Book, range: SpineRange): Promise<boolean> {
   }
   const source = await readPart(book, part);
   if (source.length > MAX_DIVIDER_LENGTH) return false;
-  const text = extractText(source.replace(HEADING_PATTERN, ''));
+  const text = source.slice(findBodyOffset(source)).replace(HEADING_OR_TAG_PATTERN, ' ').trim();
   if (range.entry?.hasChildren) return countWords(text) <= MAX_DIVIDER_WORDS;
   return text === '' && !IMAGE_PATTERN.test(source);
 }

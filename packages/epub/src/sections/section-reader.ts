@@ -7,10 +7,10 @@ import { Sanitizer } from '../text/sanitizer';
 import { createChunkTokenizer } from '../text/tokenize';
 import { collapseWhitespace } from '../text/whitespace';
 import { hasScheme } from '../zip/paths';
-import { removeRedundantClasses } from './calibre-classes';
 import { getDeclaredDirection } from './direction';
 import { getImageMediaType } from './images';
 import { rewriteLink, type DocumentAnchor } from './links';
+import { removeRedundantClasses } from './redundant-classes';
 import { StylesheetLoader } from './stylesheets';
 import { createRoleClassifier } from './templates';
 

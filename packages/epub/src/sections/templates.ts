@@ -29,6 +29,11 @@ const getFanFicFareRole: RoleClassifier = (element) => {
   return name === 'div' && hasClass(attributes, 'userstuff') ? 'story' : getTitledRole(element);
 };
 
+/** Calibre merges classes that have the same style, as these two can. */
+export function isChapterByline(attributes: Attributes): boolean {
+  return hasClass(attributes, 'byline') || hasClass(attributes, 'message');
+}
+
 /** Calibre renames the classes of the blocks that hold notes, so they are found by structure. */
 function createArchiveClassifier(): RoleClassifier {
   let notesParentAttributes: Attributes | null = null;
@@ -46,9 +51,7 @@ function createArchiveClassifier(): RoleClassifier {
       notesParentAttributes = parentAttributes;
     if (parentAttributes === notesParentAttributes || parentAttributes.id?.startsWith('endnotes')) {
       if (name !== 'p') return 'notes';
-      // Calibre merges classes that have the same style, as these two can.
-      const isByline = hasClass(attributes, 'byline') || hasClass(attributes, 'message');
-      return isByline ? 'heading' : 'notes-label';
+      return isChapterByline(attributes) ? 'heading' : 'notes-label';
     }
     return null;
   };

@@ -19,6 +19,11 @@ function formatIntegerAttribute(name: string, value: number | null): string {
   return value === null ? '' : formatAttribute(name, String(value));
 }
 
+/** Left alignment only undoes an inherited alignment. Elsewhere the reader's setting applies. */
+export function removeDefaultAlignment(tokens: string, { isAligned }: OpenElement): string {
+  return tokens === '' || isAligned ? tokens : tokens.replace(LEFT_TOKEN_PATTERN, '').trim();
+}
+
 /** Gives `element` the format `tokens` and the allowed ones of its source's `attributes`. */
 export function applyAttributes(
   element: OpenElement,
@@ -30,8 +35,7 @@ export function applyAttributes(
   let markup = '';
 
   if (tokens !== '') {
-    // Left alignment only undoes an inherited alignment. Elsewhere the reader's setting applies.
-    const format = element.isAligned ? tokens : tokens.replace(LEFT_TOKEN_PATTERN, '').trim();
+    const format = removeDefaultAlignment(tokens, element);
     if (format !== '') markup += formatAttribute('data-format', format);
     if (format.includes('center') || format.includes('right')) element.isAligned = true;
   }

@@ -1,7 +1,6 @@
 import { escapeText, type Boundary, type MarkupWriter } from './markup-writer';
+import { collapseWhitespaceRuns } from './whitespace';
 
-const IRREGULAR_WHITESPACE_PATTERN = /[\0\t\n\f\r]/;
-const WHITESPACE_RUN_PATTERN = /[\0\t\n\f\r ]+/g;
 const MAX_PENDING_WHITESPACE_LENGTH = 200;
 const MAX_CONSECUTIVE_BREAK_COUNT = 50;
 
@@ -21,10 +20,7 @@ export class LineWriter {
   constructor(private readonly writer: MarkupWriter) {}
 
   addText(sourceText: string): void {
-    let text = this.pendingWhitespace + sourceText;
-    if (text.includes('  ') || IRREGULAR_WHITESPACE_PATTERN.test(text)) {
-      text = text.replace(WHITESPACE_RUN_PATTERN, ' ');
-    }
+    let text = collapseWhitespaceRuns(this.pendingWhitespace + sourceText);
     if (this.lineContent !== 'text' && text.startsWith(' ')) text = text.slice(1);
     this.writeUntilTrailingWhitespace(text);
   }

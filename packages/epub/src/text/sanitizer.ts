@@ -3,6 +3,7 @@ import {
   formatImage,
   formatLinkAttributes,
   MAX_ATTRIBUTE_LENGTH,
+  removeDefaultAlignment,
 } from './attributes';
 import { createElement, ElementStack, type OpenElement } from './element-stack';
 import { getElementRule, TABLE_STRUCTURE_TAGS } from './elements';
@@ -33,7 +34,7 @@ export class Sanitizer implements TokenHandler {
 
   private readonly lines: LineWriter;
   private readonly stack: ElementStack;
-  private readonly hasParagraphFormat: boolean;
+  private readonly paragraphFormat: string;
 
   constructor(
     private readonly writer: MarkupWriter,
@@ -41,7 +42,7 @@ export class Sanitizer implements TokenHandler {
   ) {
     this.lines = new LineWriter(writer);
     this.stack = new ElementStack(writer, this.lines);
-    this.hasParagraphFormat = context.getFormat('p', NO_ATTRIBUTES) !== '';
+    this.paragraphFormat = context.getFormat('p', NO_ATTRIBUTES);
   }
 
   openTag(name: string, attributes: Attributes, isSelfClosing: boolean): void {
@@ -91,7 +92,7 @@ export class Sanitizer implements TokenHandler {
   }
 
   addPlainParagraph(text: string): boolean {
-    if (this.hasParagraphFormat) return false;
+    if (removeDefaultAlignment(this.paragraphFormat, this.stack.current) !== '') return false;
     if (this.stack.current.zone === 'template' && this.getRole('p', NO_ATTRIBUTES)) return false;
     return this.stack.addPlainParagraph(text);
   }
