@@ -1,6 +1,6 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { PreparedSection, Section, Segment } from '@tuckleaf/domain';
 import type { Outline } from '@tuckleaf/epub';
-import { fromByteArray } from 'base64-js';
 
 import type { SegmentData, StoryDescription } from './commands';
 import type { SegmentQuery } from './events';
@@ -59,7 +59,7 @@ export function createContentProvider(content: ReaderContent) {
     /** Returns a data URI, or `null` if the file has no image at `path`. */
     async loadImageUri(path: string): Promise<string | null> {
       const image = await content.readImage(path);
-      return image && `data:${image.mediaType};base64,${fromByteArray(image.bytes)}`;
+      return image && `data:${image.mediaType};base64,${toBase64(image.bytes)}`;
     },
   };
 }

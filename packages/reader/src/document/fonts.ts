@@ -1,21 +1,31 @@
 import type { ReaderFont } from '../display-settings';
 
 export const FONT_FAMILIES: Record<ReaderFont, string> = {
-  serif: '"Literata Variable", serif',
-  sans: '"Geist Variable", sans-serif',
+  serif: 'Literata, serif',
+  sans: 'Geist, sans-serif',
   dyslexic: 'OpenDyslexic, sans-serif',
   legible: '"Atkinson Hyperlegible", sans-serif',
   system: 'ui-serif, serif',
 };
 
-const FONT_STYLES = ['normal', 'italic', 'bold', 'italic bold'];
+const ITALIC_SELECTOR = 'em, i, cite, var, [data-format~="italic"]';
+const BOLD_SELECTOR = 'b, strong, dt, th, h1, h2, h3, h4, h5, h6, [data-format~="bold"]';
 
-/** Loads the faces of `font` that cover `text`, so that no line moves after it has been measured. */
-export async function loadFontFaces(font: ReaderFont, text: string): Promise<void> {
+function listFontStyles(content: Element | null): string[] {
+  const slants = content?.querySelector(ITALIC_SELECTOR) ? ['normal', 'italic'] : ['normal'];
+  const weights = content?.querySelector(BOLD_SELECTOR) ? [400, 700] : [400];
+  return slants.flatMap((slant) => weights.map((weight) => `${slant} ${weight}`));
+}
+
+/**
+ * Loads the faces of `font` that `content` needs, so that no line moves after it has been measured.
+ * Without content, it loads the regular Latin face.
+ */
+export async function loadFontFaces(font: ReaderFont, content: Element | null): Promise<void> {
   // One subset covers printable ASCII, so one letter stands for all of it.
-  const characters = ['a', ...new Set(text.replace(/[ -~]+/g, ''))].join('');
+  const characters = ['a', ...new Set(content?.textContent.replace(/[ -~]+/g, ''))].join('');
   await Promise.allSettled(
-    FONT_STYLES.map((style) =>
+    listFontStyles(content).map((style) =>
       document.fonts.load(`${style} 16px ${FONT_FAMILIES[font]}`, characters),
     ),
   );

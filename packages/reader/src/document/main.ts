@@ -23,7 +23,7 @@ listenToApp((instruction) => {
       presentation = instruction.presentation;
       applyTheme(presentation.theme);
       if (controller) controller.updateLayout();
-      else void loadFontFaces(presentation.font, '');
+      else void loadFontFaces(presentation.font, null);
       return;
     case 'setHighlights':
       return decorate({ highlights: instruction.highlights });

@@ -73,6 +73,7 @@ export function openStory(
         return enqueueLatest('reveal', () => navigator.reveal({ sectionIndex, textOffset }));
       }
       case 'turnPage':
+        clearSelection();
         return turnPage(action.direction);
       case 'moveSwipe':
         if (getSelectedDomRange() || tableSwipe.consumeSwipe(action.swipe)) return;

@@ -2,13 +2,13 @@ import { expect, test } from './support/fixtures';
 import { createStory, generateProse, generateStory } from './support/stories';
 
 for (const [font, family] of [
-  ['serif', 'Literata Variable'],
-  ['sans', 'Geist Variable'],
+  ['serif', 'Literata'],
+  ['sans', 'Geist'],
   ['dyslexic', 'OpenDyslexic'],
   ['legible', 'Atkinson Hyperlegible'],
 ] as const) {
   test(`the ${font} font loads with real italic and bold faces`, async ({ reader, page }) => {
-    await reader.open(await createStory('<p>Sample text.</p>'), { font });
+    await reader.open(await createStory('<p>Sample text. <b>A</b> <i>b</i></p>'), { font });
 
     const loadedFaces = await page.evaluate(() =>
       [...document.fonts]

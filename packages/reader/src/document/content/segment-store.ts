@@ -9,7 +9,7 @@ import { applyDecorations, type Decorations, NO_DECORATIONS } from './decoration
 import { applyFolding, resetDisclosures } from './disclosures';
 import { createSegmentView, getAddressKey, type SegmentView } from './segment-view';
 
-const CACHED_VIEW_COUNT = 8;
+const CACHED_VIEW_COUNT = 16;
 
 /** Everything that changes a segment's DOM or the fonts that it needs. */
 export interface SegmentOptions extends Decorations {
@@ -59,7 +59,7 @@ function applyOptions(view: SegmentView) {
 
 export async function loadViewFont(view: SegmentView, font: ReaderFont): Promise<void> {
   if (loadedFonts.get(view) === font) return;
-  await loadFontFaces(font, view.element.textContent);
+  await loadFontFaces(font, view.element);
   loadedFonts.set(view, font);
 }
 

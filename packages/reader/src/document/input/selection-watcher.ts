@@ -2,7 +2,7 @@ import type { ReaderSelection } from '../../events';
 import { postEvent } from '../channel';
 import { textArea } from '../elements';
 import type { Viewport } from '../layout';
-import { readSelection } from './selection';
+import { readSelection, recordSelectionChange } from './selection';
 
 const REPORT_DELAY_MS = 120;
 /** How long the end of a selection rests at the end of a page before the page turns. */
@@ -44,6 +44,9 @@ export function watchSelection(getViewport: () => Viewport | null, turnForward: 
     else reportSelection();
   }
 
-  document.addEventListener('selectionchange', scheduleReport);
+  document.addEventListener('selectionchange', () => {
+    recordSelectionChange();
+    scheduleReport();
+  });
   textArea.addEventListener('scroll', scheduleReport, { passive: true });
 }

@@ -4,13 +4,22 @@ import { listMountedViews } from '../content/segment-store';
 import type { SegmentView } from '../content/segment-view';
 import { textArea } from '../elements';
 
+/** Reading the selection forces a layout in Chromium, so it is read only while there is one. */
+let hasSelection = false;
+
+/** Call it on every `selectionchange` event. */
+export function recordSelectionChange(): void {
+  hasSelection = document.getSelection()?.isCollapsed === false;
+}
+
 export function getSelectedDomRange(): Range | null {
+  if (!hasSelection) return null;
   const selection = document.getSelection();
   return selection && !selection.isCollapsed ? selection.getRangeAt(0) : null;
 }
 
 export function clearSelection(): void {
-  document.getSelection()?.removeAllRanges();
+  if (hasSelection) document.getSelection()?.removeAllRanges();
 }
 
 export function isViewSelected(view: SegmentView): boolean {

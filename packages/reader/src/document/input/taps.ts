@@ -32,13 +32,20 @@ function handleControlPress(target: Element, handlers: TapHandlers): boolean {
   return true;
 }
 
-function handlePagePress(target: Element, xRatio: number, handlers: TapHandlers) {
-  const isImage = target instanceof HTMLImageElement;
-  const zoneRatio = isImage ? IMAGE_SIDE_ZONE_RATIO : SIDE_ZONE_RATIO;
+function findSideZone({ target, clientX }: MouseEvent, handlers: TapHandlers) {
+  const zoneRatio = target instanceof HTMLImageElement ? IMAGE_SIDE_ZONE_RATIO : SIDE_ZONE_RATIO;
+  const xRatio = clientX / window.innerWidth;
+  if (!handlers.hasSideZones() || Math.min(xRatio, 1 - xRatio) >= zoneRatio) return null;
+  return xRatio < 0.5 ? 'left' : 'right';
+}
 
-  if (handlers.hasSideZones() && Math.min(xRatio, 1 - xRatio) < zoneRatio) {
-    handlers.onSidePress(xRatio < 0.5 ? 'left' : 'right');
-  } else if (isImage) {
+function handlePagePress(event: MouseEvent, handlers: TapHandlers) {
+  const { target } = event;
+  const side = findSideZone(event, handlers);
+
+  if (side) {
+    handlers.onSidePress(side);
+  } else if (target instanceof HTMLImageElement) {
     postEvent({ type: 'imagePressed', path: target.dataset.image ?? '', description: target.alt });
   } else {
     postEvent({ type: 'centerPressed' });
@@ -52,6 +59,11 @@ export function watchTaps(handlers: TapHandlers): void {
     hadSelection = getSelectedDomRange() !== null;
   });
 
+  // Two quick taps turn two pages rather than select a word.
+  screenRoot.addEventListener('mousedown', (event) => {
+    if (event.detail > 1 && findSideZone(event, handlers)) event.preventDefault();
+  });
+
   screenRoot.addEventListener('click', (event) => {
     // Nothing in a story may navigate or submit, even if it were to get past the sanitiser.
     event.preventDefault();
@@ -62,7 +74,7 @@ export function watchTaps(handlers: TapHandlers): void {
     }
     if (!(target instanceof Element) || getSelectedDomRange()) return;
     if (handleControlPress(target, handlers)) return;
-    handlePagePress(target, event.clientX / window.innerWidth, handlers);
+    handlePagePress(event, handlers);
   });
 
   screenRoot.addEventListener('keydown', ({ key, target }) => {

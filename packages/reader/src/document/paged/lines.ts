@@ -19,11 +19,10 @@ interface Band extends Line {
 function listBands({ element, runs }: SegmentView): Band[] {
   const bands: Band[] = [];
   for (const run of runs) {
+    if (run.node instanceof Element && run.node.matches(OBJECT_SELECTOR)) continue;
+    // Ruby text reaches down to its base, so that the two stay on one page.
+    const rubyDepth = run.node.parentElement?.closest('rt') ? 1.5 : 0;
     for (const { top, height } of getRunRects(run)) {
-      // Ruby text reaches down to its base, so that the two stay on one page.
-      const rubyDepth = run.node.parentNode?.nodeName === 'RT' ? 1.5 : 0;
-      const isText = run.node instanceof Text || run.isSectionText;
-      if (!isText) continue;
       bands.push({
         top,
         bottom: top + height * UNDERLINE_BOTTOM,

@@ -15,8 +15,8 @@ export interface PageSequence {
   /** Computes every page. `shouldContinue` is awaited before each new segment is measured. */
   computeAllPages(shouldContinue: () => Promise<boolean>): Promise<void>;
   getLastIndex(): number;
-  /** Exact once every page has been computed; until then, extrapolated from `pagesPerSegment`. */
-  getNumbering(index: number, pagesPerSegment: number): { number: number; count: number };
+  /** Exact once every page has been computed; until then, an estimate. */
+  getNumbering(index: number): { number: number; count: number };
 }
 
 export function createPageSequence(geometry: SectionGeometry, originPage: Page): PageSequence {
@@ -64,14 +64,16 @@ export function createPageSequence(geometry: SectionGeometry, originPage: Page):
 
     getLastIndex: () => last.index,
 
-    getNumbering(index, pagesPerSegment) {
-      const estimatePagesBefore = ({ firstLine, top }: Page) =>
-        firstLine.segmentIndex * pagesPerSegment + top / geometry.pageHeight;
-      const estimatedTotal = geometry.segmentCount * pagesPerSegment;
-      const countBefore = first.page.previousLine ? Math.ceil(estimatePagesBefore(first.page)) : 0;
-      const countAfter = last.page.nextLine
-        ? Math.max(Math.ceil(estimatedTotal - estimatePagesBefore(last.page)) - 1, 1)
+    getNumbering(index) {
+      const estimatePagesBefore = (segmentIndex: number, top = 0) =>
+        (geometry.estimateSegmentTop(segmentIndex) + top) / geometry.pageHeight;
+      const estimateIndex = (page: Page) =>
+        estimatePagesBefore(page.firstLine.segmentIndex, page.top);
+      const remainingPages = estimatePagesBefore(geometry.segmentCount) - estimateIndex(last.page);
+      const countBefore = first.page.previousLine
+        ? Math.max(Math.ceil(estimateIndex(first.page)), 1)
         : 0;
+      const countAfter = last.page.nextLine ? Math.max(Math.ceil(remainingPages) - 1, 1) : 0;
       const number = countBefore + index - first.index + 1;
       return { number, count: number + last.index - index + countAfter };
     },

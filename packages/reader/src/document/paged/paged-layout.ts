@@ -2,7 +2,7 @@ import type { TurnDirection } from '../../positions';
 import { runInBackground } from '../channel';
 import { findPointBelow, getEndPoint, getStartPoint, type Point } from '../content/points';
 import { compareAddresses, type SegmentView } from '../content/segment-view';
-import { flow, textArea } from '../elements';
+import { flow } from '../elements';
 import type { Layout, LayoutOptions, MoveCause, Viewport } from '../layout';
 import { createPageTurner, type PreparedTurn } from './page-turner';
 import type { LoadedPage } from './paged-section';
@@ -10,21 +10,16 @@ import { createPagedStory } from './paged-story';
 import { clearPage, displayPage, mountView, unmountViews } from './stage';
 
 /** The pause before each piece of background work, which lets a frame and input events through. */
-const BACKGROUND_DELAY_MS = 50;
-
-function getNumbering({ sequence, index, views }: LoadedPage): Viewport['page'] {
-  const segmentHeight = Math.max(...views.map((view) => view.element.offsetHeight));
-  return sequence.getNumbering(index, segmentHeight / Math.max(textArea.clientHeight, 1));
-}
+const BACKGROUND_DELAY_MS = 30;
 
 function measureViewport(displayedPage: LoadedPage, anchor: Point | null): Viewport | null {
-  const { page, views } = displayedPage;
+  const { sequence, index, page, views } = displayedPage;
   const [firstView, lastView] = [views[0], views[views.length - 1]];
   if (!firstView || !lastView) return null;
   const { top, bottom } = flow.getBoundingClientRect();
   const start = (page.previousLine && findPointBelow(firstView, top)) ?? getStartPoint(firstView);
   const end = findPointBelow(lastView, bottom) ?? getEndPoint(lastView);
-  return { anchor: anchor ?? start, start, end, page: getNumbering(displayedPage) };
+  return { anchor: anchor ?? start, start, end, page: sequence.getNumbering(index) };
 }
 
 /**
@@ -44,24 +39,32 @@ export function createPagedLayout(options: LayoutOptions): Layout {
     return currentPage === page;
   }
 
-  /** Lays out the adjacent pages, then counts the section's pages. */
+  /** Lays out the adjacent pages, then counts the pages of their sections. */
   async function prepareSurroundings(page: LoadedPage, viewport: Viewport) {
-    const neededViews = new Set<SegmentView>(page.views);
+    const nearbyPages = [page];
     for (const direction of ['forward', 'backward'] as const) {
       if (!(await waitUntilIdle(page))) return;
       const adjacentPage = await story.loadAdjacentPage(page, direction);
-      if (currentPage !== page) return;
-      adjacentPage?.views.forEach((view) => neededViews.add(view));
-      neededViews.forEach(mountView);
+      if (!adjacentPage || currentPage !== page) continue;
+      adjacentPage.views.forEach(mountView);
+      nearbyPages.push(adjacentPage);
     }
-    async function releaseViews() {
+
+    async function releaseOtherViews() {
       const isCurrent = await waitUntilIdle(page);
-      if (isCurrent) unmountViews((view) => neededViews.has(view));
+      if (isCurrent) unmountViews((view) => nearbyPages.some(({ views }) => views.includes(view)));
       return isCurrent;
     }
-    await page.sequence.computeAllPages(releaseViews);
-    if (!(await releaseViews())) return;
-    const numbering = getNumbering(page);
+
+    for (const nearbyPage of nearbyPages) {
+      await nearbyPage.sequence.computeAllPages(releaseOtherViews);
+      if (!(await releaseOtherViews())) return;
+      if (nearbyPage === page) reportNumbering(page, viewport);
+    }
+  }
+
+  function reportNumbering(page: LoadedPage, viewport: Viewport) {
+    const numbering = page.sequence.getNumbering(page.index);
     if (JSON.stringify(numbering) === JSON.stringify(viewport.page)) return;
     options.onMove({ ...viewport, page: numbering }, 'layout');
   }
@@ -96,21 +99,25 @@ export function createPagedLayout(options: LayoutOptions): Layout {
     commitPage(page, anchor, cause);
   }
 
+  function discardPages() {
+    turner.finishTurn();
+    story.discard();
+    currentPage = null;
+  }
+
   return {
     goTo,
     turnPage: turner.turnPage,
     moveSwipe: turner.moveSwipe,
     endSwipe: turner.endSwipe,
     reflow(anchor) {
-      turner.finishTurn();
-      currentPage = null;
+      discardPages();
       story = createPagedStory(options.sectionCount);
       unmountViews((view) => compareAddresses(view, anchor) === 0);
       return goTo(anchor, 'layout');
     },
     dispose() {
-      turner.finishTurn();
-      currentPage = null;
+      discardPages();
       clearPage();
     },
   };

@@ -21,6 +21,13 @@ const MAX_FORWARD_TEXT_LENGTH = 30_000;
 /** A first page that is emptier than this, after paging backward, is filled from the top again. */
 const MIN_FIRST_PAGE_FILL = 0.8;
 
+interface MeasuredSegment extends SegmentMetrics {
+  startOffset: number;
+  endOffset: number;
+  /** The length of all its text, headings and notes included. */
+  contentLength: number;
+}
+
 /** A page whose segments are loaded. */
 export interface LoadedPage {
   sectionIndex: number;
@@ -33,21 +40,44 @@ export interface LoadedPage {
 export type PagedSection = ReturnType<typeof createPagedSection>;
 
 /** Paginates the section of `firstView` for the current styles and page size. */
-export function createPagedSection(firstView: SegmentView) {
+export function createPagedSection(firstView: SegmentView, signal: AbortSignal) {
   const { sectionIndex, segmentCount, sectionTextLength } = firstView;
-  const metricsBySegment = new Map<number, SegmentMetrics>();
-  const pageHeight = textArea.clientHeight;
-  const geometry: SectionGeometry = { pageHeight, segmentCount, measureSegment };
+  const metricsBySegment = new Map<number, MeasuredSegment>();
+  const pageHeight = Math.max(textArea.clientHeight, 1);
+  const geometry: SectionGeometry = {
+    pageHeight,
+    segmentCount,
+    measureSegment,
+    estimateSegmentTop,
+  };
   let displayedSequence: PageSequence | null = null;
+  let sequenceFromStart: PageSequence | null = null;
 
   async function measureSegment(segmentIndex: number): Promise<SegmentMetrics> {
     const knownMetrics = metricsBySegment.get(segmentIndex);
     if (knownMetrics) return knownMetrics;
     const view = await loadView({ sectionIndex, segmentIndex });
+    if (signal.aborted) throw new Error('The pagination was discarded while a segment loaded.');
     mountView(view);
-    const metrics = measureLines(view, pageHeight);
+    const { startOffset, endOffset } = view;
+    const contentLength = view.element.textContent.length;
+    const metrics = { ...measureLines(view, pageHeight), startOffset, endOffset, contentLength };
     metricsBySegment.set(segmentIndex, metrics);
     return metrics;
+  }
+
+  /** Assumes that unmeasured text takes as much height per character as measured content does. */
+  function estimateSegmentTop(segmentIndex: number): number {
+    let unmeasuredLength = metricsBySegment.get(segmentIndex)?.startOffset ?? sectionTextLength;
+    let [heightAbove, totalHeight, totalLength] = [0, 0, 1];
+    for (const [index, { height, startOffset, endOffset, contentLength }] of metricsBySegment) {
+      totalHeight += height;
+      totalLength += contentLength;
+      if (index >= segmentIndex) continue;
+      heightAbove += height;
+      unmeasuredLength -= endOffset - startOffset;
+    }
+    return heightAbove + (unmeasuredLength * totalHeight) / totalLength;
   }
 
   async function paginateFrom(origin: LineAddress, step: 1 | -1): Promise<PageSequence> {
@@ -68,8 +98,13 @@ export function createPagedSection(firstView: SegmentView) {
     return { sectionIndex, sequence, index, page, views };
   }
 
+  async function paginateFromStart(): Promise<PageSequence> {
+    sequenceFromStart ??= await paginateFrom(getFirstLine(0), 1);
+    return sequenceFromStart;
+  }
+
   async function loadFirstPage(): Promise<LoadedPage | null> {
-    return loadPage(await paginateFrom(getFirstLine(0), 1), 0);
+    return loadPage(await paginateFromStart(), 0);
   }
 
   async function loadLastPage(): Promise<LoadedPage | null> {
@@ -80,7 +115,7 @@ export function createPagedSection(firstView: SegmentView) {
         -1,
       );
     }
-    const sequence = displayedSequence ?? (await paginateFrom(getFirstLine(0), 1));
+    const sequence = displayedSequence ?? (await paginateFromStart());
     await sequence.computeAllPages(() => Promise.resolve(true));
     return loadPage(sequence, sequence.getLastIndex());
   }

@@ -31,6 +31,8 @@ export interface SectionGeometry {
   pageHeight: number;
   segmentCount: number;
   measureSegment(segmentIndex: number): Promise<SegmentMetrics>;
+  /** In pixels from the top of the section. Index `segmentCount` gives the height of the section. */
+  estimateSegmentTop(segmentIndex: number): number;
 }
 
 type Step = 1 | -1;

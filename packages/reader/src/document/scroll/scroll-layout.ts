@@ -107,7 +107,7 @@ export function createScrollLayout({ sectionCount, onMove }: LayoutOptions): Lay
 
   async function goTo(anchor: Point, cause: MoveCause) {
     const view = await loadView(getAddress(anchor));
-    column.reset(view);
+    column.includeView(view);
     const { top } =
       anchor.contentOffset === 0
         ? view.element.getBoundingClientRect()

@@ -6,6 +6,8 @@ import { isViewSelected } from '../input/selection';
 
 /** The empty space kept above the first mounted segment, in pixels. */
 const SPACER_HEIGHT = 60_000;
+/** In screens. `scrollTop` is rounded, which can leave a gap of less than a pixel at the top. */
+const ROUNDING_TOLERANCE = 0.01;
 
 function getPreviousQuery({ sectionIndex, segmentIndex }: SegmentView): SegmentQuery | null {
   if (segmentIndex > 0) return { sectionIndex, segmentIndex: segmentIndex - 1 };
@@ -24,7 +26,8 @@ function getNextQuery(view: SegmentView, sectionCount: number): SegmentQuery | n
 function measureInScreens(view: SegmentView) {
   const area = textArea.getBoundingClientRect();
   const { top, bottom } = view.element.getBoundingClientRect();
-  return { top: (top - area.top) / area.height, bottom: (bottom - area.top) / area.height };
+  const screenHeight = Math.max(area.height, 1);
+  return { top: (top - area.top) / screenHeight, bottom: (bottom - area.top) / screenHeight };
 }
 
 /**
@@ -34,10 +37,10 @@ function measureInScreens(view: SegmentView) {
  */
 export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: number) => void) {
   let spacerHeight = 0;
-  let isDisposed = false;
+  let state: 'empty' | 'active' | 'disposed' = 'empty';
 
-  const getFirstView = () => (isDisposed ? undefined : listMountedViews().shift());
-  const getLastView = () => (isDisposed ? undefined : listMountedViews().pop());
+  const getFirstView = () => (state === 'active' ? listMountedViews().shift() : undefined);
+  const getLastView = () => (state === 'active' ? listMountedViews().pop() : undefined);
 
   function setSpacerHeight(height: number) {
     spacerHeight = height;
@@ -61,8 +64,10 @@ export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: 
   }
 
   return {
-    /** Unmounts everything but `view`. */
-    reset(view: SegmentView) {
+    /** Starts the column again from `view`, unless the column already contains it. */
+    includeView(view: SegmentView) {
+      if (state === 'active' && view.element.isConnected) return;
+      state = 'active';
       for (const { element } of listMountedViews()) if (element !== view.element) element.remove();
       if (!view.element.isConnected) flow.append(view.element);
       markStoryEnd(view);
@@ -73,7 +78,7 @@ export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: 
     async extendDown(screenCount: number) {
       for (let lastView = getLastView(); lastView; lastView = getLastView()) {
         const query = getNextQuery(lastView, sectionCount);
-        if (!query || !(measureInScreens(lastView).bottom < 1 + screenCount)) return;
+        if (!query || measureInScreens(lastView).bottom >= 1 + screenCount) return;
         const view = await loadView(query);
         if (getLastView() !== lastView) continue;
         markStoryEnd(view);
@@ -85,7 +90,7 @@ export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: 
     async extendUp(screenCount: number) {
       for (let firstView = getFirstView(); firstView; firstView = getFirstView()) {
         const query = getPreviousQuery(firstView);
-        if (!query || !(measureInScreens(firstView).top > 0.01 - screenCount)) return;
+        if (!query || measureInScreens(firstView).top <= ROUNDING_TOLERANCE - screenCount) return;
         const view = await loadView(query);
         if (getFirstView() !== firstView) continue;
         flow.prepend(view.element);
@@ -97,12 +102,12 @@ export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: 
     /** Unmounts the segments that are more than `screenCount` screens from the text area. */
     trim(screenCount: number) {
       for (const view of listMountedViews().slice(0, -1)) {
-        if (!(measureInScreens(view).bottom < -screenCount) || isViewSelected(view)) break;
+        if (measureInScreens(view).bottom >= -screenCount || isViewSelected(view)) break;
         setSpacerHeight(spacerHeight + view.element.getBoundingClientRect().height);
         view.element.remove();
       }
       for (const view of listMountedViews().slice(1).reverse()) {
-        if (!(measureInScreens(view).top > 1 + screenCount) || isViewSelected(view)) break;
+        if (measureInScreens(view).top <= 1 + screenCount || isViewSelected(view)) break;
         view.element.remove();
       }
     },
@@ -121,7 +126,7 @@ export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: 
     },
 
     dispose() {
-      isDisposed = true;
+      state = 'disposed';
       flow.style.removeProperty('padding-top');
     },
   };

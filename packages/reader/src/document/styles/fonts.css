@@ -1,7 +1,12 @@
-@import '@fontsource-variable/literata/wght.css';
-@import '@fontsource-variable/literata/wght-italic.css';
-@import '@fontsource-variable/geist/wght.css';
-@import '@fontsource-variable/geist/wght-italic.css';
+/* Static faces: each is smaller, and faster to decode and shape, than a variable font. */
+@import '@fontsource/literata/400.css';
+@import '@fontsource/literata/400-italic.css';
+@import '@fontsource/literata/700.css';
+@import '@fontsource/literata/700-italic.css';
+@import '@fontsource/geist/400.css';
+@import '@fontsource/geist/400-italic.css';
+@import '@fontsource/geist/700.css';
+@import '@fontsource/geist/700-italic.css';
 @import '@fontsource/opendyslexic/400.css';
 @import '@fontsource/opendyslexic/400-italic.css';
 @import '@fontsource/opendyslexic/700.css';

@@ -59,11 +59,14 @@ body {
   top: 1000vh;
 }
 
+[data-mode='scroll'] :is(.screen, .text-area, .table-scroller) {
+  touch-action: pan-x pan-y;
+}
+
 [data-mode='scroll'] .text-area {
   overflow: hidden auto;
   overflow-anchor: none;
   overscroll-behavior: contain;
-  touch-action: pan-x pan-y;
   /* The scroll range covers only the mounted segments, so a scrollbar would mislead. */
   scrollbar-width: none;
 }

@@ -35,6 +35,11 @@ p[data-format~='center'],
   text-indent: 0;
 }
 
+/* Cancels the bottom margin of the paragraph's first part, in the previous segment. */
+p[data-continued] {
+  margin-top: calc(-1 * var(--paragraph-spacing));
+}
+
 .collapses-blanks [data-blank] {
   display: none;
 }
@@ -47,7 +52,7 @@ h5,
 h6 {
   margin: 1.1em 0 0.6em;
   font-size: 1.1em;
-  font-weight: 600;
+  font-weight: 700;
   line-height: 1.3;
   text-align: start;
   hyphens: manual;
