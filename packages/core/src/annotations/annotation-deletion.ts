@@ -1,10 +1,10 @@
 import type { Annotations } from '@tuckleaf/domain/reading';
 
-import { writeInCurrentVersion, type VersionReference } from '../content';
+import type { VersionReference } from '../content';
 import type { CoreContext, RecordContext } from '../context';
 import type { Transaction } from '../database/database';
 import { recordTombstoneEdits } from './annotation-edits';
-import { mapAnnotations } from './annotation-mapping';
+import { writeMappedAnnotations } from './annotation-mapping';
 import { listHighlightsByIds, removeHighlights, saveHighlights } from './highlight-repository';
 import { listHighlightNotes, listNotesByIds, removeNotes, saveNotes } from './note-repository';
 
@@ -49,9 +49,5 @@ export function restoreAnnotationsFromVersion(
   source: VersionReference,
   deleted: Annotations,
 ): Promise<void> {
-  return writeInCurrentVersion(context, source, {
-    value: deleted,
-    mapValue: mapAnnotations,
-    writeValue: insertAnnotations,
-  });
+  return writeMappedAnnotations(context, source, deleted, insertAnnotations);
 }

@@ -2,13 +2,13 @@ import type { Note, Timestamp } from '@tuckleaf/domain';
 import { noteBodySchema, type NoteTarget } from '@tuckleaf/domain/reading';
 import { v4 as createUuid } from 'uuid';
 
-import { writeInCurrentVersion, type VersionReference } from '../content';
+import type { VersionReference } from '../content';
 import type { CoreContext, RecordContext } from '../context';
 import type { Transaction } from '../database/database';
 import { recordEdits } from '../edits';
 import { findVersion } from '../versions';
 import { createNoteEdit } from './annotation-edits';
-import { mapNote } from './annotation-mapping';
+import { writeMappedAnnotations } from './annotation-mapping';
 import { listNotesByIds, saveNotes } from './note-repository';
 
 export interface NoteInput {
@@ -55,17 +55,23 @@ export async function writeNoteFromVersion(
   context: CoreContext,
   source: VersionReference,
   input: NoteInput,
-): Promise<Note> {
-  if (input.target.scope !== 'chapter') return writeNote(context, input);
+): Promise<void> {
   const note = buildNote(input, context.clock.now());
-  if (source.versionId !== null && !(await findVersion(context.database, source.versionId))) {
-    // A draft has outlived its version, so nothing identifies its chapter.
-    const orphan = { ...note, orphaned: true };
-    return context.database.runTransaction((transaction) => upsertNote(transaction, orphan));
+  const isOnChapter = note.scope === 'chapter';
+  // A draft can outlive its version, and then nothing identifies its chapter.
+  const orphaned =
+    isOnChapter &&
+    source.versionId !== null &&
+    (await findVersion(context.database, source.versionId)) === null;
+
+  if (!isOnChapter || orphaned) {
+    await context.database.runTransaction((transaction) =>
+      upsertNote(transaction, { ...note, orphaned }),
+    );
+    return;
   }
-  return writeInCurrentVersion(context, source, {
-    value: note,
-    mapValue: mapNote,
-    writeValue: upsertNote,
+  const annotations = { highlights: [], notes: [note] };
+  await writeMappedAnnotations(context, source, annotations, async (transaction, { notes }) => {
+    for (const mappedNote of notes) await upsertNote(transaction, mappedNote);
   });
 }

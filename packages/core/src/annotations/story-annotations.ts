@@ -17,5 +17,6 @@ export async function listAnnotationsInVersion(
     listNotes(context.database, [version.storyId]),
     findMapperFromCurrentVersion(context, version),
   ]);
-  return mapper ? mapAnnotations(mapper, { highlights, notes }) : { highlights, notes };
+  const stored = { highlights, notes };
+  return mapper ? (await mapAnnotations(mapper, stored)).annotations : stored;
 }

@@ -3,6 +3,7 @@ import {
   getSection,
   measureProgress,
   toChapterPosition,
+  type MeasuredPosition,
   type SectionPosition,
 } from '@tuckleaf/domain/reading';
 
@@ -10,6 +11,7 @@ import { writeInCurrentVersion, type StoryContent } from '../content';
 import type { CoreContext } from '../context';
 import { recordEdits } from '../edits';
 import { saveDisplayPosition, saveProgress } from '../progress';
+import { savePositionOrigin, type PositionOrigin } from '../versions';
 import { editStatusAtEnd, type StatusChange } from './reading-status';
 
 export interface PositionUpdate {
@@ -21,6 +23,9 @@ export interface PositionUpdate {
   /** The user chose `position` over the furthest one on any device. */
   isOverride: boolean;
 }
+
+/** Only a mapped position has an `origin`, which is `null` unless its text is gone. */
+type StoredPosition = MeasuredPosition & { origin?: PositionOrigin | null };
 
 /** Saves a position in `content`, which need not be the current version. */
 export function savePosition(
@@ -35,16 +40,17 @@ export function savePosition(
   const needsDisplayPosition =
     isReadToEnd || getSection(sections, position.sectionIndex).kind !== 'chapter';
 
-  return writeInCurrentVersion(context, content, {
+  return writeInCurrentVersion<StoredPosition, StatusChange | null>(context, content, {
     value: measureProgress(sections, chapterPosition),
     async mapValue(mapper) {
       const mapped = await mapper.mapPosition(chapterPosition);
       const hasNextChapter = mapped.offsetRatio === 1 && mapped.overallPercent < 100;
-      return isReadToEnd && hasNextChapter
+      return isReadToEnd && hasNextChapter && !mapped.origin
         ? { ...mapped, chapterIndex: mapped.chapterIndex + 1, textOffset: 0, offsetRatio: 0 }
         : mapped;
     },
-    async writeValue(transaction, measured) {
+    async writeValue(transaction, { origin, ...measured }) {
+      if (origin !== undefined) await savePositionOrigin(transaction, storyId, origin);
       await saveProgress(transaction, [
         { ...measured, storyId, updatedAt: transaction.startedAt, deviceId: context.deviceId },
       ]);
@@ -58,8 +64,8 @@ export function savePosition(
           fields: isOverride ? ['position', 'override'] : ['position'],
         },
       ]);
-      // The end of `content` is not the end of a current version that has more chapters.
-      const isStoryEnd = isArrivalAtEnd && measured.overallPercent === 100;
+      // The end of `content` may not be the end of the current version.
+      const isStoryEnd = isArrivalAtEnd && !origin && measured.overallPercent === 100;
       return isStoryEnd ? editStatusAtEnd(transaction, storyId) : null;
     },
   });

@@ -7,7 +7,7 @@ import {
   writeNote,
   writeNoteFromVersion,
 } from '../../src/annotations';
-import { deleteVersion } from '../../src/versions';
+import { deleteVersion, restoreVersion } from '../../src/versions';
 import { createTestContext, saveTestStory } from '../support/context';
 import { importChapters, listEditedFields, openTestStory } from '../support/reading';
 
@@ -79,9 +79,23 @@ it('attaches a note from an earlier version to the same chapter of the current o
   const { context, storyId, content } = await openTestStory();
   await importChapters(context, [9, 1, 2, 3]);
 
-  const note = await writeNoteFromVersion(context, content, { ...CHAPTER_NOTE, storyId });
+  await writeNoteFromVersion(context, content, { ...CHAPTER_NOTE, storyId });
 
-  expect(note).toMatchObject({ chapterIndex: 2, orphaned: false });
+  expect(await listNotes(context.database, [storyId])).toMatchObject([
+    { chapterIndex: 2, orphaned: false },
+  ]);
+});
+
+it('returns a note on a removed chapter to that chapter after a Restore', async () => {
+  const { context, storyId, content } = await openTestStory();
+  await importChapters(context, [1, 3]);
+  await writeNoteFromVersion(context, content, { ...CHAPTER_NOTE, storyId });
+
+  await restoreVersion(context, content.versionId);
+
+  expect(await listNotes(context.database, [storyId])).toMatchObject([
+    { chapterIndex: 1, orphaned: false },
+  ]);
 });
 
 it('saves a draft from a deleted version as an orphan', async () => {

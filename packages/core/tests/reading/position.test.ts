@@ -2,6 +2,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { findProgress, saveProgress } from '../../src/progress';
 import { openStory, SCROLL_IDLE_TIMEOUT_MS } from '../../src/reading';
+import { restoreVersion } from '../../src/versions';
 import { importChapters, listEditedFields, openTestStory } from '../support/reading';
 import { getSavedPosition, readTo, startVisit } from './reader-visit';
 
@@ -193,6 +194,18 @@ describe('a version that is no longer current', () => {
 
     expect(await getSavedPosition(context, storyId)).toEqual({ sectionIndex: 4, textOffset: 0 });
     expect(onStatusChange).not.toHaveBeenCalled();
+  });
+
+  it('returns to a position in a removed chapter after a Restore', async () => {
+    const { context, storyId, content } = await openHalfReadStory();
+    const { move, leaveReader } = await startVisit(context, storyId);
+    await importChapters(context, [1]);
+    move('turn', 3, 700);
+    await leaveReader();
+
+    await restoreVersion(context, content.versionId);
+
+    expect(await getSavedPosition(context, storyId)).toEqual({ sectionIndex: 3, textOffset: 700 });
   });
 
   it('opens read-only, without the position of the current version', async () => {
