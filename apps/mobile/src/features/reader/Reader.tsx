@@ -27,7 +27,7 @@ interface ReaderProps {
 }
 
 /**
- * Composes the Reader. A feature adds a button to the top bar, a panel over the page or a sheet,
+ * Composes the Reader. A feature adds a button to the top bar, a notice over the page or a sheet,
  * and reaches the content, position, jumps and marks through `useReader` and `useReaderState`.
  */
 export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: ReaderProps) {
@@ -35,7 +35,7 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
   const { content, isReadOnly, openSheet, focusText } = controller;
   useKeepAwake();
 
-  const panels = (
+  const notices = (
     <>
       {!isReadOnly && <NewVersionNotice onReopen={onOpenCurrentVersion} />}
       <LoadFailureNotice onReopen={onRetry} />
@@ -52,7 +52,7 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
           )}
           <IconButton label="Display" icon={Type} onPress={() => openSheet('display')} />
         </TopBar>
-        <PageOverlay panels={panels}>
+        <PageOverlay notices={notices}>
           <StoryText />
         </PageOverlay>
         <Footer />

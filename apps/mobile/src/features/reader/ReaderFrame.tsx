@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { READER_THEMES } from '@tuckleaf/theme';
 import type { ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from '../../components/ToastHost';
@@ -23,8 +23,13 @@ export function ReaderFrame({ children }: { children: ReactNode }) {
       <View style={[layout.fill, { backgroundColor: theme.palette.background }]}>
         <View style={{ position: 'absolute', ...insets }}>{children}</View>
         {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
-        {isFocused && <ToastHost />}
+        <View style={styles.toastArea}>{isFocused && <ToastHost />}</View>
       </View>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  // Raises toasts above the scrubber and the selection toolbar.
+  toastArea: { flex: 1, marginBottom: 72, pointerEvents: 'box-none' },
+});

@@ -84,7 +84,7 @@ export function StoryText() {
         onHighlightPress={(highlightId) => {
           if (!isReadOnly) editHighlight(highlightId);
         }}
-        onInternalLinkFollow={recordJumpOrigin}
+        onInternalLinkFollow={() => recordJumpOrigin('link')}
         onExternalLinkPress={(url) => {
           setLinkUrl(url);
           openSheet('externalLink');

@@ -11,3 +11,8 @@ export function getShortSectionName({ chapterIndex, kind, title }: Section): str
 export function getSectionTitle(section: Section): string {
   return section.title || getShortSectionName(section);
 }
+
+/** Shortens "Chapter 8: Harbour Lights" to "8. Harbour Lights". */
+export function abbreviateTitle(title: string): string {
+  return title.replace(/^Chapter (\d+): /, '$1. ');
+}

@@ -43,7 +43,7 @@ export function Footer() {
 function PageSummary({ hasPageNumber }: { hasPageNumber: boolean }) {
   const { sections } = useReader().content;
   const { isScrubberVisible, setControls } = useControls();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsLargeText() || !hasPageNumber;
   const pageText = useReaderState(({ location }) =>
     hasPageNumber && location?.page
       ? `Page ${formatNumber(location.page.number)} of ${formatNumber(location.page.count)}`
@@ -54,7 +54,7 @@ function PageSummary({ hasPageNumber }: { hasPageNumber: boolean }) {
     const { sectionMinutes, storyMinutes } = estimateTimeLeft(sections, position);
     if (getSection(sections, position.sectionIndex).kind !== 'chapter')
       return `${formatMinutes(storyMinutes)} to read`;
-    return `${formatMinutes(sectionMinutes)} ${isLargeText ? 'left' : 'left in chapter'}`;
+    return `${formatMinutes(sectionMinutes)} ${isCompact ? 'left' : 'left in chapter'}`;
   });
 
   return (
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: 26,
   },
   summary: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
   time: { flexShrink: 1, textAlign: 'right' },

@@ -12,13 +12,13 @@ import { getToolbarEdge } from './toolbar-edge';
 import { useControls } from './useControls';
 
 interface PageOverlayProps {
-  /** Panels that stack over the bottom of the text. */
-  panels: ReactNode;
+  /** Stacked over the top of the text, where no toast covers them. */
+  notices: ReactNode;
   children: ReactNode;
 }
 
 /** Places everything that floats over the text in `children`. */
-export function PageOverlay({ panels, children }: PageOverlayProps) {
+export function PageOverlay({ notices, children }: PageOverlayProps) {
   const { palette } = useTheme();
   const [pageHeight, setPageHeight] = useState(0);
   const { isScrubberVisible } = useControls();
@@ -38,12 +38,12 @@ export function PageOverlay({ panels, children }: PageOverlayProps) {
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <View style={[layout.column, styles.overlay, styles.stack]}>
             {isToolbarAtTop && <SelectionToolbar selection={selection} />}
+            {notices}
             <View style={styles.center}>
               {isLoading && (
                 <ActivityIndicator aria-label="Opening story" color={palette.textMuted} />
               )}
             </View>
-            {panels}
             {selection && !isToolbarAtTop && <SelectionToolbar selection={selection} />}
             {isScrubberVisible && !selection && !isScreenReaderEnabled && <Scrubber />}
           </View>

@@ -1,6 +1,6 @@
 import { SPACING } from '@tuckleaf/theme';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -32,26 +32,28 @@ export function ReaderNotice({
 }: ReaderNoticeProps) {
   useAnnouncement(title);
   return (
-    <FloatingPanel role="status" style={styles.notice}>
-      <View style={[layout.row, styles.message]}>
-        <Icon icon={icon} tone="accent" />
-        <View style={layout.fill}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="small" tone="textMuted" numberOfLines={3}>
-            {description}
-          </AppText>
+    <FloatingPanel role="status" style={layout.shrink}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notice}>
+        <View style={[layout.row, styles.message]}>
+          <Icon icon={icon} tone="accent" />
+          <View style={layout.fill}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="small" tone="textMuted" numberOfLines={3}>
+              {description}
+            </AppText>
+          </View>
         </View>
-      </View>
-      <View style={styles.actions}>
-        <Button {...dismissAction} variant="secondary" style={styles.action} />
-        <Button {...primaryAction} style={styles.action} />
-      </View>
+        <View style={styles.actions}>
+          <Button {...dismissAction} variant="secondary" style={styles.action} />
+          <Button {...primaryAction} style={styles.action} />
+        </View>
+      </ScrollView>
     </FloatingPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACING.md, padding: SPACING.md },
+  notice: { gap: SPACING.md, padding: 6 },
   message: { gap: SPACING.md, paddingHorizontal: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },

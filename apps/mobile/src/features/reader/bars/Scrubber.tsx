@@ -3,10 +3,11 @@ import { estimateTimeLeft, getOffsetRatio, getSection } from '@tuckleaf/domain/r
 import type { TurnDirection } from '@tuckleaf/reader';
 import { ChevronFirst, ChevronLast, ChevronLeft, ChevronRight } from 'lucide-react-native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { useIsLargeText } from '../../../state/useSystemState';
 import { layout } from '../../../theme/layout';
 import { getShortSectionName } from '../section-text';
 import { useReader, useReaderState } from '../state/useReader';
@@ -24,6 +25,9 @@ export function Scrubber() {
   const { content, jumpTo, turnPage } = useReader();
   const { sections, outline } = content;
   const { setControls } = useControls();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isLargeText = useIsLargeText();
   const position = useReaderState((state) => state.position);
   // The dragged value applies until `position` changes, so the thumb stays put while a jump lands.
   const [drag, setDrag] = useState<{ position: typeof position; percent: number } | null>(null);
@@ -62,8 +66,8 @@ export function Scrubber() {
   }
 
   return (
-    <FloatingPanel>
-      <View style={layout.row}>
+    <FloatingPanel style={isLandscape && layout.row}>
+      <View style={[layout.row, isLandscape && layout.fill]}>
         <IconButton icon={ChevronLeft} {...getPageButtonProps(leftDirection)} />
         <StepSlider
           label="Position in chapter"
@@ -77,14 +81,14 @@ export function Scrubber() {
         />
         <IconButton icon={ChevronRight} {...getPageButtonProps(rightDirection)} />
       </View>
-      <View style={layout.row}>
+      <View style={[layout.row, isLandscape && layout.fill]}>
         <IconButton icon={ChevronFirst} {...getChapterButtonProps(leftDirection)} />
         <View style={layout.fill}>
-          <AppText variant="smallStrong" numberOfLines={2} style={styles.caption}>
-            {percentText}
+          <AppText variant="smallStrong" numberOfLines={1} style={styles.caption}>
+            {isLargeText ? `${percent}%` : percentText}
           </AppText>
-          <AppText variant="mono" tone="textMuted" style={styles.caption}>
-            {`${formatMinutes(storyMinutes)} left in story`}
+          <AppText variant="mono" tone="textMuted" numberOfLines={1} style={styles.caption}>
+            {`${formatMinutes(storyMinutes)} ${isLargeText ? 'in all' : 'left in story'}`}
           </AppText>
         </View>
         <IconButton icon={ChevronLast} {...getChapterButtonProps(rightDirection)} />

@@ -10,7 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { layout } from '../../../theme/layout';
-import { getSectionTitle } from '../section-text';
+import { abbreviateTitle, getSectionTitle } from '../section-text';
 import { useReader, useReaderState } from '../state/useReader';
 import { useBarHeights } from './useBarHeights';
 import { useControls } from './useControls';
@@ -51,8 +51,8 @@ export function TopBar({ children }: { children: ReactNode }) {
     <View style={[styles.bar, heightStyle]}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
       <View style={layout.fill}>
-        <AppText role="heading" variant="bodyStrong" numberOfLines={1}>
-          {title}
+        <AppText role="heading" aria-label={title} variant="bodyStrong" numberOfLines={1}>
+          {abbreviateTitle(title)}
         </AppText>
         <AppText variant="mono" tone="textMuted" numberOfLines={1}>
           {isReadOnly ? `Read-only · ${percentText}` : percentText}

@@ -17,17 +17,28 @@ import { KEEP_AWAKE_PREFERENCE } from './useKeepAwake';
 
 const THEME_OPTIONS = READER_THEME_NAMES.map((value) => {
   const { label, palette } = READER_THEMES[value];
-  return { value, label, backgroundColor: palette.background, textStyle: { color: palette.text } };
+  return {
+    value,
+    label,
+    minWidth: 66,
+    backgroundColor: palette.background,
+    textStyle: { color: palette.text },
+  };
 });
 
 const SYSTEM_SERIF = Platform.OS === 'ios' ? 'ui-serif' : 'serif';
 
 const FONT_OPTIONS: SampleOption<ReaderFont>[] = [
-  { value: 'serif', label: 'Serif', textStyle: { fontFamily: FONTS.serif } },
-  { value: 'sans', label: 'Sans', textStyle: { fontFamily: FONTS.regular } },
-  { value: 'dyslexic', label: 'OpenDyslexic', textStyle: { fontFamily: FONTS.dyslexic } },
-  { value: 'legible', label: 'Atkinson', textStyle: { fontFamily: FONTS.legible } },
-  { value: 'system', label: 'System', textStyle: { fontFamily: SYSTEM_SERIF } },
+  { value: 'serif', label: 'Serif', minWidth: 46, textStyle: { fontFamily: FONTS.serif } },
+  { value: 'sans', label: 'Sans', minWidth: 46, textStyle: { fontFamily: FONTS.regular } },
+  {
+    value: 'dyslexic',
+    label: 'OpenDyslexic',
+    minWidth: 80,
+    textStyle: { fontFamily: FONTS.dyslexic },
+  },
+  { value: 'legible', label: 'Atkinson', minWidth: 50, textStyle: { fontFamily: FONTS.legible } },
+  { value: 'system', label: 'System', minWidth: 46, textStyle: { fontFamily: SYSTEM_SERIF } },
 ];
 
 const MODE_OPTIONS = [
@@ -52,14 +63,12 @@ export function DisplaySheet() {
       <SamplePicker
         title="Theme"
         options={THEME_OPTIONS}
-        minTileWidth={78}
         value={settings.theme}
         onChange={(theme) => changeSettings({ theme })}
       />
       <SamplePicker
         title="Font"
         options={FONT_OPTIONS}
-        minTileWidth={62}
         value={settings.font}
         onChange={(font) => changeSettings({ font })}
       />

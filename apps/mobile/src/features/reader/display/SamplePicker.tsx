@@ -12,6 +12,8 @@ import { useTheme } from '../../../theme/useTheme';
 export interface SampleOption<Value> {
   value: Value;
   label: string;
+  /** At the default text size. Tiles share the spare width, and wrap when there is none. */
+  minWidth: number;
   backgroundColor?: string;
   textStyle: TextStyle;
 }
@@ -19,8 +21,6 @@ export interface SampleOption<Value> {
 interface SamplePickerProps<Value> {
   title: string;
   options: readonly SampleOption<Value>[];
-  /** The narrowest tile at the default text size. Tiles that do not fit wrap. */
-  minTileWidth: number;
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -29,16 +29,15 @@ interface SamplePickerProps<Value> {
 export function SamplePicker<Value extends string>({
   title,
   options,
-  minTileWidth,
   value,
   onChange,
 }: SamplePickerProps<Value>) {
   const { palette } = useTheme();
-  const minWidth = minTileWidth * Math.min(useSystemState('fontScale'), MAX_FONT_SCALE);
+  const fontScale = Math.min(useSystemState('fontScale'), MAX_FONT_SCALE);
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.group}>
-        {options.map(({ value: optionValue, label, backgroundColor, textStyle }) => {
+        {options.map(({ value: optionValue, label, minWidth, backgroundColor, textStyle }) => {
           const isSelected = optionValue === value;
           return (
             <Touchable
@@ -47,7 +46,7 @@ export function SamplePicker<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(optionValue)}
-              style={[styles.option, { minWidth }]}
+              style={[styles.option, { flexBasis: minWidth * fontScale }]}
             >
               <View
                 aria-hidden
@@ -59,7 +58,7 @@ export function SamplePicker<Value extends string>({
                 <View style={[styles.tile, { backgroundColor, borderColor: palette.border }]}>
                   <AppText
                     variant="prose"
-                    allowFontScaling={false}
+
                     style={[styles.sample, textStyle]}
                   >
                     Aa
@@ -87,7 +86,7 @@ const styles = StyleSheet.create({
   option: { flexGrow: 1, gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.field + 4 },
   tile: {
-    height: 50,
+    minHeight: 42,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -7,7 +7,7 @@ import {
 } from '@tuckleaf/domain/reading';
 import type { ReaderLocation } from '@tuckleaf/reader';
 
-import type { JumpOrigin } from './reader-state';
+import type { JumpOrigin, JumpTrigger } from './reader-state';
 
 /** After reading this far from where a jump landed, the reader means to stay. */
 const MAX_WORDS_FROM_DESTINATION = 1_000;
@@ -16,12 +16,18 @@ function isSequentialMove({ cause }: ReaderLocation): boolean {
   return cause === 'turn' || cause === 'scroll' || cause === 'reveal';
 }
 
-/** Consecutive jumps keep the first origin, which is where the reader last read. */
-export function startJump(origin: JumpOrigin | null, position: SectionPosition): JumpOrigin {
+/** Consecutive jumps with one `trigger` keep the first origin, which is where the user last read. */
+export function startJump(
+  origin: JumpOrigin | null,
+  position: SectionPosition,
+  trigger: JumpTrigger = 'control',
+): JumpOrigin {
+  const isConsecutive = origin?.trigger === trigger && !origin.hasReadOn;
   return {
-    position: origin && !origin.hasReadOn ? origin.position : position,
+    position: isConsecutive ? origin.position : position,
     destination: null,
     hasReadOn: false,
+    trigger,
   };
 }
 
@@ -44,7 +50,7 @@ export function updateJumpOrigin(
   if (Math.abs(getWordOffset(position) - getWordOffset(destination)) > MAX_WORDS_FROM_DESTINATION)
     return null;
   return {
-    position: origin.position,
+    ...origin,
     destination,
     hasReadOn: origin.hasReadOn || isSequentialMove(location),
   };

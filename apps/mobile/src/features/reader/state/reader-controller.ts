@@ -8,6 +8,7 @@ import type { ReaderTarget } from '../../../navigation/types';
 import type { ReaderSurfaceHandle } from '../surface';
 import { createInitialState, getTargetPosition, toSectionRange } from './initial-state';
 import { startJump, updateJumpOrigin } from './jump-origin';
+import type { JumpTrigger } from './reader-state';
 
 export type ReaderController = ReturnType<typeof createReaderController>;
 
@@ -30,14 +31,14 @@ export function createReaderController(
   }
 
   /** A preview keeps its origin, the saved position, through any number of jumps. */
-  function recordJumpOrigin() {
+  function recordJumpOrigin(trigger: JumpTrigger) {
     const { isPreviewing, jumpOrigin, position } = getState();
-    if (!isPreviewing) setState({ jumpOrigin: startJump(jumpOrigin, position) });
+    if (!isPreviewing) setState({ jumpOrigin: startJump(jumpOrigin, position, trigger) });
   }
 
   /** Moves to `position`, and offers the way back. */
   function jumpTo(position: SectionPosition) {
-    recordJumpOrigin();
+    recordJumpOrigin('control');
     goTo(position);
   }
 
@@ -62,8 +63,9 @@ export function createReaderController(
 
     /** Shows and marks `range` without moving the saved position. */
     previewPassage(range: TextRange) {
-      recordJumpOrigin();
-      setState({ isPreviewing: !isReadOnly });
+      const { isPreviewing, position } = getState();
+      if (!isPreviewing)
+        setState({ isPreviewing: !isReadOnly, jumpOrigin: startJump(null, position) });
       setMark(range);
       goTo(getTargetPosition(sections, { type: 'passage', range }));
     },
@@ -83,7 +85,8 @@ export function createReaderController(
       const { jumpOrigin } = getState();
       if (!jumpOrigin) return;
       setState({ isPreviewing: false, mark: null });
-      jumpTo(jumpOrigin.position);
+      recordJumpOrigin(jumpOrigin.trigger);
+      goTo(jumpOrigin.position);
     },
 
     /** Turns to `range` if it is not visible, as reading on and not as a jump. */

@@ -4,6 +4,8 @@ import type { ReaderLocation, ReaderSelection, SectionRange } from '@tuckleaf/re
 /** `pinned` is `all` while the page buttons are in use, when a page turn must not hide them. */
 export type ControlsVisibility = 'hidden' | 'topBar' | 'all' | 'pinned';
 
+export type JumpTrigger = 'control' | 'link';
+
 /** Where the reader was before a jump. */
 export interface JumpOrigin {
   position: SectionPosition;
@@ -11,6 +13,7 @@ export interface JumpOrigin {
   destination: SectionPosition | null;
   /** The reader has turned a page or scrolled since the jump. */
   hasReadOn: boolean;
+  trigger: JumpTrigger;
 }
 
 export interface ReaderState {
