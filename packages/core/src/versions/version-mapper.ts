@@ -15,8 +15,6 @@ import { createTransition } from './version-transition';
 
 /** Translates locations from one version of a story to another. */
 export interface VersionMapper {
-  /** Returns `null` if the chapter is not in the other version. */
-  mapChapterIndex(chapterIndex: number): number | null;
   /** If the text is gone, returns the nearest position and an `origin` for `savePositionOrigin`. */
   mapPosition(
     position: ChapterPosition,
@@ -40,8 +38,6 @@ export async function openVersionMapper(
   );
 
   return {
-    mapChapterIndex: (chapterIndex) =>
-      transition.successors.get(chapterIndex)?.chapter.index ?? null,
     async mapPosition(position) {
       const mapped = await mapPosition(transition, position);
       return {

@@ -43,10 +43,18 @@ function getChangeKind([fromText, toText]: PassagePair) {
   return toText === '' ? 'removed' : 'edited';
 }
 
+/** Also straightens quotation marks: an editor that curls them all would bury the real edits. */
+function splitParagraphs(text: string): string[] {
+  return text
+    .replace(/[“”]/g, '"')
+    .replace(/[‘’]/g, "'")
+    .split('\n')
+    .filter((line) => line !== '');
+}
+
 /** Compares two texts of a chapter word by word, in time slices. */
 export async function diffChapterTexts(fromText: string, toText: string): Promise<DiffBlock[]> {
   const slicer = createTimeSlicer();
-  const splitParagraphs = (text: string) => text.split('\n').filter((line) => line !== '');
   const blocks: DiffBlock[] = [];
 
   for (const pair of await pairPassages(

@@ -42,6 +42,10 @@ test('Chinese text is compared by character', async () => {
   ]);
 });
 
+test('curled quotation marks are not an edit', async () => {
+  expect(await formatDiff(`"Don't."`, '“Don’t.”')).toEqual([1]);
+});
+
 test('an emoji is never split', async () => {
   expect(await formatDiff('See you soon 🌊', 'See you soon 🌙')).toEqual([
     'See you soon [-🌊-]{+🌙+}',

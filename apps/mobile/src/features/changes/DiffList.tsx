@@ -13,7 +13,7 @@ const LEGEND: DiffPart[] = [
   { kind: 'added', text: 'Added words' },
   { kind: 'same', text: ' are underlined. ' },
   { kind: 'removed', text: 'Removed words' },
-  { kind: 'same', text: ' are struck through.' },
+  { kind: 'same', text: ' are struck through. Curly and straight quotes count as the same.' },
 ];
 
 function DiffText({ parts, ...props }: AppTextProps & { parts: DiffPart[] }) {
