@@ -17,6 +17,10 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: [WORKSPACE_IMPORTS] }] },
   },
   {
+    files: ['**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+  },
+  {
     files: ['{src,dev,scripts}/**/*.ts'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },

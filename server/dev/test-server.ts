@@ -2,8 +2,9 @@ import { setGrantedTier } from '../src/account/repository';
 import type { Tier } from '../src/account/schemas';
 import { buildApp, type AppDependencies } from '../src/app';
 import { openDatabase } from '../src/database/connection';
-import { migrateDatabase } from '../src/migrate';
+import { migrateDatabase } from '../src/database/migrate';
 import { createDevDependencies } from './dependencies';
+import migrationsDirectory from './migrations-directory.cjs';
 import { createSignInControls } from './server-controls';
 import { createTestDatabase, executeSql } from './test-database';
 
@@ -27,7 +28,7 @@ export async function startTestServer({
 
   async function startInstance() {
     const database = openDatabase(testDatabase.url);
-    await migrateDatabase(database);
+    await migrateDatabase(database, migrationsDirectory);
     const defaults = createDevDependencies(
       database,
       (email, code) => sentCodes.set(email, code),

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { toAccountDetails, type AccountDetails, type Tier } from '../../src/account/schemas';
 import { planPush } from '../../src/sync/merge/plan-push';
 import type { SyncAccount, SyncCounters, WritePlan } from '../../src/sync/merge/record-set';
-import { planStoryLimit } from '../../src/sync/merge/story-limit';
+import { planStoryLimit } from '../../src/sync/merge/plan-stories';
 import { readPage, type PageSource } from '../../src/sync/pages';
 import { getKey, getRecordType, getStoryId, type StoredRecord } from '../../src/sync/records';
 import type { PullPage, PullQuery, PushRequest, PushResult } from '../../src/sync/schemas';

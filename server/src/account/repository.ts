@@ -67,6 +67,11 @@ export async function findOrCreateAccount(
   return requireAccount(await selectAccounts(database, now).where(eq(account.email, email)));
 }
 
+export async function listUserIds(database: Queryable): Promise<string[]> {
+  const rows = await database.select({ userId: account.userId }).from(account);
+  return rows.map(({ userId }) => userId);
+}
+
 /** Returns whether `email` has an account. */
 export async function setGrantedTier(
   database: Queryable,

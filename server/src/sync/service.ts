@@ -1,7 +1,7 @@
 import { lockAccount, type Account } from '../account/repository';
 import type { Database } from '../database/connection';
 import { getPushSelection, planPush } from './merge/plan-push';
-import { isStoryLimitStale, planStoryLimit } from './merge/story-limit';
+import { isStoryLimitStale, planNewGeneration, planStoryLimit } from './merge/plan-stories';
 import { executeWritePlan, listRecords } from './repository';
 import type { PushRequest, PushResult } from './schemas';
 
@@ -24,6 +24,21 @@ export function pushChanges(
   });
 }
 
+function rewriteStories(
+  database: Database,
+  userId: string,
+  now: number,
+  createPlan: typeof planStoryLimit,
+): Promise<Account> {
+  return database.transaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId, now);
+    const stories = await listRecords(transaction, userId, { types: ['story'] });
+    const plan = createPlan(account, stories, now);
+    await executeWritePlan(transaction, userId, plan);
+    return { ...account, ...plan.counters };
+  });
+}
+
 /** Suspends or resumes stories if the tier of `account` has changed. Returns the new state. */
 export async function applyStoryLimit(
   database: Database,
@@ -31,11 +46,14 @@ export async function applyStoryLimit(
   now: number,
 ): Promise<Account> {
   if (!isStoryLimitStale(account)) return account;
-  return database.transaction(async (transaction) => {
-    const lockedAccount = await lockAccount(transaction, account.userId, now);
-    const stories = await listRecords(transaction, account.userId, { types: ['story'] });
-    const plan = planStoryLimit(lockedAccount, stories, now);
-    await executeWritePlan(transaction, account.userId, plan);
-    return { ...lockedAccount, ...plan.counters };
-  });
+  return rewriteStories(database, account.userId, now, planStoryLimit);
+}
+
+/** Makes the account's devices upload their synced stories again, as after restoring a backup. */
+export async function requestUpload(
+  database: Database,
+  userId: string,
+  now: number,
+): Promise<void> {
+  await rewriteStories(database, userId, now, planNewGeneration);
 }

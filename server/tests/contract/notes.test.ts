@@ -7,6 +7,7 @@ import {
   editNote,
   NOTE_ID,
   restoreRecord,
+  STORY_ID,
 } from '../support/changes';
 import { clock, FUTURE_TIME } from '../support/clock';
 import { signInTwoDevices } from '../support/device';
@@ -121,6 +122,22 @@ describeContract('notes', (server) => {
     await phone.push(deleteNote(20));
     await tablet.push({ ...createNote('Original'), baseRevision });
     expect(await pullTexts()).toEqual([]);
+  });
+
+  it("ignores a device's deletion that arrives after its own later edit", async () => {
+    await phone.push(editNote('Edited', 20, baseRevision));
+    await phone.push(deleteNote(10));
+    expect(await pullTexts()).toEqual(['Edited']);
+  });
+
+  it("keeps a text that was uploaded again when the uploader's outdated edit arrives", async () => {
+    await tablet.deleteStory(STORY_ID, 20);
+    await tablet.push(restoreRecord(createStory(), 21), {
+      ...createNote('Original'),
+      baseRevision,
+    });
+    await tablet.push(editNote('Outdated', 10));
+    expect(await pullTexts()).toEqual(['Outdated', 'copy: Original']);
   });
 
   it('restores a note on Undo', async () => {

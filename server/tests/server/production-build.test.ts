@@ -94,6 +94,16 @@ describe('the production build', () => {
     );
   });
 
+  it('gives stories a new generation when the operator requests an upload', async () => {
+    const { accessToken: token } = await signIn(createEmail());
+    const { cursor, records } = (
+      await post('/sync', { clientId: 'a', changes: [createStory()] }, token)
+    ).body;
+    await runCommand('node', ['dist/request-upload.js'], { env });
+    const { body } = await sendRequest(server, 'GET', `/sync?since=${cursor}`, { token });
+    expect(body.records[0].generation).toBeGreaterThan(records[0].generation);
+  });
+
   it('refuses to start without a secret', async () => {
     const start = runCommand('node', ['dist/server.js'], { env: { ...env, TOKEN_SECRET: '' } });
     await expect(start).rejects.toMatchObject({

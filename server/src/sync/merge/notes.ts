@@ -34,8 +34,19 @@ function knowsStoredText(
   merger: FieldMerger,
   stored: Note,
   baseRevision: string | undefined,
+  editedAt: number,
 ): boolean {
-  return merger.isAuthor || baseRevision === stored.revision;
+  const followsOwnEdit = merger.isAuthor && editedAt > merger.getPreviousTimestamp('body');
+  return followsOwnEdit || baseRevision === stored.revision;
+}
+
+/** A client that only uploads a text it has pulled does not become its author. */
+function getAuthorId(
+  merger: FieldMerger,
+  change: NoteChange,
+  revision: string,
+): string | undefined {
+  return revision === change.baseRevision ? undefined : merger.clientId;
 }
 
 function saveConflictCopy(records: RecordSet, note: Note, body: Field<string>): void {
@@ -62,13 +73,13 @@ function updateNote(
     isDeleted: merger.mergeField('isDeleted', stored.isDeleted, change.isDeleted),
   };
   const body = acceptNewBody(merger, change);
-  if (!body || body.value === stored.body.value) {
+  if (!change.body || !body || body.value === stored.body.value) {
     records.saveRecord(note, merger.getState());
     return;
   }
 
   const revision = getRevision(body.value);
-  const isConcurrent = !knowsStoredText(merger, stored, change.baseRevision);
+  const isConcurrent = !knowsStoredText(merger, stored, change.baseRevision, change.body.updatedAt);
   if (isConcurrent && !isLaterEdit(body, stored.body)) {
     records.saveRecord(note, merger.getState({ pastRevisions: addPastRevision(merger, revision) }));
     saveConflictCopy(records, note, body);
@@ -77,7 +88,7 @@ function updateNote(
   records.saveRecord(
     { ...note, body, revision, isConflictCopy: change.isConflictCopy ?? stored.isConflictCopy },
     merger.getState({
-      authorId: merger.clientId,
+      authorId: getAuthorId(merger, change, revision),
       pastRevisions: addPastRevision(merger, stored.revision),
     }),
   );
@@ -105,7 +116,10 @@ function createNote(
     ),
     revision: getRevision(change.body.value),
   };
-  records.saveRecord(note, merger.getState({ authorId: merger.clientId }));
+  records.saveRecord(
+    note,
+    merger.getState({ authorId: getAuthorId(merger, change, note.revision) }),
+  );
   return undefined;
 }
 
@@ -136,7 +150,8 @@ export function deleteNote(records: RecordSet, merger: FieldMerger, change: Tomb
   if (!tombstone) return;
   const stored = records.findRecord('note', change.id);
   const isTextUnseen =
-    stored?.type === 'note' && !knowsStoredText(merger, stored, change.baseRevision);
+    stored?.type === 'note' &&
+    !knowsStoredText(merger, stored, change.baseRevision, change.updatedAt);
   if (stored && (isTextUnseen || !isDeletedBy(stored, tombstone))) {
     records.saveRecord(stored, merger.getState());
     return;

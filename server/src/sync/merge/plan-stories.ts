@@ -40,3 +40,15 @@ export function planStoryLimit(
   }
   return records.getWritePlan();
 }
+
+export function planNewGeneration(
+  account: SyncAccount,
+  storedStories: StoredRecord[],
+  currentTime: number,
+): WritePlan {
+  const records = new RecordSet(account, storedStories, currentTime);
+  for (const story of records.listRecords('story')) {
+    records.saveRecord({ ...story, generation: records.now });
+  }
+  return records.getWritePlan();
+}

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { setGrantedTier } from './account/repository';
-import { TierSchema } from './account/schemas';
-import { EmailSchema } from './auth/schemas';
-import { DatabaseConfigSchema, parseVariables } from './config';
-import { openDatabase } from './database/connection';
-import { exitWithError } from './lifecycle';
+import { setGrantedTier } from '../account/repository';
+import { TierSchema } from '../account/schemas';
+import { EmailSchema } from '../auth/schemas';
+import { DatabaseConfigSchema, parseVariables } from '../config';
+import { openDatabase } from '../database/connection';
+import { exitWithError } from '../lifecycle';
 
 try {
   const { data: parameters } = z.tuple([EmailSchema, TierSchema]).safeParse(process.argv.slice(2));

@@ -1,0 +1,2 @@
+// Playwright loads the phone's suites as CommonJS, where `import.meta` is unavailable.
+module.exports = `${__dirname}/../migrations`;

@@ -1,0 +1,2 @@
+declare const migrationsDirectory: string;
+export = migrationsDirectory;
