@@ -1,24 +1,85 @@
+import type { Timestamp } from '@tuckleaf/domain';
+
 import type { Transaction } from '../database/database';
 import type { RecordEdit } from './record-edit';
 
+function isStoryCreation(edit: RecordEdit): boolean {
+  return (
+    edit.recordType === 'story' &&
+    edit.fields.includes('metadata') &&
+    edit.fields.includes('isDeleted')
+  );
+}
+
+/** Turns sync on for as many of `storyIds` as fit, if the account includes new imports. */
+function includeNewStories(transaction: Transaction, storyIds: readonly string[]): Promise<void> {
+  return transaction.execute(
+    `UPDATE story SET sync_enabled = 1 WHERE id IN (
+       SELECT value FROM sync_account, json_each(?) WHERE includes_new_imports
+       LIMIT coalesce((
+         SELECT max(0, story_limit - (SELECT count(*) FROM story WHERE sync_enabled = 1))
+         FROM sync_account WHERE story_limit IS NOT NULL), -1))`,
+    [JSON.stringify(storyIds)],
+  );
+}
+
+/** Moves `edit_clock` to a timestamp later than any that this device has issued or received. */
+export function advanceEditClock(transaction: Transaction): Promise<void> {
+  return transaction.execute(
+    'UPDATE edit_clock SET latest_timestamp = max(latest_timestamp + 1, ?)',
+    [transaction.startedAt],
+  );
+}
+
+export function observeTimestamp(transaction: Transaction, timestamp: Timestamp): Promise<void> {
+  return transaction.execute('UPDATE edit_clock SET latest_timestamp = max(latest_timestamp, ?)', [
+    timestamp,
+  ]);
+}
+
 /**
- * Stamps each edited field with a timestamp later than any that this device has seen. Call it in
- * the transaction that writes the records.
+ * Stamps each edited field with a timestamp later than any that this device has seen, and puts it
+ * in the outbox if its record syncs. Call it in the transaction that writes the records.
  */
 export async function recordEdits(
   transaction: Transaction,
   edits: readonly RecordEdit[],
 ): Promise<void> {
   if (edits.length === 0) return;
+  const createdStoryIds = edits.filter(isStoryCreation).map((edit) => edit.recordId);
+  if (createdStoryIds.length > 0) await includeNewStories(transaction, createdStoryIds);
+
+  await advanceEditClock(transaction);
+  // An excluded story receives changes until the server has removed it, so its edits still merge.
   await transaction.execute(
-    'UPDATE edit_clock SET latest_timestamp = max(latest_timestamp + 1, ?)',
-    [transaction.startedAt],
-  );
-  await transaction.execute(
-    `INSERT OR REPLACE INTO field_timestamp (record_type, record_id, field, story_id, updated_at)
-     SELECT edit.value ->> 'recordType', edit.value ->> 'recordId', field.value,
-       edit.value ->> 'storyId', (SELECT latest_timestamp FROM edit_clock)
-     FROM json_each(?) AS edit, json_each(edit.value, '$.fields') AS field`,
+    `WITH edit AS MATERIALIZED (
+       SELECT value ->> 'recordType' AS record_type, value ->> 'recordId' AS record_id,
+         value ->> 'storyId' AS story_id, value -> 'fields' AS fields
+       FROM json_each(?))
+     INSERT OR REPLACE INTO field_timestamp
+       (record_type, record_id, field, story_id, updated_at, outbox_state)
+     SELECT record_type, record_id, field.value, story_id,
+       (SELECT latest_timestamp FROM edit_clock),
+       CASE WHEN (SELECT sync_enabled FROM story WHERE story.id = edit.story_id)
+         OR EXISTS (SELECT 1 FROM sync_removal JOIN sync_story USING (story_id)
+           WHERE story_id = edit.story_id)
+         OR EXISTS (SELECT 1 FROM sync_tag WHERE sync_tag.id = edit.record_id)
+       THEN 'queued' END
+     FROM edit, json_each(edit.fields) AS field`,
     [JSON.stringify(edits)],
   );
+  transaction.markChanged('sync');
+}
+
+/** Records a rename or a merge, so that links which only other devices hold move with it. */
+export async function recordTagReplacement(
+  transaction: Transaction,
+  oldTagId: string,
+  newTagId: string,
+): Promise<void> {
+  if (oldTagId === newTagId) return;
+  await transaction.execute('UPDATE sync_tag SET replaced_by = ? WHERE ? IN (id, replaced_by)', [
+    newTagId,
+    oldTagId,
+  ]);
 }

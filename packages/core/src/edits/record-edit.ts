@@ -26,3 +26,8 @@ export type RecordEdit = {
 export function getStoryTagId(storyId: string, personalTagId: string): string {
   return `${storyId}:${personalTagId}`;
 }
+
+export function parseStoryTagId(storyTagId: string): { storyId: string; personalTagId: string } {
+  const [storyId = '', personalTagId = ''] = storyTagId.split(':');
+  return { storyId, personalTagId };
+}

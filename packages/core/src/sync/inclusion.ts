@@ -1,0 +1,99 @@
+import type { RecordContext } from '../context';
+import type { Transaction } from '../database/database';
+import { advanceEditClock } from '../edits';
+import { recordStoryEdits, updateStoryState } from '../stories';
+import { requireSyncAccount } from './account';
+import {
+  getSyncCounts,
+  saveSyncAccount,
+  type SyncAccount,
+  type SyncCounts,
+} from './account-repository';
+import { listIds } from './field-index';
+import {
+  deleteRemovals,
+  insertExclusions,
+  listInclusionStates,
+  listLocalOnlyStoryIds,
+  removeGenerations,
+} from './inclusion-repository';
+import { dequeueStories, queueStories } from './outbox-repository';
+
+export interface InclusionResult {
+  includedCount: number;
+  /** The stories that stay local-only because the free limit has no slot for them. */
+  refusedCount: number;
+}
+
+export interface OfferAnswer {
+  includesRecentStories: boolean;
+  includesNewImports: boolean;
+}
+
+/** Returns how many local-only stories the account has room for. */
+export function countIncludableStories(
+  { storyLimit }: SyncAccount,
+  { storyCount, syncedStoryCount }: SyncCounts,
+): number {
+  return Math.max(0, Math.min(storyLimit ?? Infinity, storyCount) - syncedStoryCount);
+}
+
+async function writeInclusions(
+  transaction: Transaction,
+  storyIds: readonly string[],
+): Promise<InclusionResult> {
+  const { storyLimit } = await requireSyncAccount(transaction);
+  const { syncedStoryCount } = await getSyncCounts(transaction);
+  const states = await listInclusionStates(transaction, storyIds);
+  const candidateIds = listIds(states.filter((state) => state.isInLibrary && !state.isSynced));
+  const freeSlotCount = Math.max(0, (storyLimit ?? Infinity) - syncedStoryCount);
+  const includedIds = candidateIds.slice(0, freeSlotCount);
+
+  await updateStoryState(transaction, includedIds, { syncEnabled: true });
+  await deleteRemovals(transaction, 'exclusion', includedIds);
+  await removeGenerations(transaction, includedIds);
+  await recordStoryEdits(transaction, includedIds, ['isDeleted']);
+  await queueStories(transaction, includedIds);
+  return {
+    includedCount: includedIds.length,
+    refusedCount: candidateIds.length - includedIds.length,
+  };
+}
+
+/** Turns sync on for as many of `storyIds`, in order, as the account has room for. */
+export function includeStories(
+  { database }: RecordContext,
+  storyIds: readonly string[],
+): Promise<InclusionResult> {
+  return database.runTransaction((transaction) => writeInclusions(transaction, storyIds));
+}
+
+/** Makes the stories local-only at once, and queues the removal of their server records. */
+export function excludeStories(
+  { database }: RecordContext,
+  storyIds: readonly string[],
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const states = await listInclusionStates(transaction, storyIds);
+    const synced = states.filter((state) => state.isSynced);
+    const neverUploaded = synced.filter((state) => state.generation === null);
+    await updateStoryState(transaction, listIds(synced), { syncEnabled: false });
+    await advanceEditClock(transaction);
+    await insertExclusions(transaction, listIds(synced));
+    await dequeueStories(transaction, listIds(neverUploaded));
+  });
+}
+
+/** Applies the choice that follows a sign-in, which also lets the outbox be sent. */
+export function answerSyncOffer(
+  { database }: RecordContext,
+  { includesRecentStories, includesNewImports }: OfferAnswer,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const account = await requireSyncAccount(transaction);
+    await saveSyncAccount(transaction, { ...account, includesNewImports, isOfferPending: false });
+    if (includesRecentStories) {
+      await writeInclusions(transaction, await listLocalOnlyStoryIds(transaction));
+    }
+  });
+}

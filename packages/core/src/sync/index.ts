@@ -1,0 +1,10 @@
+export * from './account';
+export {
+  findSyncAccount,
+  getSyncCounts,
+  type SyncAccount,
+  type SyncCounts,
+} from './account-repository';
+export * from './engine';
+export * from './inclusion';
+export { listSyncedStoryIds } from './inclusion-repository';
