@@ -1,10 +1,13 @@
 import type { Segment } from '@tuckleaf/domain';
 
-/** The markup length after which a segment ends at the next boundary of each kind. */
-const SPLIT_LENGTHS = { line: 7_000, word: 16_000, grapheme: 20_000 };
+/**
+ * The markup length after which a segment ends at the next boundary of each kind. The Reader lays
+ * out whole segments, so a usual one holds only about two pages.
+ */
+const SPLIT_LENGTHS = { line: 2_000, word: 16_000, grapheme: 20_000 };
 
 /** The Reader loads all images of a segment before it displays the segment. */
-const IMAGE_EQUIVALENT_LENGTH = 2_500;
+const IMAGE_EQUIVALENT_LENGTH = 700;
 
 export type Boundary = keyof typeof SPLIT_LENGTHS;
 
