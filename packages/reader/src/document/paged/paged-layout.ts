@@ -9,8 +9,13 @@ import type { LoadedPage } from './paged-section';
 import { createPagedStory } from './paged-story';
 import { clearPage, displayPage, mountView, unmountViews } from './stage';
 
-/** The pause before each piece of background work, which lets a frame and input events through. */
-const BACKGROUND_DELAY_MS = 30;
+const BACKGROUND_DELAY_MS = 25;
+
+/** Lets a frame and pending input events through before a piece of background work. */
+async function waitForNextFrame(): Promise<void> {
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => setTimeout(resolve, BACKGROUND_DELAY_MS));
+}
 
 function measureViewport(displayedPage: LoadedPage, anchor: Point | null): Viewport | null {
   const { sequence, index, page, views } = displayedPage;
@@ -34,7 +39,7 @@ export function createPagedLayout(options: LayoutOptions): Layout {
 
   /** Resolves with whether `page` is still the current page. */
   async function waitUntilIdle(page: LoadedPage): Promise<boolean> {
-    do await new Promise((resolve) => setTimeout(resolve, BACKGROUND_DELAY_MS));
+    do await waitForNextFrame();
     while (currentPage === page && turner.isTurning());
     return currentPage === page;
   }
