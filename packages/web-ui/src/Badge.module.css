@@ -1,0 +1,40 @@
+@layer base, components;
+
+@layer components {
+  .badge {
+    display: inline-flex;
+    align-items: center;
+    gap: var(--space-xs);
+    font: var(--text-badge);
+  }
+
+  .tinted {
+    padding: 2px var(--space-sm);
+    border-radius: var(--radius-cover);
+    background: var(--color-accent-tint);
+  }
+
+  .accent {
+    color: var(--color-accent);
+  }
+
+  .muted {
+    color: var(--color-text-muted);
+  }
+
+  .info {
+    color: var(--color-info);
+  }
+
+  .success {
+    color: var(--color-success);
+  }
+
+  .warning {
+    color: var(--color-warning);
+  }
+
+  .error {
+    color: var(--color-error);
+  }
+}

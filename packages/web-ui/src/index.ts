@@ -1,0 +1,13 @@
+export * from './Badge';
+export * from './Button';
+export * from './Notice';
+export * from './ProgressBar';
+export * from './RatingPicker';
+export * from './SignInForm';
+export * from './status-appearances';
+export * from './StatusPicker';
+export * from './StoryCover';
+export * from './Switch';
+export * from './TextField';
+export { applyTheme } from './theme';
+export * from './Wordmark';
