@@ -12,7 +12,7 @@ import { findOrigins, saveOrigins, type StoryOrigins } from './origin-repository
 import type { VersionTransition } from './version-transition';
 
 /** The records of a story that refer to its text. */
-interface AnchoredRecords {
+export interface AnchoredRecords {
   highlights: Highlight[];
   notes: Note[];
   progress: Progress | null;
@@ -28,7 +28,7 @@ async function readRecords(reader: SqlReader, storyId: string): Promise<Anchored
   };
 }
 
-async function mapRecords(
+export async function mapRecords(
   transition: VersionTransition,
   { highlights, notes, progress, origins }: AnchoredRecords,
   isUpdate: boolean,

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@tuckleaf/domain';
 import {
   compareVersions,
   diffChapterTexts,
@@ -48,7 +49,10 @@ export async function loadChapterDiff(
   context: CoreContext,
   pair: ChapterPair,
 ): Promise<{ title: string; blocks: DiffBlock[] }> {
+  const slicer = createTimeSlicer();
   const from = await readChapter(context, pair.fromVersionId, pair.fromIndex);
+  await slicer.yieldIfExpired();
   const to = await readChapter(context, pair.toVersionId, pair.toIndex);
-  return { title: to.title, blocks: await diffChapterTexts(from.text, to.text) };
+  await slicer.yieldIfExpired();
+  return { title: to.title, blocks: await diffChapterTexts(from.text, to.text, slicer) };
 }

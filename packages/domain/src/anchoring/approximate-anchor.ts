@@ -1,7 +1,7 @@
 import type { TextQuote, TextRange } from '../annotations';
 import { extractQuote } from '../reading/quotes';
 import { createAnchorPattern, type AnchorPattern } from './anchor-pattern';
-import { listCandidates, type Candidate } from './candidates';
+import { keepLikelyTexts, listCandidates, type Candidate } from './candidates';
 import type { AnchorQuery } from './exact-anchor';
 import { getMaxScore, hasClearLead, isConvincing } from './match-confidence';
 import { getSourceOffset, type NormalizedText } from './normalized-text';
@@ -11,10 +11,12 @@ import { getSourceRange } from './source-range';
 
 /** A match in the query's own chapter that agrees this well ends the search. */
 const MIN_LOCAL_AGREEMENT = 0.9;
+const MIN_LOCAL_SEED_FRACTION = 0.5;
+const MIN_SEED_FRACTION = 0.22;
 
 /** Returns the likeliest candidate, the best match, and the best match at another location. */
-function searchTexts(pattern: AnchorPattern, texts: readonly string[]) {
-  const candidates = listCandidates(pattern, texts);
+function searchTexts(pattern: AnchorPattern, texts: readonly string[], minSeedFraction: number) {
+  const candidates = listCandidates(pattern, texts, minSeedFraction);
   const locations = candidates.map(({ chapterIndex, offset }) => ({
     chapterIndex,
     ...matchPassage(pattern, texts[chapterIndex] ?? '', offset),
@@ -72,9 +74,12 @@ export function findApproximateAnchor(
   const local = searchTexts(
     pattern,
     texts.map((text, index) => (index === query.chapterIndex ? text : '')),
+    MIN_LOCAL_SEED_FRACTION,
   );
   const isSettled = (local.best?.score ?? 0) >= getMaxScore(pattern) * MIN_LOCAL_AGREEMENT;
-  const { candidate, best, rival } = isSettled ? local : searchTexts(pattern, texts);
+  const { candidate, best, rival } = isSettled
+    ? local
+    : searchTexts(pattern, keepLikelyTexts(pattern, texts, query.chapterIndex), MIN_SEED_FRACTION);
 
   const renamedQuote = !isSettled && candidate && findRenamedQuote(query, candidate, chapters);
   const renamedAnchor =

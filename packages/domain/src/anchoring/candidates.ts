@@ -9,29 +9,54 @@ export interface Candidate {
   seedCount: number;
 }
 
-const SEED_LETTER_COUNT = 8;
-const MAX_SEED_COUNT = 10;
+const LOCATION_SEEDS = { letterCount: 8, maxCount: 10 };
+/** Fewer and longer seeds are several times faster to search for. */
+const CHAPTER_SEEDS = { letterCount: 20, maxCount: 4 };
+/** An inserted or removed chapter usually shifts the others by no more than this. */
+const MAX_CHAPTER_SHIFT = 2;
 const MAX_CANDIDATE_COUNT = 6;
 /** Seeds on both sides of a corrected typo still count for one candidate. */
 const MAX_TYPO_SHIFT = 3;
 
 /** Cuts evenly spaced pieces from the pattern. A passage with few edits has one of them intact. */
-function listSeeds({ prefix, quote, suffix, characterWeight }: AnchorPattern) {
+function listSeeds(
+  { prefix, quote, suffix, characterWeight }: AnchorPattern,
+  { letterCount, maxCount }: typeof LOCATION_SEEDS,
+) {
   const passage = prefix + quote + suffix;
-  const length = Math.min(Math.round(SEED_LETTER_COUNT / characterWeight), passage.length);
-  const count = Math.min(Math.ceil(passage.length / length), MAX_SEED_COUNT);
+  const length = Math.min(Math.round(letterCount / characterWeight), passage.length);
+  const count = Math.min(Math.ceil(passage.length / length), maxCount);
   return Array.from({ length: count }, (_, index) => {
     const start = Math.round((index * (passage.length - length)) / Math.max(count - 1, 1));
     return { text: passage.slice(start, start + length), distance: start - prefix.length };
   });
 }
 
+/** Replaces each text that has no trace of `pattern` with `''`, except near `chapterIndex`. */
+export function keepLikelyTexts(
+  pattern: AnchorPattern,
+  texts: readonly string[],
+  chapterIndex: number,
+): string[] {
+  const seeds = listSeeds(pattern, CHAPTER_SEEDS);
+  return texts.map((text, index) =>
+    Math.abs(index - chapterIndex) <= MAX_CHAPTER_SHIFT ||
+    seeds.some((seed) => text.includes(seed.text))
+      ? text
+      : '',
+  );
+}
+
 /**
  * Lists the likeliest locations of `pattern` by exact searches for its pieces, because approximate
  * matching is too slow for a whole story.
  */
-export function listCandidates(pattern: AnchorPattern, texts: readonly string[]): Candidate[] {
-  const seeds = listSeeds(pattern);
+export function listCandidates(
+  pattern: AnchorPattern,
+  texts: readonly string[],
+  minSeedFraction: number,
+): Candidate[] {
+  const seeds = listSeeds(pattern, LOCATION_SEEDS);
   const candidates: Candidate[] = [];
 
   texts.forEach((text, chapterIndex) => {
@@ -50,9 +75,8 @@ export function listCandidates(pattern: AnchorPattern, texts: readonly string[])
     }
   });
 
-  const maxSeedCount = candidates.reduce((max, { seedCount }) => Math.max(max, seedCount), 0);
   return candidates
-    .filter(({ seedCount }) => seedCount * 3 >= maxSeedCount)
+    .filter(({ seedCount }) => seedCount >= seeds.length * minSeedFraction)
     .sort((left, right) => right.seedCount - left.seedCount)
     .slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -5,6 +5,22 @@ import { findExactAnchor, type AnchorQuery } from './exact-anchor';
 import { findLongAnchor, isLongQuote } from './long-anchor';
 import { createNormalizedText, type NormalizedText } from './normalized-text';
 
+/** Lets repeated `findAnchor` calls on one array of texts share the normalisation. */
+const normalizedStories = new WeakMap<readonly string[], NormalizedText[]>();
+
+function getNormalizedText(
+  text: string,
+  index: number,
+  chapterTexts: readonly string[],
+): NormalizedText {
+  const chapters = normalizedStories.get(chapterTexts) ?? [];
+  const cachedChapter = chapters[index];
+  if (cachedChapter?.source === text) return cachedChapter;
+  chapters[index] = createNormalizedText(text);
+  normalizedStories.set(chapterTexts, chapters);
+  return chapters[index];
+}
+
 function findEditedAnchor(query: AnchorQuery, chapters: readonly NormalizedText[]) {
   return isLongQuote(query.quote)
     ? findLongAnchor(query, chapters)
@@ -20,7 +36,7 @@ function findEditedAnchor(query: AnchorQuery, chapters: readonly NormalizedText[
 export function findAnchor(query: AnchorQuery, chapterTexts: readonly string[]): TextRange | null {
   return (
     findExactAnchor(query, chapterTexts) ??
-    findEditedAnchor(query, chapterTexts.map(createNormalizedText))
+    findEditedAnchor(query, chapterTexts.map(getNormalizedText))
   );
 }
 

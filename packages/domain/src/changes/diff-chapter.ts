@@ -53,8 +53,11 @@ function splitParagraphs(text: string): string[] {
 }
 
 /** Compares two texts of a chapter word by word, in time slices. */
-export async function diffChapterTexts(fromText: string, toText: string): Promise<DiffBlock[]> {
-  const slicer = createTimeSlicer();
+export async function diffChapterTexts(
+  fromText: string,
+  toText: string,
+  slicer = createTimeSlicer(),
+): Promise<DiffBlock[]> {
   const blocks: DiffBlock[] = [];
 
   for (const pair of await pairPassages(
