@@ -34,8 +34,14 @@ export function deleteNote(context: RecordContext, noteId: string): Promise<Anno
 }
 
 async function insertAnnotations(transaction: Transaction, deleted: Annotations): Promise<void> {
+  // Sync brings back a deleted note that another device edited, and that text is the newer one.
+  const existingNotes = await listNotesByIds(
+    transaction,
+    deleted.notes.map((note) => note.id),
+  );
+  const notes = deleted.notes.filter((note) => !existingNotes.some(({ id }) => id === note.id));
   await saveHighlights(transaction, deleted.highlights);
-  await saveNotes(transaction, deleted.notes);
+  await saveNotes(transaction, notes);
   await recordTombstoneEdits(transaction, deleted);
 }
 

@@ -17,6 +17,8 @@ export interface NoteInput {
   noteId: string | null;
   target: NoteTarget;
   body: string;
+  /** The body that the edit started from. Any other stored body is kept as a conflict copy. */
+  baseBody?: string;
 }
 
 function buildNote({ storyId, noteId, target, body }: NoteInput, updatedAt: Timestamp): Note {
@@ -33,21 +35,33 @@ function buildNote({ storyId, noteId, target, body }: NoteInput, updatedAt: Time
   };
 }
 
-/** A note that another device deleted during the edit is created again, so the text is kept. */
-async function upsertNote(transaction: Transaction, draft: Note): Promise<Note> {
-  const [existing] = await listNotesByIds(transaction, [draft.id]);
-  if (existing?.body === draft.body) return existing;
-  const note = existing ? { ...existing, body: draft.body, updatedAt: draft.updatedAt } : draft;
+async function insertNote(transaction: Transaction, note: Note): Promise<Note> {
   await saveNotes(transaction, [note]);
-  await recordEdits(transaction, [
-    createNoteEdit(note, existing ? ['body'] : ['target', 'body', 'isDeleted']),
-  ]);
+  await recordEdits(transaction, [createNoteEdit(note, ['target', 'body', 'isDeleted'])]);
+  return note;
+}
+
+/** Loses no text when another device deleted or changed the note during the edit. */
+async function upsertNote(
+  transaction: Transaction,
+  draft: Note,
+  { baseBody }: NoteInput,
+): Promise<Note> {
+  const [existing] = await listNotesByIds(transaction, [draft.id]);
+  if (!existing) return insertNote(transaction, draft);
+  if (draft.body === existing.body || draft.body === baseBody) return existing;
+  if (baseBody !== undefined && baseBody !== existing.body) {
+    await insertNote(transaction, { ...existing, id: createUuid(), isConflictCopy: true });
+  }
+  const note = { ...existing, body: draft.body, updatedAt: draft.updatedAt };
+  await saveNotes(transaction, [note]);
+  await recordEdits(transaction, [createNoteEdit(note, ['body'])]);
   return note;
 }
 
 export async function writeNote(context: RecordContext, input: NoteInput): Promise<Note> {
   const note = buildNote(input, context.clock.now());
-  return context.database.runTransaction((transaction) => upsertNote(transaction, note));
+  return context.database.runTransaction((transaction) => upsertNote(transaction, note, input));
 }
 
 /** Writes a note whose `target` refers to `source`, which need not be the current version. */
@@ -66,12 +80,12 @@ export async function writeNoteFromVersion(
 
   if (!isOnChapter || orphaned) {
     await context.database.runTransaction((transaction) =>
-      upsertNote(transaction, { ...note, orphaned }),
+      upsertNote(transaction, { ...note, orphaned }, input),
     );
     return;
   }
   const annotations = { highlights: [], notes: [note] };
   await writeMappedAnnotations(context, source, annotations, async (transaction, { notes }) => {
-    for (const mappedNote of notes) await upsertNote(transaction, mappedNote);
+    for (const mappedNote of notes) await upsertNote(transaction, mappedNote, input);
   });
 }

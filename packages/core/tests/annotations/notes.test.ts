@@ -21,7 +21,8 @@ async function createNote() {
   const context = await createTestContext();
   const input = { ...CHAPTER_NOTE, storyId: await saveTestStory(context) };
   const note = await writeNote(context, input);
-  const editNote = (body) => writeNote(context, { ...input, noteId: note.id, body });
+  const editNote = (body) =>
+    writeNote(context, { ...input, noteId: note.id, body, baseBody: note.body });
   return {
     context,
     note,
@@ -63,6 +64,29 @@ it('keeps the text of a note that was deleted during its edit', async () => {
   await editNote('Second thought');
 
   expect(await listStored()).toMatchObject([{ body: 'Second thought' }]);
+});
+
+it('keeps a body that arrived during the edit as a conflict copy', async () => {
+  const { editNote, listStored } = await createNote();
+  await editNote('From the tablet');
+
+  await editNote('From the phone');
+
+  const notes = await listStored();
+  expect(notes.map(({ body, isConflictCopy }) => [body, isConflictCopy]).sort()).toEqual([
+    ['From the phone', false],
+    ['From the tablet', true],
+  ]);
+});
+
+it('does not restore a deleted note over a newer body', async () => {
+  const { context, note, editNote, listStored } = await createNote();
+  const deleted = await deleteNote(context, note.id);
+  await editNote('From the tablet');
+
+  await restoreAnnotations(context, deleted);
+
+  expect(await listStored()).toMatchObject([{ body: 'From the tablet' }]);
 });
 
 it('deletes a note and restores it', async () => {

@@ -42,6 +42,7 @@ export function AnnotationEditorProvider({
           noteId: note.id,
           target: getNoteTarget(note),
           body: note.body,
+          baseBody: note.body,
         }),
       editHighlight(id) {
         setHighlightId(id);

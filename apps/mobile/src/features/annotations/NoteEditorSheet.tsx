@@ -26,7 +26,7 @@ export function NoteEditorSheet({ draft, annotations, onClose, ...props }: NoteE
   const highlight =
     target.scope === 'highlight' &&
     annotations.highlights.find(({ id }) => id === target.highlightId);
-  const form = useNoteForm(draft, note?.body ?? '', onClose);
+  const form = useNoteForm(draft, onClose);
 
   function closeAndKeepDraft() {
     if (form.hasDraft) showToast({ message: 'Kept as a draft' });

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { writeNoteFromVersion } from '@tuckleaf/core/annotations';
 import { noteBodySchema } from '@tuckleaf/domain/reading';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,17 +12,18 @@ import { useDraftStore, type NoteDraft } from './useNoteDrafts';
 
 const resolver = zodResolver(z.object({ body: noteBodySchema }));
 
-/** The note editor's form. Text that differs from `savedBody` is kept as a draft until it is saved. */
-export function useNoteForm(draft: NoteDraft, savedBody: string, closeEditor: () => void) {
+/** The note editor's form. Changed text is kept as a draft until it is saved. */
+export function useNoteForm(request: NoteDraft, closeEditor: () => void) {
   const { findDraft, saveDraft, removeDraft } = useDraftStore();
+  const [draft] = useState(() => findDraft(request) ?? request);
   const deleteAnnotation = useAnnotationDeletion(draft.storyId);
   const { control, handleSubmit } = useForm({
     resolver,
     mode: 'onChange',
-    defaultValues: { body: (findDraft(draft) ?? draft).body },
+    defaultValues: { body: draft.body },
   });
   const { field, fieldState } = useController({ control, name: 'body' });
-  const isChanged = (body: string) => body.trim() !== '' && body !== savedBody;
+  const isChanged = (body: string) => body.trim() !== '' && body !== draft.baseBody;
 
   const write = useLocalMutation(
     (core, body: string) => writeNoteFromVersion(core, draft, { ...draft, body }),
