@@ -1,0 +1,2 @@
+export * from './name-replacement-repository';
+export * from './name-replacements';
