@@ -18,7 +18,7 @@ export interface StoryMatch {
   existingTitle: string | null;
 }
 
-function selectStory(
+export function selectStory(
   file: StoryIdentity,
   candidates: readonly StoryCandidate[],
 ): StoryCandidate | undefined {

@@ -43,8 +43,16 @@ const COVER_EXTENSIONS: Record<string, string> = {
   'image/webp': 'webp',
 };
 
+export const EPUB_DIRECTORY = 'epubs';
+
 export function createEpubPath(): string {
-  return `epubs/${createUuid()}.epub`;
+  return `${EPUB_DIRECTORY}/${createUuid()}.epub`;
+}
+
+/** Returns `null` for an image format that cannot be displayed. */
+export function createCoverPath(mediaType: string): string | null {
+  const extension = COVER_EXTENSIONS[mediaType];
+  return extension ? `covers/${createUuid()}.${extension}` : null;
 }
 
 function checkFileSize(fileSize: number | null): void {
@@ -88,10 +96,9 @@ function runWithStoredCover<Result>(
   cover: ParsedCopy['cover'],
   work: (coverPath: string | null) => Promise<Result>,
 ): Promise<Result> {
-  const extension = cover && COVER_EXTENSIONS[cover.mediaType];
-  if (!extension) return work(null);
+  const coverPath = cover && createCoverPath(cover.mediaType);
+  if (!coverPath) return work(null);
 
-  const coverPath = `covers/${createUuid()}.${extension}`;
   return runWithReservedPath(context, coverPath, async () => {
     await context.libraryFiles.writeBytes(coverPath, cover.bytes);
     return work(coverPath);
@@ -131,9 +138,20 @@ export async function isVersionFileIntact(
   );
 }
 
+/** Points `version` at `paths`, and leaves the replaced files to `removeUnreferencedFiles`. */
+export async function replaceVersionFiles(
+  transaction: Transaction,
+  version: EpubVersion,
+  paths: Pick<EpubVersion, 'filePath' | 'coverPath'>,
+): Promise<void> {
+  await insertRemovalCandidate(transaction, version.filePath);
+  if (version.coverPath !== null) await insertRemovalCandidate(transaction, version.coverPath);
+  await updateVersionFile(transaction, version.id, paths);
+}
+
 /**
- * Replaces the stored files of `version` with `copy`, which has the same hash. The replaced files
- * are left to `removeUnreferencedFiles`. `onCommit` runs in the same transaction.
+ * Replaces the stored files of `version` with `copy`, which has the same hash. `onCommit` runs in
+ * the same transaction.
  */
 export async function repairVersion(
   context: CoreContext,
@@ -144,9 +162,7 @@ export async function repairVersion(
   const cover = version.coverPath === null ? null : (await parseCopy(context, copy)).cover;
   await runWithStoredCover(context, cover, (coverPath) =>
     context.database.runTransaction(async (transaction) => {
-      await insertRemovalCandidate(transaction, version.filePath);
-      if (version.coverPath !== null) await insertRemovalCandidate(transaction, version.coverPath);
-      await updateVersionFile(transaction, version.id, { filePath: copy.filePath, coverPath });
+      await replaceVersionFiles(transaction, version, { filePath: copy.filePath, coverPath });
       await onCommit?.(transaction);
     }),
   );

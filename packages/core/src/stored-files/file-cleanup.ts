@@ -33,24 +33,38 @@ export async function removeUnreferencedFiles(context: CoreContext): Promise<voi
   );
 }
 
+/** Reserves an unused path of `libraryFiles`. */
+export type ReservePath = (path: string) => Promise<void>;
+
 /**
- * Lets `work` write a library file at the unused `path` and commit a version that refers to it.
- * Without such a version the file is removed when `work` ends, or at the launch after a kill.
+ * Lets `work` write library files at the paths that it reserves, and commit versions that refer to
+ * them. A file without such a version is removed when `work` ends, or at the launch after a kill.
  */
-export async function runWithReservedPath<Result>(
+export async function runWithReservations<Result>(
+  context: CoreContext,
+  work: (reservePath: ReservePath) => Promise<Result>,
+): Promise<Result> {
+  const paths: string[] = [];
+  try {
+    return await work((path) => {
+      paths.push(path);
+      reservedPaths.add(path);
+      return context.database.runTransaction((transaction) =>
+        insertRemovalCandidate(transaction, path),
+      );
+    });
+  } finally {
+    for (const path of paths) reservedPaths.delete(path);
+    // The candidates stay recorded, and a cleanup error must not replace the result of `work`.
+    await removeUnreferencedFiles(context).catch(() => undefined);
+  }
+}
+
+/** `runWithReservations` for one path. */
+export function runWithReservedPath<Result>(
   context: CoreContext,
   path: string,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  reservedPaths.add(path);
-  try {
-    await context.database.runTransaction((transaction) =>
-      insertRemovalCandidate(transaction, path),
-    );
-    return await work();
-  } finally {
-    reservedPaths.delete(path);
-    // The candidate stays recorded, and a cleanup error must not replace the result of `work`.
-    await removeUnreferencedFiles(context).catch(() => undefined);
-  }
+  return runWithReservations(context, (reservePath) => reservePath(path).then(work));
 }
