@@ -1,3 +1,4 @@
+import { parseHashTag } from '../backup/file-names';
 import type { RecordContext } from '../context';
 import type { Transaction } from '../database/database';
 import { insertBatch } from '../imports/queue-repository';
@@ -16,6 +17,11 @@ const EPUB_NAME = /\.epub( ?\(\d+\))?(\.zip)?$/i;
 /** Matches trash directories, pending downloads and macOS resource forks. */
 const HIDDEN_PATH = /(^|\/)(\.(?!\.)|__MACOSX\/)/;
 
+/** A backup's copies are left out, because they include the stories that were deleted since. */
+function isDownloadedEpub({ name, relativePath }: DirectoryFile): boolean {
+  return EPUB_NAME.test(name) && !HIDDEN_PATH.test(relativePath) && parseHashTag(name) === null;
+}
+
 /** Returns the files to consider, or `null` if the directory cannot be read. */
 async function listEpubFiles(
   scanner: DirectoryScanner,
@@ -23,9 +29,7 @@ async function listEpubFiles(
 ): Promise<DirectoryFile[] | null> {
   try {
     const files = await scanner.listFiles(directoryUri);
-    return files.filter(
-      (file) => EPUB_NAME.test(file.name) && !HIDDEN_PATH.test(file.relativePath),
-    );
+    return files.filter(isDownloadedEpub);
   } catch (error) {
     if (error instanceof FileError) return null;
     throw error;

@@ -1,0 +1,53 @@
+import type { SqlReader } from '../../database/database';
+import type { ExportedStory, ExportedVersion } from '../../export';
+import type { FileStore } from '../../ports/files';
+import type { EpubVersion } from '../../versions';
+import { loadVersion, type LoadedVersion } from '../../versions/loaded-version';
+import { mapRecords, type AnchoredRecords } from '../../versions/reanchoring';
+import { createTransition } from '../../versions/version-transition';
+
+interface AnchoringRequest {
+  record: ExportedStory;
+  records: AnchoredRecords;
+  /** The story's versions in this library. */
+  versions: readonly EpubVersion[];
+}
+
+const WITHOUT_TEXT = { isFileMissing: true, readChapterText: () => Promise.resolve('') };
+
+/** A file that has gone must not fail the restore: its chapters are still aligned by their hashes. */
+async function loadAvailableVersion(reader: SqlReader, libraryFiles: FileStore, versionId: string) {
+  const version = await loadVersion(reader, libraryFiles, versionId);
+  const hasFile = (await libraryFiles.getSize(version.filePath)) === version.fileSize;
+  return hasFile ? version : { ...version, ...WITHOUT_TEXT };
+}
+
+/** Represents a version that only the export describes. A transition reads only its chapters. */
+function describeVersion(base: LoadedVersion, { chapters }: ExportedVersion): LoadedVersion {
+  const rowFields = { id: '', versionId: '', isNew: false };
+  return {
+    ...base,
+    ...WITHOUT_TEXT,
+    chapters: chapters.map((chapter, index) => ({ ...chapter, ...rowFields, index })),
+  };
+}
+
+/** Maps `records` from the version that was current at the export to the one that is current now. */
+export async function anchorStory(
+  reader: SqlReader,
+  libraryFiles: FileStore,
+  { record, records, versions }: AnchoringRequest,
+): Promise<AnchoredRecords> {
+  const { highlights, notes, progress } = records;
+  const current = versions.find((version) => version.isCurrent);
+  const source = record.versions.find((version) => version.isCurrent);
+  const hasLocations = progress !== null || highlights.length > 0 || notes.length > 0;
+  if (!hasLocations || !current || current.fileHash === source?.fileHash) return records;
+
+  const next = await loadAvailableVersion(reader, libraryFiles, current.id);
+  const storedSource = versions.find((version) => version.fileHash === source?.fileHash);
+  const previous = storedSource
+    ? await loadAvailableVersion(reader, libraryFiles, storedSource.id)
+    : source && describeVersion(next, source);
+  return mapRecords(createTransition(previous ?? null, next), records, false);
+}
