@@ -3,5 +3,13 @@ import '../../src/native/polyfills';
 
 import { createNativePlatform } from '../../src/native/create-native-platform';
 import { registerApp } from '../../src/native/register-app';
+import { createFakeBilling } from '../stand-ins/billing';
+import { LOCAL_SERVER } from '../stand-ins/local-server';
 
-registerApp(createNativePlatform());
+const platform = createNativePlatform();
+
+registerApp({
+  ...platform,
+  server: { ...platform.server, ...LOCAL_SERVER },
+  billing: createFakeBilling(platform.keyValueStore),
+});

@@ -1,9 +1,12 @@
 import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { systemClock } from '@tuckleaf/core';
+import { DATABASE_DIRECTORY } from '@tuckleaf/core/backup';
 import { Platform } from 'react-native';
 import { getUniqueId } from 'react-native-device-info';
 
+import { serverUrl } from '../../app.json';
 import type { AppPlatform } from '../platform/app-platform';
+import { unavailableBilling } from './billing';
 import { androidStorage } from './files/android-storage';
 import { createDirectoryScanner, createDirectoryWriter } from './files/directories';
 import { createDocumentPicker } from './files/document-picker';
@@ -15,6 +18,7 @@ import { readerHost } from './reader-host';
 import { openNativeSqlConnection } from './sql-connection';
 import { systemActions } from './system-actions';
 import { createNativeSystemState } from './system-state';
+import { tokenStore } from './token-store';
 
 /** Android's backup rules, in android/app/src/main/res/xml, name this directory. */
 const LIBRARY_DIRECTORY = `${DocumentDirectoryPath}/library`;
@@ -24,7 +28,7 @@ export function createNativePlatform(): AppPlatform {
   const externalStorage = Platform.OS === 'ios' ? iosStorage : androidStorage;
 
   return {
-    openSqlConnection: () => openNativeSqlConnection(`${LIBRARY_DIRECTORY}/database`),
+    openSqlConnection: () => openNativeSqlConnection(`${LIBRARY_DIRECTORY}/${DATABASE_DIRECTORY}`),
     getDeviceId: getUniqueId,
     clock: systemClock,
     libraryFiles: createNativeFileStore(LIBRARY_DIRECTORY, externalStorage),
@@ -37,5 +41,8 @@ export function createNativePlatform(): AppPlatform {
     systemState: createNativeSystemState(),
     systemActions,
     readerHost,
+    server: { defaultUrl: serverUrl, allowsLocalHttp: false, fetch },
+    tokenStore,
+    billing: unavailableBilling,
   };
 }

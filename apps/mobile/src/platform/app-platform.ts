@@ -1,3 +1,4 @@
+import type { TokenStore } from '@tuckleaf/api-client';
 import type {
   Clock,
   DirectoryScanner,
@@ -6,6 +7,7 @@ import type {
   SqlConnection,
 } from '@tuckleaf/core';
 
+import type { Billing, ServerAccess } from './account-ports';
 import type {
   DocumentPicker,
   IncomingFiles,
@@ -30,4 +32,7 @@ export interface AppPlatform {
   systemState: SystemState;
   systemActions: SystemActions;
   readerHost: ReaderHost;
+  server: ServerAccess;
+  tokenStore: TokenStore;
+  billing: Billing;
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { createMemoryTokenStore } from '@tuckleaf/api-client/dev/memory-token-store';
 import { systemClock } from '@tuckleaf/core';
 import {
   createNodeFileStore,
@@ -12,6 +13,7 @@ import {
 import { openSqliteConnection } from '@tuckleaf/core/dev/sqlite-connection';
 
 import { createFakeReaderHost } from '../../dev/reader-host/fake-reader-host';
+import { createFakeBilling } from '../../dev/stand-ins/billing';
 import { createIncomingFileQueue } from '../../dev/stand-ins/incoming-files';
 import { createFakeSystemActions } from '../../dev/stand-ins/system-actions';
 import { observeSystemSettings, createSystemSettings } from '../../src/platform/system-settings';
@@ -75,6 +77,9 @@ export function createTestDevice(overrides: Partial<AppPlatform> = {}) {
     systemState: observeSystemSettings(settings),
     systemActions,
     readerHost,
+    server: { defaultUrl: null, allowsLocalHttp: false, fetch: jest.fn() },
+    tokenStore: createMemoryTokenStore(),
+    billing: createFakeBilling(createMemoryKeyValueStore()),
     ...overrides,
   };
 

@@ -15,7 +15,6 @@ import {
   insertExclusions,
   listInclusionStates,
   listLocalOnlyStoryIds,
-  removeGenerations,
 } from './inclusion-repository';
 import { dequeueStories, queueStories } from './outbox-repository';
 
@@ -51,7 +50,6 @@ async function writeInclusions(
 
   await updateStoryState(transaction, includedIds, { syncEnabled: true });
   await deleteRemovals(transaction, 'exclusion', includedIds);
-  await removeGenerations(transaction, includedIds);
   await recordStoryEdits(transaction, includedIds, ['isDeleted']);
   await queueStories(transaction, includedIds);
   return {

@@ -9,6 +9,7 @@ import { createIncomingFileQueue } from '../../stand-ins/incoming-files';
 import { createFakeSystemActions } from '../../stand-ins/system-actions';
 import { observeSystemSettings } from '../../../src/platform/system-settings';
 import type { DeviceControls } from '../device-controls';
+import { createBrowserAccountPorts } from './account-ports';
 import { createBrowserDocumentPicker } from './document-picker';
 import { openFileDatabase } from './file-database';
 import { createBrowserFileStore } from './file-store';
@@ -40,6 +41,7 @@ export async function createDevice(deviceName: string) {
     systemState: observeSystemSettings(settings),
     systemActions,
     readerHost: await createIframeReaderHost(),
+    ...createBrowserAccountPorts(systemStorage, () => settings.getState().isOnline),
   };
 
   const controls: DeviceControls = {

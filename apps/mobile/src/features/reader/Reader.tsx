@@ -3,6 +3,7 @@ import { List, StickyNote, Type } from 'lucide-react-native';
 
 import { IconButton } from '../../components/IconButton';
 import type { ReaderTarget } from '../../navigation/types';
+import { FurtherAheadNotice } from '../account/FurtherAheadNotice';
 import { AnnotationEditorProvider } from '../annotations/AnnotationEditorProvider';
 import { Footer } from './bars/Footer';
 import { LoadFailureNotice } from './bars/LoadFailureNotice';
@@ -38,6 +39,7 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
   const notices = (
     <>
       {!isReadOnly && <NewVersionNotice onReopen={onOpenCurrentVersion} />}
+      {!isReadOnly && <FurtherAheadNotice />}
       <LoadFailureNotice onReopen={onRetry} />
     </>
   );

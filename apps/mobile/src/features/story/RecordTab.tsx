@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { layout } from '../../theme/layout';
+import { IncludeInSyncRow } from '../account/inclusion/IncludeInSyncRow';
 import { AnnotationsSection } from '../annotations/AnnotationsSection';
 import { PersonalTagsSection } from '../personal-tags/PersonalTagsSection';
 import { VersionsRow } from '../versions/VersionsRow';
@@ -25,6 +26,7 @@ export function RecordTab({ story, header }: { story: StoryDetails; header: Reac
         <PersonalTagsSection storyId={story.id} />
         <AnnotationsSection storyId={story.id} />
         <VersionsRow storyId={story.id} />
+        <IncludeInSyncRow story={story} />
       </View>
     </ScrollView>
   );

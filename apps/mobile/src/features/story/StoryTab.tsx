@@ -12,6 +12,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
 import { useLocalQuery } from '../../state/useLocalQuery';
 import { layout } from '../../theme/layout';
+import { MoreChaptersNotice } from '../account/MoreChaptersNotice';
 import { ChapterRow } from './ChapterRow';
 import { StoryFacts } from './StoryFacts';
 import { StoryLinks } from './StoryLinks';
@@ -38,6 +39,7 @@ export function StoryTab({ story, header }: { story: StoryDetails; header: React
       {header}
       <View style={[layout.column, styles.overview]}>
         <StoryFacts story={story} />
+        <MoreChaptersNotice story={story} fileChapterCount={chapters.length} />
         {story.summary !== '' && (
           <View style={styles.summary}>
             {story.summary.split(/\n+/).map((paragraph, index) => (

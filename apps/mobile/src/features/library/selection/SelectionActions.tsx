@@ -2,10 +2,12 @@ import { setStoryStatus } from '@tuckleaf/core/library';
 import { READING_STATUSES } from '@tuckleaf/domain';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
 import { formatStoryCount, STATUS_LABELS } from '@tuckleaf/domain/format';
-import { BookOpen, Tag, Trash2 } from 'lucide-react-native';
+import { BookOpen, RefreshCw, Tag, Trash2 } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 
 import { ActionSheet } from '../../../components/ActionSheet';
+import { InclusionSheet } from '../../account/inclusion/InclusionSheet';
+import { useAccount } from '../../account/useAccount';
 import { PersonalTagSheet } from '../../personal-tags/PersonalTagSheet';
 import { DeleteStoriesSheet } from '../../versions/DeleteStoriesSheet';
 import { STATUS_APPEARANCES } from '../cards/StoryBadges';
@@ -21,11 +23,12 @@ interface SelectionActionsProps {
 
 /** The bar of selection mode and its sheets, which stay mounted so that they can close. */
 export function SelectionActions({ query, selection }: SelectionActionsProps) {
-  const [openSheet, setOpenSheet] = useState<'status' | 'tags' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'status' | 'tags' | 'sync' | 'delete' | null>(null);
   const { selectedIds, endSelection } = selection;
   const storyIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
   const { data: storyCount = 0 } = useStoryCount(query);
   const runEdit = useUndoableEdit();
+  const { signedIn } = useAccount();
   const closeSheet = () => setOpenSheet(null);
 
   function finishWithEdit(edit: UndoableEdit) {
@@ -37,6 +40,7 @@ export function SelectionActions({ query, selection }: SelectionActionsProps) {
   const actions: SelectionAction[] = [
     { label: 'Status', icon: BookOpen, onPress: () => setOpenSheet('status') },
     { label: 'Tags', icon: Tag, onPress: () => setOpenSheet('tags') },
+    ...(signedIn ? [{ label: 'Sync', icon: RefreshCw, onPress: () => setOpenSheet('sync') }] : []),
     { label: 'Delete', icon: Trash2, onPress: () => setOpenSheet('delete') },
   ];
   const statusActions = READING_STATUSES.map((status) => ({
@@ -65,6 +69,12 @@ export function SelectionActions({ query, selection }: SelectionActionsProps) {
         storyIds={storyIds}
         onEdit={finishWithEdit}
         onClose={closeSheet}
+      />
+      <InclusionSheet
+        isOpen={openSheet === 'sync'}
+        storyIds={storyIds}
+        onClose={closeSheet}
+        onEdited={endSelection}
       />
       <DeleteStoriesSheet
         storyIds={openSheet === 'delete' ? storyIds : null}

@@ -1,0 +1,14 @@
+import { Screen, ScrollContent } from '../components/Screen';
+import { TabHeader } from '../components/ScreenHeader';
+import { StatsContent } from '../features/stats/StatsContent';
+
+export function StatsScreen() {
+  return (
+    <Screen hasTabBar>
+      <ScrollContent>
+        <TabHeader title="Stats" />
+        <StatsContent />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { createApiClient } from '@tuckleaf/api-client';
+import { createMemoryTokenStore } from '@tuckleaf/api-client/dev/memory-token-store';
+
+const stampValue = (value) => ({ value, updatedAt: Date.now() });
+
+/** Another client of the account, which talks to `server` without an app. */
+export async function connectRemoteDevice(server, email: string) {
+  const api = createApiClient({
+    serverUrl: server.url,
+    fetch: server.fetch,
+    tokenStore: createMemoryTokenStore(),
+  });
+  await api.requestCode(email);
+  const { userId } = await api.verifyCode(email, server.getSignInCode(email));
+  const sync = api.getSyncApi({ userId, clientId: randomUUID() });
+
+  return {
+    api,
+    async pullRecords(type: string) {
+      const { records } = await sync.pullChanges({ since: 0 });
+      return records.filter((record) => record.type === type);
+    },
+    async pushStories(storyCount: number, metadata = {}) {
+      const storyIds = Array.from({ length: storyCount }, () => randomUUID());
+      await sync.pushChanges(
+        storyIds.map((id, index) => ({
+          type: 'story',
+          id,
+          addedAt: 1,
+          metadata: stampValue({
+            title: `Synced story ${index + 1}`,
+            authors: ['inkandember'],
+            ...metadata,
+          }),
+          isDeleted: stampValue(false),
+        })),
+      );
+      return storyIds;
+    },
+    pushMetadata: (id: string, metadata) =>
+      sync.pushChanges([{ type: 'story', id, metadata: stampValue(metadata) }]),
+    pushPosition(id: string, chapterIndex: number) {
+      const position = stampValue({
+        chapterIndex,
+        offsetRatio: 0,
+        overallPercent: 60,
+        deviceId: 'remote',
+      });
+      return sync.pushChanges([{ type: 'progress', id, position, overriddenAt: 0 }]);
+    },
+    pushSession(storyId: string, { minutes, wordsRead, daysAgo = 1 }) {
+      const startedAt = Date.now() - daysAgo * 24 * 60 * 60_000;
+      const session = stampValue({ startedAt, endedAt: startedAt + minutes * 60_000, wordsRead });
+      return sync.pushChanges([{ type: 'session', id: randomUUID(), storyId, session }]);
+    },
+  };
+}

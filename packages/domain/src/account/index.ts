@@ -1,0 +1,3 @@
+export * from './account-text';
+export * from './sign-in-rules';
+export * from './stats-charts';
