@@ -20,7 +20,7 @@ export default defineConfig(
     '**/build/',
     '**/dist/',
     '**/coverage/',
-    '**/.wxt/',
+
     '**/test-results/',
   ]),
   js.configs.recommended,
@@ -36,7 +36,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/**/*.{ts,tsx}'],
+    files: ['{apps/*,packages/state,packages/web-ui}/**/*.{ts,tsx}'],
     ignores: ['**/tests/**'],
     extends: [reactHooks.configs.flat.recommended],
   },
@@ -82,7 +82,10 @@ export default defineConfig(
       'jsx-a11y/aria-proptypes': 'error',
     },
   },
-  { files: ['apps/{web,extension}/src/**/*.tsx'], extends: [jsxA11y.flatConfigs.recommended] },
+  {
+    files: ['{apps/web,apps/extension,packages/web-ui}/src/**/*.tsx'],
+    extends: [jsxA11y.flatConfigs.recommended],
+  },
   {
     // React Native's tools load their configuration as CommonJS.
     files: ['apps/mobile/**/*.js'],

@@ -20,6 +20,6 @@ declare class TextEncoder {
 
 /** Hermes has none: the app's entry installs a polyfill for UTF-8, UTF-16 and one-byte encodings. */
 declare class TextDecoder {
-  constructor(encoding?: string);
+  constructor(encoding?: string, options?: { fatal: boolean });
   decode(bytes?: Uint8Array, options?: { stream: boolean }): string;
 }

@@ -33,7 +33,7 @@ export const hermesConfig = {
   files: [
     'apps/mobile/src/**/*.{ts,tsx}',
     'packages/reader/src/*.ts',
-    'packages/{api-client,core,domain,epub,theme}/src/**/*.{ts,tsx}',
+    'packages/{api-client,core,domain,epub,state,theme}/src/**/*.{ts,tsx}',
   ],
   rules: {
     'no-restricted-globals': [

@@ -57,6 +57,8 @@ const PACKAGE_DEPENDENCIES = {
   core: ['domain', 'epub', 'api-client'],
   reader: ['domain', 'epub', 'theme'],
   'sqlite-wasm': ['core'],
+  state: ['domain', 'core', 'api-client'],
+  'web-ui': ['domain', 'theme', 'api-client'],
 };
 
 function restrictImports(files, patterns, paths = []) {
@@ -89,6 +91,10 @@ export const importDirectionConfigs = [
       [`packages/${name}/src/**/*.{ts,tsx}`],
       [REACT_NATIVE_IMPORTS, allowPackages(dependencies)],
     ),
+  ),
+  restrictImports(
+    ['apps/extension/src/**/*.{ts,tsx}'],
+    [allowPackages(['domain', 'epub', 'api-client', 'theme', 'web-ui'])],
   ),
   restrictImports(['apps/mobile/src/**/*.{ts,tsx}'], APP_PATTERNS, [UNTHEMED_PRIMITIVES]),
   restrictImports(
