@@ -5,16 +5,15 @@ import type { SqlReader } from '../database/database';
 import { ENUM_FACET_EXPRESSIONS } from './filter-sql';
 import { querySql } from './fragment-sql';
 
-/** Below this share of the library, a list of keys is cheaper than the condition that gave it. */
-const KEY_LIST_MAX_SHARE = 0.25;
+/** Below this share of the library, seeking each key is cheaper than scanning an index. */
+const KEY_SEEK_MAX_SHARE = 0.25;
 
 export interface MatchingStories {
   /** A subquery of their keys. */
   keyList: Sql;
+  storyCount: number;
   /** Their share of the rows of `story`, from 0 to 1. */
   share: number;
-  /** The cheapest condition on `story` that selects them again. */
-  condition: Sql;
 }
 
 /** Evaluates `condition` once for the several statements that count its stories' values. */
@@ -22,16 +21,23 @@ export async function selectMatchingStories(
   reader: SqlReader,
   condition: Sql,
 ): Promise<MatchingStories> {
-  const [row] = await querySql<{ keysJson: string; share: number | null }>(
+  const [row] = await querySql<{ keysJson: string; storyCount: number; share: number | null }>(
     reader,
-    sql`SELECT json_group_array(key) AS keysJson,
+    sql`SELECT json_group_array(key) AS keysJson, count(*) AS storyCount,
         1.0 * count(*) / (SELECT count(*) FROM story) AS share
       FROM story WHERE ${condition}`,
   );
-  const keyList = sql`(SELECT value FROM json_each(${row?.keysJson ?? '[]'}))`;
-  const share = row?.share ?? 0;
-  const keyCondition = sql`story.key IN ${keyList}`;
-  return { keyList, share, condition: share < KEY_LIST_MAX_SHARE ? keyCondition : condition };
+  return {
+    keyList: sql`(SELECT value FROM json_each(${row?.keysJson ?? '[]'}))`,
+    storyCount: row?.storyCount ?? 0,
+    share: row?.share ?? 0,
+  };
+}
+
+/** The unary plus keeps SQLite from seeking each key. */
+function buildKeyCondition({ keyList, share }: MatchingStories): Sql {
+  if (share === 1) return sql`true`;
+  return share < KEY_SEEK_MAX_SHARE ? sql`story.key IN ${keyList}` : sql`+story.key IN ${keyList}`;
 }
 
 export type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: number };
@@ -39,28 +45,28 @@ export type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: num
 /** Counts the matching stories for each combination of enum values, in one scan. */
 export function selectEnumCounts(
   reader: SqlReader,
-  condition: Sql,
+  matching: MatchingStories,
 ): Promise<EnumCombinationCount[]> {
   const { status, completion, crossover, userRating } = ENUM_FACET_EXPRESSIONS;
   return querySql(
     reader,
     sql`SELECT ${status} AS status, ${completion} AS completion, ${crossover} AS crossover,
         ${userRating} AS userRating, count(*) AS storyCount
-      FROM story WHERE ${condition}
+      FROM story WHERE ${buildKeyCondition(matching)}
       GROUP BY story.status, is_complete, user_rating, fandom_count`,
   );
 }
 
 export function selectPersonalTagCounts(
   reader: SqlReader,
-  condition: Sql,
+  matching: MatchingStories,
 ): Promise<{ name: string; storyCount: number }[]> {
   return querySql(
     reader,
     sql`SELECT name, coalesce(story_count, 0) AS storyCount FROM personal_tag LEFT JOIN (
         SELECT personal_tag_id, count(*) AS story_count
         FROM story JOIN story_personal_tag ON story_id = story.id
-        WHERE ${condition} GROUP BY personal_tag_id
+        WHERE ${buildKeyCondition(matching)} GROUP BY personal_tag_id
       ) ON personal_tag_id = personal_tag.id`,
   );
 }

@@ -20,9 +20,9 @@ import {
   selectMatchingStories,
   selectPersonalTagCounts,
   selectValueCounts,
+  type MatchingStories,
 } from './facet-repository';
 import { buildStoryCondition } from './filter-sql';
-import type { Sql } from './fragment-sql';
 import { prepareSearch } from './search-index';
 import { selectTagCounts } from './tag-count-repository';
 
@@ -36,9 +36,9 @@ export interface FacetCountRequest {
   nameText?: string;
 }
 
-async function countEnumValues(reader: SqlReader, condition: Sql, facets: EnumFacet[]) {
+async function countEnumValues(reader: SqlReader, matching: MatchingStories, facets: EnumFacet[]) {
   if (facets.length === 0) return [];
-  const rows = await selectEnumCounts(reader, condition);
+  const rows = await selectEnumCounts(reader, matching);
   return facets.flatMap((facet) =>
     ENUM_FACET_VALUES[facet].map((value): FacetCount => {
       const valueRows = rows.filter((row) => row[facet] === value);
@@ -47,8 +47,11 @@ async function countEnumValues(reader: SqlReader, condition: Sql, facets: EnumFa
   );
 }
 
-async function countPersonalTags(reader: SqlReader, condition: Sql): Promise<FacetCount[]> {
-  return sortByName(await selectPersonalTagCounts(reader, condition))
+async function countPersonalTags(
+  reader: SqlReader,
+  matching: MatchingStories,
+): Promise<FacetCount[]> {
+  return sortByName(await selectPersonalTagCounts(reader, matching))
     .sort((left, right) => right.storyCount - left.storyCount)
     .map(({ name, storyCount }) => ({ facet: 'personalTag', value: name, storyCount }));
 }
@@ -61,7 +64,6 @@ export async function countFacetValues(
   await prepareSearch(context, query.searchText, nameText);
   const { database } = context;
   const matching = await selectMatchingStories(database, buildStoryCondition(query));
-  const { condition } = matching;
   const tagFacets = facets.filter(isTagFacet);
   const matchesName = (count: FacetCount) =>
     nameText === '' || matchesSearchText(getValueLabel(count), nameText);
@@ -70,8 +72,8 @@ export async function countFacetValues(
     tagFacets.length > 0
       ? selectTagCounts(database, matching, { facets: tagFacets, nameText, limit })
       : [],
-    countEnumValues(database, condition, facets.filter(isEnumFacet)),
-    facets.includes('personalTag') ? countPersonalTags(database, condition) : [],
+    countEnumValues(database, matching, facets.filter(isEnumFacet)),
+    facets.includes('personalTag') ? countPersonalTags(database, matching) : [],
   ]);
   return [
     ...tagCounts,

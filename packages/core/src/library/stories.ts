@@ -1,9 +1,15 @@
-import type { GroupKey, StoryOrder, StoryQuery } from '@tuckleaf/domain/filters';
+import {
+  isQueryEmpty,
+  type GroupKey,
+  type StoryOrder,
+  type StoryQuery,
+} from '@tuckleaf/domain/filters';
 
 import type { RecordContext } from '../context';
 import { buildStoryCondition } from './filter-sql';
 import { prepareSearch } from './search-index';
 import {
+  selectLibrarySize,
   selectStoryCount,
   selectStoryIds,
   selectStoryPage,
@@ -39,6 +45,7 @@ export async function countStories(
   query: StoryQuery,
   group?: GroupKey,
 ): Promise<number> {
+  if (group === undefined && isQueryEmpty(query)) return selectLibrarySize(context.database);
   await prepareSearch(context, query.searchText);
   return selectStoryCount(context.database, buildStoryCondition(query, group));
 }

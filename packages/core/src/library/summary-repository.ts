@@ -20,6 +20,7 @@ export interface StorySummary extends Pick<
   | 'isComplete'
   | 'status'
   | 'hasUpdate'
+  | 'syncEnabled'
 > {
   /** The chapter of the saved position; `null` if there is none. */
   chapterIndex: number | null;
@@ -41,13 +42,14 @@ export interface StoryPage {
 
 type SummaryRow = Omit<
   StorySummary,
-  'authors' | 'fandoms' | 'isComplete' | 'hasUpdate' | 'hasFile'
+  'authors' | 'fandoms' | 'isComplete' | 'hasUpdate' | 'syncEnabled' | 'hasFile'
 > & {
   authorsJson: string;
   fandomsJson: string;
   cursorJson: string;
   isComplete: number | null;
   hasUpdate: number;
+  syncEnabled: number;
   isFileMissing: number | null;
 };
 
@@ -85,6 +87,7 @@ function parseSummaryRow(row: SummaryRow): StorySummary {
     fandoms: JSON.parse(fandomsJson) as string[],
     isComplete: row.isComplete === null ? null : row.isComplete === 1,
     hasUpdate: row.hasUpdate === 1,
+    syncEnabled: row.syncEnabled === 1,
     hasFile: isFileMissing === 0,
   };
 }
@@ -110,6 +113,7 @@ export async function selectStoryPage(
     reader,
     sql`SELECT story.id, story.title, story.words, story.status, story.has_update AS hasUpdate,
         story.chapters_published AS chaptersPublished, story.chapters_total AS chaptersTotal,
+        story.sync_enabled AS syncEnabled,
         story.is_complete AS isComplete, progress.chapter_index AS chapterIndex,
         coalesce(progress.overall_percent, 0) AS overallPercent,
         ${raw(NEW_CHAPTER_COUNT_SQL)} AS newChapterCount,
@@ -157,6 +161,15 @@ export async function selectStoryCount(reader: SqlReader, condition: Sql): Promi
   const [row] = await querySql<{ storyCount: number }>(
     reader,
     sql`SELECT count(*) AS storyCount FROM story WHERE ${condition}`,
+  );
+  return row?.storyCount ?? 0;
+}
+
+/** Counts every story that is not deleted. A `count(*)` without a condition visits no row. */
+export async function selectLibrarySize(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ storyCount: number }>(
+    `SELECT (SELECT count(*) FROM story) - count(*) AS storyCount
+     FROM story WHERE deleted_at IS NOT NULL`,
   );
   return row?.storyCount ?? 0;
 }

@@ -7,16 +7,15 @@ import { buildValueList, querySql } from './fragment-sql';
 import { buildMatchExpression } from './search-syntax';
 
 /** Below this share of the library, reading the matching stories' tags is the faster plan. */
-const BY_STORY_MAX_SHARE = 0.02;
+const BY_STORY_MAX_SHARE = 0.055;
 /** A filter removes some of the library's popular tags, so more than `limit` are counted first. */
 const SPARE_POPULAR_COUNT = 16;
 
 /** The order of the index `tag_by_link_count`, which also breaks ties between equal counts. */
 const POPULARITY_ORDER = sql`link_count DESC, name COLLATE NOCASE, id`;
 
-/** The unary plus makes SQLite scan the tag's links instead of seeking each matching story. */
-const MATCHING_LINK_COUNT = sql`(SELECT count(*) FROM story_tag
-  WHERE tag_id = tag.id AND +story_key IN matching)`;
+/** Seeking one link costs as much as scanning about this many. */
+const SEEK_COST = 4;
 
 interface TagCountRequest {
   facets: readonly TagFacet[];
@@ -26,37 +25,60 @@ interface TagCountRequest {
   limit: number;
 }
 
+/** Counts a tag's links to the matching stories. The unary plus turns the seeks into one scan. */
+function buildLinkCount(storyCount: number): Sql {
+  return sql`iif(tag.link_count > ${storyCount * SEEK_COST},
+    (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND story_key IN matching),
+    (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND +story_key IN matching))`;
+}
+
 /** Counts every tag of the matching stories, and adds the popular tags that none of them has. */
 function buildCountsByStory(nameCondition: Sql): Sql {
   return sql`SELECT tag.*, story_count FROM (
       SELECT tag_id, sum(weight) AS story_count FROM (
-        SELECT tag_id, 1 AS weight FROM matching CROSS JOIN story_tag ON story_key = matching.key
-        WHERE +tag_kind IN facet
+        SELECT tag_id, 1 AS weight FROM story_tag WHERE story_key IN matching AND tag_kind IN facet
         UNION ALL SELECT id, 0 FROM popular
       ) GROUP BY tag_id
     ) CROSS JOIN tag ON tag.id = tag_id WHERE ${nameCondition}`;
 }
 
 /**
- * Counts the popular tags, then only those others that could be among the first `limit`. A tag
- * cannot match more stories than it has links, so the long tail is never read.
+ * Counts the popular tags first. The count at rank `limit` is a threshold that any other tag of
+ * the kind must exceed, and a tag cannot match more stories than it has links. That usually leaves
+ * few tags to count. Where it leaves many, the kind is counted from the matching stories instead.
  */
-function buildCountsByTag(nameCondition: Sql, limit: number): Sql {
+function buildCountsByThreshold(storyCount: number, nameCondition: Sql, limit: number): Sql {
+  const linkCount = buildLinkCount(storyCount);
+  const isCandidate = sql`${nameCondition} AND tag.id NOT IN (SELECT id FROM popular)`;
   return sql`WITH popular_counted AS MATERIALIZED (
-        SELECT tag.*, ${MATCHING_LINK_COUNT} AS story_count FROM popular AS tag),
-      bound AS MATERIALIZED (
+        SELECT tag.*, ${linkCount} AS story_count FROM popular AS tag),
+      lowest AS MATERIALIZED (
         SELECT kind, (SELECT story_count FROM popular_counted WHERE +kind = facet.kind
-          ORDER BY story_count DESC LIMIT 1 OFFSET ${limit - 1}) AS threshold FROM facet)
+          ORDER BY story_count DESC LIMIT 1 OFFSET ${limit - 1}) AS threshold FROM facet),
+      bound AS MATERIALIZED (
+        SELECT *, (SELECT 1 FROM tag WHERE tag.kind = lowest.kind AND link_count > threshold
+          LIMIT 1 OFFSET ${storyCount}) IS NOT NULL AS has_many_candidates
+        FROM lowest)
     SELECT * FROM popular_counted
-    UNION ALL SELECT tag.*, ${MATCHING_LINK_COUNT}
-    FROM bound CROSS JOIN tag ON tag.kind = bound.kind AND tag.link_count > bound.threshold
-    WHERE ${nameCondition} AND tag.id NOT IN (SELECT id FROM popular)`;
+    UNION ALL SELECT tag.*, ${linkCount}
+      FROM bound CROSS JOIN tag ON tag.kind = bound.kind AND tag.link_count > threshold
+      WHERE NOT has_many_candidates AND ${isCandidate}
+    UNION ALL SELECT tag.*, story_count FROM (
+        SELECT tag_id, count(*) AS story_count FROM story_tag
+        WHERE story_key IN matching
+          AND tag_kind IN (SELECT kind FROM bound WHERE has_many_candidates)
+        GROUP BY +tag_id
+      ) CROSS JOIN tag ON tag.id = tag_id WHERE ${isCandidate}`;
 }
 
-function buildCounts({ share }: MatchingStories, nameCondition: Sql, limit: number): Sql {
+function buildCounts(
+  { share, storyCount }: MatchingStories,
+  nameCondition: Sql,
+  limit: number,
+): Sql {
   if (share === 1) return sql`SELECT *, link_count AS story_count FROM popular`;
   if (share < BY_STORY_MAX_SHARE) return buildCountsByStory(nameCondition);
-  return buildCountsByTag(nameCondition, limit);
+  return buildCountsByThreshold(storyCount, nameCondition, limit);
 }
 
 /** Returns the most frequent tags of each facet among the matching stories, zero counts last. */

@@ -3,6 +3,7 @@ import { personalTagNameSchema } from '@tuckleaf/domain/filters';
 
 import type { RecordContext } from '../context';
 import type { Transaction } from '../database/database';
+import { recordTagReplacement } from '../edits';
 import { renameTagInSavedFilters, saveFilters } from '../saved-filters';
 import type { UndoEdit } from '../stories';
 import {
@@ -103,6 +104,7 @@ export function renamePersonalTag(
     const links = await tombstonePersonalTag(transaction, personalTagId);
     const storyIds = links.map((link) => link.storyId);
     const detachNewTag = await attachTag(transaction, storyIds, newTag);
+    await recordTagReplacement(transaction, personalTagId, newTag.id);
     const previousFilters = await renameTagInSavedFilters(transaction, oldTag.name, newTag.name);
 
     return () =>

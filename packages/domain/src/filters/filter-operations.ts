@@ -1,6 +1,6 @@
 import { foldName } from '../identity';
 import { getValueKey, isSingleValued, type Facet, type FacetValue } from './facets';
-import { EMPTY_FILTER, type FilterMode, type StoryFilter } from './story-filter';
+import { EMPTY_FILTER, type FilterMode, type StoryFilter, type StoryQuery } from './story-filter';
 
 export function isSameValue(left: FacetValue, right: FacetValue): boolean {
   if (left.facet !== right.facet) return false;
@@ -83,4 +83,8 @@ export function isSameFilter(left: StoryFilter, right: StoryFilter): boolean {
 
 export function isFilterEmpty(filter: StoryFilter): boolean {
   return isSameFilter(filter, EMPTY_FILTER);
+}
+
+export function isQueryEmpty({ filter, searchText }: StoryQuery): boolean {
+  return searchText === '' && isFilterEmpty(filter);
 }

@@ -32,6 +32,7 @@ export const LIBRARY_TABLES = [
   'CREATE INDEX story_by_added ON story (added_at) WHERE deleted_at IS NULL',
   'CREATE INDEX story_by_title ON story (sort_title, added_at) WHERE deleted_at IS NULL',
   'CREATE INDEX story_by_words ON story (words, added_at) WHERE deleted_at IS NULL',
+  'CREATE INDEX story_by_deleted ON story (deleted_at) WHERE deleted_at IS NOT NULL',
   `CREATE INDEX story_by_facets
     ON story (status, is_complete, user_rating, fandom_count, deleted_at)`,
   `CREATE INDEX story_to_continue ON story (status, coalesce(last_opened_at, 0), added_at)
@@ -44,7 +45,7 @@ export const LIBRARY_TABLES = [
   )`,
 
   // The rowid of `story_search` is `story.key`, and that of `tag_search` is `tag.id`.
-  `CREATE VIRTUAL TABLE story_search USING fts5(tokens, ${SEARCH_TABLE_OPTIONS})`,
+  `CREATE VIRTUAL TABLE story_search USING fts5(tokens, prefix = '1 2', ${SEARCH_TABLE_OPTIONS})`,
   `CREATE VIRTUAL TABLE tag_search USING fts5(tokens, ${SEARCH_TABLE_OPTIONS})`,
   // The stories whose `story_search` row is missing or stale.
   'CREATE TABLE story_search_queue (story_key INTEGER PRIMARY KEY)',
