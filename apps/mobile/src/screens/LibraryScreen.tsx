@@ -1,6 +1,7 @@
 import { EMPTY_QUERY } from '@tuckleaf/domain/filters';
 import { View } from 'react-native';
 
+import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/ScreenHeader';
 import { EmptyLibrary } from '../features/import/EmptyLibrary';
@@ -17,12 +18,15 @@ import { layout } from '../theme/layout';
 export function LibraryScreen() {
   const query = useLibraryQuery();
   const selection = useSelection(query);
-  const isLibraryEmpty = useStoryCount(EMPTY_QUERY).data === 0;
+  const librarySize = useStoryCount(EMPTY_QUERY);
   useSearchIndexing();
 
   return (
     <Screen hasTabBar>
-      {isLibraryEmpty ? (
+      {librarySize.data === undefined && (
+        <QueryFallback query={librarySize} errorTitle="Couldn't load your library" />
+      )}
+      {librarySize.data === 0 && (
         <>
           <View style={[layout.column, layout.stack]}>
             <TabHeader title="Library">
@@ -32,9 +36,8 @@ export function LibraryScreen() {
           </View>
           <EmptyLibrary />
         </>
-      ) : (
-        <LibraryList query={query} selection={selection} />
       )}
+      {Boolean(librarySize.data) && <LibraryList query={query} selection={selection} />}
       <SelectionActions query={query} selection={selection} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { isFilterEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
+import { isQueryEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
 import { SPACING } from '@tuckleaf/theme';
 import { CircleCheck, LayoutGrid, List } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export function LibraryHeader({ query, selection }: { query: StoryQuery; selecti
         </View>
       </View>
       <ImportBanner />
-      {isFilterEmpty(query.filter) && query.searchText === '' && <ContinueReading />}
+      {isQueryEmpty(query) && <ContinueReading />}
       <ResultSummary query={query} />
     </View>
   );

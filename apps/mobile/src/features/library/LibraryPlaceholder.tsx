@@ -1,4 +1,9 @@
-import { EMPTY_FILTER, isFilterEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
+import {
+  EMPTY_FILTER,
+  isFilterEmpty,
+  isQueryEmpty,
+  type StoryQuery,
+} from '@tuckleaf/domain/filters';
 import { SearchX } from 'lucide-react-native';
 
 import { Button } from '../../components/Button';
@@ -31,7 +36,7 @@ export function LibraryPlaceholder({
   }
 
   if (isError) return <ErrorState title="Couldn't load your library" onRetry={onRetry} />;
-  if (isLoading || (!hasFilter && query.searchText === '')) return <Skeleton rowHeight={120} />;
+  if (isLoading || isQueryEmpty(query)) return <Skeleton rowHeight={120} />;
   return (
     <EmptyState
       icon={SearchX}

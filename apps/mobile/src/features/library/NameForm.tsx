@@ -9,7 +9,6 @@ interface NameFormProps {
   label: string;
   nameSchema: z.ZodString;
   defaultName?: string;
-  placeholder?: string;
   /** Empties the field after each submission, for entering several names. */
   isRepeating?: boolean;
   onSubmit: (name: string) => void;

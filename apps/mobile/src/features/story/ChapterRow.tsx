@@ -1,6 +1,5 @@
 import type { Chapter } from '@tuckleaf/core/versions';
 import { formatCount } from '@tuckleaf/domain/format';
-import { SPACING } from '@tuckleaf/theme';
 import { BookOpen, Sparkles } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +19,8 @@ interface ChapterRowProps {
 
 export function ChapterRow({ chapter, isCurrent, ...props }: ChapterRowProps) {
   const { palette } = useTheme();
-  const title = chapter.title || `Chapter ${chapter.index + 1}`;
+  const { title } = chapter;
+  const chapterNumber = `Chapter ${chapter.index + 1}`;
   const words = formatCount(chapter.words, 'word');
   const nameParts = [title, words, chapter.isNew && 'New', isCurrent && 'You are here'];
 
@@ -29,22 +29,17 @@ export function ChapterRow({ chapter, isCurrent, ...props }: ChapterRowProps) {
       <Touchable
         {...props}
         label={nameParts.filter(Boolean).join(', ')}
-        style={[layout.row, styles.row, { borderColor: palette.border }]}
+        style={[styles.row, { borderColor: palette.border }]}
       >
-        <AppText variant="mono" tone={isCurrent ? 'accent' : 'textMuted'} style={styles.number}>
-          {chapter.index + 1}
+        <AppText variant={isCurrent ? 'bodyStrong' : 'body'} numberOfLines={3}>
+          {title}
         </AppText>
-        <View style={layout.fill}>
-          <AppText variant={isCurrent ? 'bodyStrong' : 'body'} numberOfLines={3}>
-            {title}
+        <View style={layout.wrap}>
+          <AppText variant="small" tone="textMuted" style={layout.shrink}>
+            {title.startsWith(chapterNumber) ? words : `${chapterNumber} · ${words}`}
           </AppText>
-          <View style={layout.wrap}>
-            <AppText variant="small" tone="textMuted">
-              {words}
-            </AppText>
-            {isCurrent && <Badge label="You are here" icon={BookOpen} />}
-            {chapter.isNew && <Badge label="New" icon={Sparkles} isTinted />}
-          </View>
+          {isCurrent && <Badge label="You are here" icon={BookOpen} />}
+          {chapter.isNew && <Badge label="New" icon={Sparkles} isTinted />}
         </View>
       </Touchable>
     </View>
@@ -52,6 +47,5 @@ export function ChapterRow({ chapter, isCurrent, ...props }: ChapterRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10, borderBottomWidth: 1 },
-  number: { minWidth: SPACING.gutter + SPACING.xs },
+  row: { gap: 2, paddingVertical: 10, borderBottomWidth: 1 },
 });

@@ -26,7 +26,7 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
       style={[styles.card, isSelected && { borderColor: palette.accent }]}
     >
       <View>
-        <StoryCover story={story} width={isLargeText ? 44 : 68} />
+        <StoryCover story={story} width={isLargeText ? 32 : 68} />
         {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>
       <View style={styles.body}>
@@ -69,5 +69,5 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginBottom: 10 },
   body: { flex: 1, justifyContent: 'space-between', gap: SPACING.xs },
-  progress: { flexGrow: 1, flexBasis: 90 },
+  progress: { flexGrow: 1, flexBasis: 76 },
 });

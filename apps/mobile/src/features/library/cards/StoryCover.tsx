@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { useLocalQuery } from '../../../state/useLocalQuery';
+import { useIsLargeText } from '../../../state/useSystemState';
 import { FONTS } from '../../../theme/typography';
 
 const HEIGHT_RATIO = 1.45;
@@ -17,6 +18,8 @@ interface StoryCoverProps {
 
 /** A decorative cover. The drawn one stays under the file's, in case that fails to load. */
 export function StoryCover({ story, width }: StoryCoverProps) {
+  // The title on a cover cannot scale, so it is left out for those who need large text.
+  const isLargeText = useIsLargeText();
   const coverStyle = {
     width,
     height: width * HEIGHT_RATIO,
@@ -41,9 +44,11 @@ export function StoryCover({ story, width }: StoryCoverProps) {
       <View style={[styles.leaf, leafStyle]}>
         <View style={[styles.vein, { backgroundColor: coverStyle.backgroundColor }]} />
       </View>
-      <AppText maxFontSizeMultiplier={1} numberOfLines={5} style={[styles.title, titleStyle]}>
-        {story.title}
-      </AppText>
+      {!isLargeText && (
+        <AppText maxFontSizeMultiplier={1} numberOfLines={5} style={[styles.title, titleStyle]}>
+          {story.title}
+        </AppText>
+      )}
       {story.coverPath !== null && <CoverImage key={story.coverPath} path={story.coverPath} />}
     </View>
   );

@@ -31,7 +31,7 @@ interface FacetOverviewProps {
 /** The most frequent values of every facet, and the word and date limits. */
 export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
   const isCompact = useIsCompactHeight();
-  const options = useFacetOptions({ query: draft.query, limit: OVERVIEW_VALUE_LIMIT });
+  const options = useFacetOptions({ query: draft.facetQuery, limit: OVERVIEW_VALUE_LIMIT });
   const { data: facetSizes } = useLiveQuery(['facetSizes'], getFacetSizes);
   const controls = <FacetControls searchLabel="Find a tag" draft={draft} options={options} />;
   const showsLimits = options.result.data !== undefined && !options.isSearching;

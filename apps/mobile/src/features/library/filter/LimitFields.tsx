@@ -42,7 +42,8 @@ function LimitRange({ draft, lowerName, upperName }: LimitRangeProps) {
       autoCapitalize="none"
       autoCorrect={false}
       value={draft.limitTexts[name]}
-      onChangeText={(text) => draft.setLimitText(name, text)}
+      onChangeText={(text) => draft.typeLimit(name, text)}
+      onBlur={draft.finishTyping}
       containerStyle={!isLargeText && layout.fill}
     />
   );
@@ -80,7 +81,10 @@ export function DateLimits({ draft }: { draft: FilterDraft }) {
               role="checkbox"
               label={label}
               state={isSelected ? 'selected' : 'default'}
-              onPress={() => draft.setLimitText('updatedFrom', isSelected ? '' : updatedFrom)}
+              onPress={() => {
+                draft.typeLimit('updatedFrom', isSelected ? '' : updatedFrom);
+                draft.finishTyping();
+              }}
             />
           );
         })}

@@ -4,6 +4,7 @@ import {
   parseFilterLimits,
   toggleFacetValue,
   type FacetValue,
+  type FilterLimits,
   type FilterMode,
   type LimitName,
   type StoryQuery,
@@ -18,22 +19,30 @@ export function useFilterDraft(appliedQuery: StoryQuery) {
   const [limitTexts, setLimitTexts] = useState(() => formatFilterLimits(appliedQuery.filter));
   const [mode, setMode] = useState<FilterMode>('include');
   const { limits, errors } = parseFilterLimits(limitTexts);
+  const [limitsBeforeTyping, setLimitsBeforeTyping] = useState<FilterLimits | null>(null);
+  const finishTyping = () => setLimitsBeforeTyping(null);
 
   return {
     query: { ...appliedQuery, filter: { ...filter, ...limits } },
+    /** Ignores a limit while it is typed: changing chips would move its field off the screen. */
+    facetQuery: { ...appliedQuery, filter: { ...filter, ...(limitsBeforeTyping ?? limits) } },
     mode,
     setMode,
     limitTexts,
     limitErrors: errors,
-    setLimitText(name: LimitName, text: string) {
+    finishTyping,
+    typeLimit(name: LimitName, text: string) {
+      setLimitsBeforeTyping(limitsBeforeTyping ?? limits);
       setLimitTexts((texts) => ({ ...texts, [name]: text }));
     },
     toggleValue(facetValue: FacetValue) {
       setFilter((current) => toggleFacetValue(current, facetValue, mode));
+      finishTyping();
     },
     clearFilter() {
       setFilter(EMPTY_FILTER);
       setLimitTexts(formatFilterLimits(EMPTY_FILTER));
+      finishTyping();
     },
   };
 }

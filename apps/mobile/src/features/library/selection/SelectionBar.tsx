@@ -64,7 +64,13 @@ export function SelectionBar({ selection, storyCount, actions }: SelectionBarPro
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xs, borderTopWidth: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    padding: SPACING.xs,
+    borderTopWidth: 1,
+  },
   half: { flexGrow: 1, flexBasis: 300 },
   grow: { flexGrow: 1 },
   actions: {
