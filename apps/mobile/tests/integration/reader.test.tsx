@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findProgress } from '@tuckleaf/core/progress';
 import { findStory } from '@tuckleaf/core/stories';
 import { findCurrentVersion } from '@tuckleaf/core/versions';
 
@@ -129,6 +130,22 @@ describe('controls', () => {
       /^Chapter 6/,
     );
   });
+});
+
+it('shows an earlier version read-only, and records nothing', async () => {
+  const { context, storyId, pressControl, openReader, moveTo } = await renderStory({
+    files: ['wip-5-chapters.epub', 'wip-gutted.epub'],
+  });
+  await pressControl('Your record', 'tab');
+  await pressControl(/^Versions/);
+  await pressControl(/^What changed/);
+  await openReader(/The Northern Compass/);
+  expect(screen.getByText(/^Read-only/)).toBeOnTheScreen();
+
+  await moveTo(3, 500);
+
+  expect(await findProgress(context.database, storyId)).toBeNull();
+  expect((await findStory(context.database, storyId)).status).toBe('Saved');
 });
 
 describe('failures', () => {

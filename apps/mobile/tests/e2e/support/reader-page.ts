@@ -90,7 +90,9 @@ export class ReaderPage {
           range.setStart(walker.currentNode, match.index);
           range.setEnd(walker.currentNode, match.index + 1);
           const { left, right, top, bottom } = range.getBoundingClientRect();
-          if (right > 0 && left < innerWidth && bottom > 0 && top < innerHeight)
+          // The box of a clipped line can reach into the page's margin.
+          const centerY = (top + bottom) / 2;
+          if (right > 0 && left < innerWidth && centerY > 0 && centerY < innerHeight)
             words.push(match[0]);
         }
       }
