@@ -40,10 +40,14 @@ export function observeTimestamp(transaction: Transaction, timestamp: Timestamp)
 /**
  * Stamps each edited field with a timestamp later than any that this device has seen, and puts it
  * in the outbox if its record syncs. Call it in the transaction that writes the records.
+ *
+ * Values from a backup pass its time as `savedAt`. A field that was never edited here gets that
+ * timestamp instead, so an old backup does not overwrite what the account has stored since.
  */
 export async function recordEdits(
   transaction: Transaction,
   edits: readonly RecordEdit[],
+  savedAt: Timestamp | null = null,
 ): Promise<void> {
   if (edits.length === 0) return;
   const createdStoryIds = edits.filter(isStoryCreation).map((edit) => edit.recordId);
@@ -59,14 +63,18 @@ export async function recordEdits(
      INSERT OR REPLACE INTO field_timestamp
        (record_type, record_id, field, story_id, updated_at, outbox_state)
      SELECT record_type, record_id, field.value, story_id,
-       (SELECT latest_timestamp FROM edit_clock),
+       iif(saved_at < latest_timestamp AND NOT EXISTS (
+         SELECT 1 FROM field_timestamp AS stored WHERE stored.updated_at > 0
+           AND (stored.record_type, stored.record_id, stored.field)
+             = (edit.record_type, edit.record_id, field.value)
+       ), saved_at, latest_timestamp),
        CASE WHEN (SELECT sync_enabled FROM story WHERE story.id = edit.story_id)
          OR EXISTS (SELECT 1 FROM sync_removal JOIN sync_story USING (story_id)
            WHERE story_id = edit.story_id)
          OR EXISTS (SELECT 1 FROM sync_tag WHERE sync_tag.id = edit.record_id)
        THEN 'queued' END
-     FROM edit, json_each(edit.fields) AS field`,
-    [JSON.stringify(edits)],
+     FROM (SELECT ? AS saved_at), edit_clock, edit, json_each(edit.fields) AS field`,
+    [JSON.stringify(edits), savedAt],
   );
   transaction.markChanged('sync');
 }

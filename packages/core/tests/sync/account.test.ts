@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { setStoryStatus } from '../../src/library';
 import { getSyncCounts, unlinkAccount } from '../../src/sync';
+import { readExportText, restoreJson } from '../support/backups';
 import { createTestContext } from '../support/context';
 import { importChapters } from '../support/reading';
 import {
@@ -55,6 +56,20 @@ test('two imports of one work become one story, and default values overwrite not
 
   expect(await getStory(device, storyId)).toMatchObject({ status: 'Paused', syncEnabled: true });
   expect(await listNoteBodies(first, storyId)).toEqual(['written before signing in']);
+});
+
+test('an old backup restored on a new device does not overwrite later edits', async () => {
+  const { server, first, storyId } = await createSyncedPair();
+  await setStoryStatus(first, [storyId], 'Paused');
+  const exportText = await readExportText(first);
+  await setStoryStatus(first, [storyId], 'Finished');
+  const device = connectDevice(await createTestContext(), server);
+  await restoreJson(device, exportText);
+
+  await signInAndDecline(device);
+  await synchronizeInOrder(first, device);
+
+  expect(await getStory(device, storyId)).toMatchObject({ status: 'Finished' });
 });
 
 test('signing out keeps every record, also of a story without a file', async () => {

@@ -16,6 +16,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useCore } from '../../state/useCore';
 import { layout } from '../../theme/layout';
+import { HeadlineFigure } from './HeadlineFigure';
 import { useAccount } from './useAccount';
 import { useSyncCounts } from './useSyncCounts';
 
@@ -37,14 +38,10 @@ export function SyncStatusCard({ account }: { account: SyncAccount }) {
 
   return (
     <Card style={layout.stack}>
-      <View accessible>
-        <AppText variant="caption" tone="textMuted">
-          Synced stories
-        </AppText>
-        <AppText variant="display" maxFontSizeMultiplier={1.5}>
-          {formatSyncedCount(account, syncedStoryCount)}
-        </AppText>
-      </View>
+      <HeadlineFigure
+        caption="Synced stories"
+        value={formatSyncedCount(account, syncedStoryCount)}
+      />
       {storyLimit !== null && <ProgressBar percent={(100 * syncedStoryCount) / storyLimit} />}
       <View accessible aria-live="polite">
         <Badge label={SYNC_STATUS_LABELS[status]} {...STATUS_BADGES[status]} />

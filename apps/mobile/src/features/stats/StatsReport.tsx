@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../theme/layout';
+import { HeadlineFigure } from '../account/HeadlineFigure';
 import { BarChart } from './BarChart';
 import { TopFandoms } from './TopFandoms';
 
@@ -27,12 +28,7 @@ export function StatsReport({ range, stats }: { range: StatsRange; stats: Stats 
   return (
     <>
       <Card style={layout.stack}>
-        <View accessible>
-          <AppText variant="caption" tone="textMuted">
-            Minutes read
-          </AppText>
-          <AppText variant="display">{formatNumber(Math.round(stats.minutes))}</AppText>
-        </View>
+        <HeadlineFigure caption="Minutes read" value={formatNumber(Math.round(stats.minutes))} />
         {listStatsCharts(range, stats).map((chart) => (
           <BarChart key={chart.title} chart={chart} hasTitle={range !== 'week'} />
         ))}

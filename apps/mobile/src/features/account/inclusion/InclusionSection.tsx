@@ -39,7 +39,7 @@ export function InclusionSection({ account }: { account: SyncAccount }) {
       </RowCard>
       <Sheet
         isOpen={isListOpen && isFocused}
-        title={`Include in sync · ${syncedCount}`}
+        title={`${syncedCount} in sync`}
         size="full"
         onClose={() => setIsListOpen(false)}
       >

@@ -45,7 +45,6 @@ export function SignInForm({ connection: { api, serverUrl } }: { connection: Con
   if (sentCodeCount === 0) {
     return (
       <>
-        <FactCard facts={[ACCOUNT_FACT]} />
         <FieldForm
           key="email"
           label="Email address"
@@ -58,6 +57,7 @@ export function SignInForm({ connection: { api, serverUrl } }: { connection: Con
           submitLabel="Send code"
           onSubmit={codeRequest.mutateAsync}
         />
+        <FactCard facts={[ACCOUNT_FACT]} />
       </>
     );
   }

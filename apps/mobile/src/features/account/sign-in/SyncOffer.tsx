@@ -30,7 +30,7 @@ export function SyncOffer({
   const coversLibrary = offeredCount === counts.storyCount - counts.syncedStoryCount;
   return (
     <View style={layout.stack}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="heading">
         Choose what to sync
       </AppText>
       <AppText tone="textMuted">
