@@ -1,17 +1,1 @@
-import {
-  useMutation,
-  type UseMutationOptions,
-  type UseMutationResult,
-} from '@tanstack/react-query';
-import type { CoreContext } from '@tuckleaf/core';
-
-import { useCore } from './useCore';
-
-/** Writes to the local library. The commit refreshes the affected queries; a failure is a toast. */
-export function useLocalMutation<Result, Variables = void>(
-  write: (core: CoreContext, variables: Variables) => Promise<Result>,
-  options: Omit<UseMutationOptions<Result, Error, Variables>, 'mutationFn'> = {},
-): UseMutationResult<Result, Error, Variables> {
-  const core = useCore();
-  return useMutation({ ...options, mutationFn: (variables) => write(core, variables) });
-}
+export * from '@tuckleaf/state/useLocalMutation';

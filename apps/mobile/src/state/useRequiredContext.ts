@@ -1,11 +1,1 @@
-import { use, type Context } from 'react';
-
-/** Returns the value of a context that has no default, and throws outside its provider. */
-export function useRequiredContext<Value>(
-  context: Context<Value | null>,
-  contextName: string,
-): Value {
-  const value = use(context);
-  if (value === null) throw new Error(`${contextName} has no provider above this component`);
-  return value;
-}
+export * from '@tuckleaf/state/useRequiredContext';

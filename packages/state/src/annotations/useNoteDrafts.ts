@@ -20,7 +20,7 @@ const noteDraftSchema = z.object({
 /** A note as it is in the editor. */
 export type NoteDraft = z.infer<typeof noteDraftSchema>;
 
-const NOTE_DRAFTS_PREFERENCE = definePreference(
+export const NOTE_DRAFTS_PREFERENCE = definePreference(
   'noteDrafts',
   z.record(z.string(), noteDraftSchema),
   {},

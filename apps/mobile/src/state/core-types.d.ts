@@ -1,0 +1,7 @@
+import type { CoreContext } from '@tuckleaf/core';
+
+declare module '@tuckleaf/state/useCore' {
+  interface CoreTypes {
+    withFiles: CoreContext;
+  }
+}

@@ -1,0 +1,23 @@
+import type { UndoEdit } from '@tuckleaf/core/stories';
+
+import { showErrorToast } from '../query-client';
+import { showToast } from '../toast-store';
+import type { Core } from '../useCore';
+import { useLocalMutation } from '../useLocalMutation';
+
+export interface UndoableEdit {
+  /** Says what was done, in the toast that offers Undo. */
+  message: string;
+  write: (core: Core) => Promise<UndoEdit>;
+}
+
+/** Returns the function that runs an edit and then offers Undo. */
+export function useUndoableEdit(): (edit: UndoableEdit) => void {
+  return useLocalMutation((core, edit: UndoableEdit) => edit.write(core), {
+    onSuccess(undoEdit, { message }) {
+      const onPress = () =>
+        void undoEdit().catch((error: unknown) => showErrorToast(error, "Couldn't undo that."));
+      showToast({ message, action: { label: 'Undo', onPress } });
+    },
+  }).mutate;
+}
