@@ -8,6 +8,8 @@ export const RATINGS: readonly string[] = [
   'Not Rated',
 ];
 
+const RATINGS_BY_RESTRICTION = ['Explicit', 'Mature', 'Not Rated', 'Teen And Up Audiences'];
+
 export const WARNINGS: readonly string[] = [
   'Creator Chose Not To Use Archive Warnings',
   'Graphic Depictions Of Violence',
@@ -33,6 +35,11 @@ export type ClassifiedTags = Pick<
 function findFixedTag(fixedTags: readonly string[], name: string): string | undefined {
   const lowerCaseName = name.toLowerCase();
   return fixedTags.find((fixedTag) => fixedTag.toLowerCase() === lowerCaseName);
+}
+
+/** If a work has several ratings, the most restrictive one applies. */
+export function selectRating(ratings: readonly string[]): string {
+  return RATINGS_BY_RESTRICTION.find((rating) => ratings.includes(rating)) ?? ratings[0] ?? '';
 }
 
 /** Returns the archive's current spelling of a warning. Any other `name` is returned unchanged. */

@@ -1,3 +1,4 @@
+export * from './byline';
 export * from './fixed-tags';
 export * from './languages';
 export * from './stats';

@@ -2,9 +2,11 @@ import type { SeriesEntry, StoryMetadata } from '@tuckleaf/domain';
 import {
   normalizeLanguage,
   normalizeWarning,
+  parseByline,
   parseCount,
   parseStats,
   parseWorkId,
+  selectRating,
 } from '@tuckleaf/domain/archive';
 import { isTag, type Document, type Element } from 'domhandler';
 import { DomUtils } from 'htmlparser2';
@@ -16,9 +18,6 @@ import { hasClass } from '../text/roles';
 
 /** Before 2023, the stats of a complete work with one chapter had no chapter counts. */
 const ONE_SHOT_COUNTS = { chaptersPublished: 1, chaptersTotal: 1, isComplete: true };
-
-/** If a work has several ratings, the most restrictive one applies. */
-const RATINGS_BY_RESTRICTION = ['Explicit', 'Mature', 'Not Rated', 'Teen And Up Audiences'];
 
 function findByClass(tree: Document, name: string, className: string): Element | undefined {
   return findElements(tree, name).find(({ attribs }) => hasClass(attribs, className));
@@ -48,18 +47,10 @@ function readSeries(value: Element | undefined): SeriesEntry[] {
   }));
 }
 
-/** Names are separated by the commas outside links. An archivist's link is not an author. */
 function readAuthors(byline: Element): string[] {
-  const text = byline.children
-    .map((node) =>
-      isTag(node) ? getInlineText(node) : ` ${getInlineText(node).replace(/,/g, '\n')} `,
-    )
-    .join('');
-  const names = text
-    .replace(/^\s*by\s/, '')
-    .replace(/\[archived by[^\]]*\]/g, '')
-    .split('\n');
-  return [...new Set(names.map((name) => name.trim()))].filter(Boolean);
+  return parseByline(
+    byline.children.map((node) => ({ text: getInlineText(node), isLink: isTag(node) })),
+  );
 }
 
 function readSummary(byline: Element): string {
@@ -87,7 +78,6 @@ export function readPreface(
   const workUrl = readWorkUrl(tagsTree);
   const byline = findByClass(titleTree, 'div', 'byline');
   const authors = byline ? readAuthors(byline) : [];
-  const ratings = listTags('Rating', 'Ratings');
   const summary = byline ? readSummary(byline) : '';
   const language =
     normalizeLanguage(getInlineText(valuesByLabel.get('Language'))) || packageMetadata.language;
@@ -100,7 +90,7 @@ export function readPreface(
     authors: authors.length > 0 ? authors : packageMetadata.authors,
     // A summary that contains a heading continues in another document. The package has all of it.
     summary: packageMetadata.summary.startsWith(summary) ? packageMetadata.summary : summary,
-    rating: RATINGS_BY_RESTRICTION.find((rating) => ratings.includes(rating)) ?? ratings[0] ?? '',
+    rating: selectRating(listTags('Rating', 'Ratings')),
     warnings: [...new Set(listTags('Archive Warning', 'Archive Warnings').map(normalizeWarning))],
     categories: listTags('Category', 'Categories'),
     fandoms: listTags('Fandom', 'Fandoms'),

@@ -1,3 +1,4 @@
 export { hashText } from './hash';
 export { extractText, prepareHtml } from './prepare-html';
+export { collapseWhitespace } from './whitespace';
 export { countWords } from './words';
