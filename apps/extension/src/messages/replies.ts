@@ -1,0 +1,76 @@
+import type { ReadingStatus } from '@tuckleaf/domain';
+
+import type { NonWorkPageKind } from '../archive/page-kind';
+import type { Position } from '../reading/positions';
+import type { WorkMetadata } from './requests';
+
+export interface Overview {
+  serverUrl: string | null;
+  /** `null` when signed out. */
+  email: string | null;
+  /** The address that awaits its sign-in code. */
+  pendingEmail: string | null;
+  /** The account whose session the server ended. Its outbox waits for it to sign in again. */
+  expiredEmail: string | null;
+  isPaused: boolean;
+  hasSyncFailed: boolean;
+  /** The stories whose changes the next sync will send. */
+  queuedStoryCount: number;
+  /** The stories whose changes the free limit keeps in this browser. */
+  refusedStoryCount: number;
+}
+
+/** `stopped`: by "Stop tracking". `removed`: another device took the story out of the account. */
+export type StopReason = 'stopped' | 'removed';
+
+export interface StoryState {
+  status: ReadingStatus;
+  userRating: number | null;
+  position: (Position & { overallPercent: number }) | null;
+}
+
+export interface WorkState {
+  story: StoryState | null;
+  stopReason: StopReason | null;
+  isOverLimit: boolean;
+}
+
+export interface OpenedWork extends WorkState {
+  /** The reading time on the work's previous pages. */
+  readingMs: number;
+}
+
+export interface ReadingResult extends WorkState {
+  /** `false` while signed out, paused or stopped. The sender then discards what it has measured. */
+  isAccepted: boolean;
+  /** The status that reaching the end has just set. */
+  endStatus: ReadingStatus | null;
+}
+
+export interface ListingLabel {
+  workId: string;
+  status: ReadingStatus;
+  newChapterCount: number;
+}
+
+export interface WorkPageDescription {
+  kind: 'work';
+  metadata: WorkMetadata;
+  /** The position on screen, or `null` if the page has no posted chapter. */
+  position: Position | null;
+}
+
+export type PageDescription = WorkPageDescription | { kind: NonWorkPageKind };
+
+interface Replies {
+  openListing: ListingLabel[];
+  openWork: OpenedWork;
+  recordReading: ReadingResult;
+  getOverview: Overview;
+  getWorkState: WorkState;
+  describePage: PageDescription;
+}
+
+export type ReplyTo<Request extends { type: string }> = Request['type'] extends keyof Replies
+  ? Replies[Request['type']]
+  : unknown;
