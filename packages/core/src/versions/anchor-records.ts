@@ -19,17 +19,6 @@ async function openCurrentVersion(
   return createTransition(null, await loadVersion(database, libraryFiles, version.id));
 }
 
-/** Locates `highlights` in the story's current version by their quotes, and writes nothing. */
-export async function anchorHighlights(
-  context: CoreContext,
-  storyId: string,
-  highlights: readonly Highlight[],
-): Promise<Highlight[]> {
-  const transition = await openCurrentVersion(context, storyId);
-  if (transition) return mapHighlights(transition, highlights);
-  return highlights.map((highlight) => ({ ...highlight, orphaned: true }));
-}
-
 async function orphanNotesBeyondEnd(
   transaction: Transaction,
   storyId: string,

@@ -1,7 +1,7 @@
 import type { ChapterFingerprint, Note } from '@tuckleaf/domain';
 
 import type { StoryOrigins } from './origin-repository';
-import { findChapterByText, isTextMatch, type VersionTransition } from './version-transition';
+import { isTextMatch, type VersionTransition } from './version-transition';
 
 interface NotePlacement extends Pick<Note, 'orphaned'> {
   chapterIndex: number;
@@ -10,10 +10,10 @@ interface NotePlacement extends Pick<Note, 'orphaned'> {
 }
 
 function placeNote(
-  { previous, next, successors }: VersionTransition,
+  { previous, next, successors, findChapterByText }: VersionTransition,
   { chapterIndex, orphaned, originChapter }: NotePlacement,
 ): NotePlacement {
-  const returnedChapter = originChapter && findChapterByText(next, originChapter);
+  const returnedChapter = originChapter && findChapterByText(originChapter);
   if (returnedChapter) return { chapterIndex: returnedChapter.index, orphaned: false };
   if (originChapter && orphaned) return { chapterIndex, orphaned, originChapter };
 
@@ -23,7 +23,7 @@ function placeNote(
 
   const successor = successors.get(chapterIndex);
   // A chapter that was merged into another has no successor, but its text is still there.
-  const chapter = successor?.chapter ?? findChapterByText(next, previousChapter);
+  const chapter = successor?.chapter ?? findChapterByText(previousChapter);
   return {
     chapterIndex: chapter?.index ?? chapterIndex,
     orphaned: !chapter,

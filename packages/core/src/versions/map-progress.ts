@@ -3,7 +3,7 @@ import { measureProgress, resolveTextOffset, type ChapterPosition } from '@tuckl
 
 import { getPositionAtRatio, mapPosition } from './map-position';
 import type { PositionOrigin } from './origin-repository';
-import { findChapterByText, isTextMatch, type VersionTransition } from './version-transition';
+import { isTextMatch, type VersionTransition } from './version-transition';
 
 export interface ProgressState {
   progress: Progress;
@@ -23,10 +23,10 @@ function isNearSubstitute({ substitute }: PositionOrigin, position: ChapterPosit
 }
 
 async function findOriginPosition(
-  { next, matches }: VersionTransition,
+  { next, matches, findChapterByText }: VersionTransition,
   { chapter: fingerprint, offsetRatio, passage }: PositionOrigin,
 ): Promise<ChapterPosition | null> {
-  const chapter = findChapterByText(next, fingerprint);
+  const chapter = findChapterByText(fingerprint);
   if (!chapter) return null;
   if (chapter.textHash === fingerprint.textHash) return getPositionAtRatio(chapter, offsetRatio);
 

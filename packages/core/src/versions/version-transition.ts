@@ -1,5 +1,6 @@
 import {
   alignChapters,
+  createChapterFinder,
   type ChapterFingerprint,
   type ChapterMatch,
   type TextRange,
@@ -34,6 +35,8 @@ export interface VersionTransition {
   matches: ChapterMatch[];
   /** Keyed by the chapter index in `previous`. */
   successors: Map<number, Successor>;
+  /** Finds the chapter of `next` with the same or a similar text. A heading is not enough. */
+  findChapterByText: (fingerprint: ChapterFingerprint) => SketchedChapter | undefined;
   /** Search results by highlight id, so that the commit repeats no search of the preparation. */
   anchorCache: Map<string, TextRange | null>;
   /** The same for positions, keyed by `chapterIndex:textOffset`. */
@@ -50,7 +53,15 @@ export function createTransition(
     const chapter = next.chapters[index];
     if (chapter && previousIndex !== null) successors.set(previousIndex, { chapter, basis });
   });
-  return { previous, next, matches, successors, anchorCache: new Map(), positionCache: new Map() };
+  return {
+    previous,
+    next,
+    matches,
+    successors,
+    findChapterByText: createChapterFinder(next.chapters),
+    anchorCache: new Map(),
+    positionCache: new Map(),
+  };
 }
 
 /** Creates the transition from the story's current version to `next`. */
@@ -76,14 +87,6 @@ export async function refreshTransition(
 
 export function isTextMatch(match: Pick<ChapterMatch, 'basis'> | undefined): boolean {
   return match?.basis === 'hash' || match?.basis === 'similarity';
-}
-
-/** Finds the chapter of `version` with the same or a similar text. A heading is not enough. */
-export function findChapterByText(
-  version: LoadedVersion,
-  fingerprint: ChapterFingerprint,
-): SketchedChapter | undefined {
-  return version.chapters[alignChapters([fingerprint], version.chapters).findIndex(isTextMatch)];
 }
 
 /**

@@ -62,13 +62,19 @@ function pairByKey(
   });
 }
 
+function groupBySketch(chapters: IndexedChapter[]): Map<number, IndexedChapter[]> {
+  return groupChapters(chapters, (chapter) => chapter.textSketch);
+}
+
 /** Lists the pairs of similar chapters, most similar first. A chapter can be in several. */
-function listSimilarPairs(previous: IndexedChapter[], next: IndexedChapter[]): ChapterPair[] {
-  const groups = groupChapters(previous, (chapter) => chapter.textSketch);
+function listSimilarPairs(
+  previousByHash: Map<number, IndexedChapter[]>,
+  next: IndexedChapter[],
+): ChapterPair[] {
   return next
     .flatMap((chapter) => {
       const candidates = chapter.textSketch
-        .map((hash) => groups.get(hash) ?? [])
+        .map((hash) => previousByHash.get(hash) ?? [])
         .filter((group) => group.length <= MAX_CHAPTERS_PER_HASH);
       return [...new Set(candidates.flat())].map((partner) => ({
         pair: [partner, chapter] satisfies ChapterPair,
@@ -116,7 +122,8 @@ export function alignChapters(
     'hash',
     pairByKey(...listUnmatched(), (chapter) => chapter.textHash),
   );
-  const similarPairs = listSimilarPairs(...listUnmatched());
+  const [changedPrevious, changedNext] = listUnmatched();
+  const similarPairs = listSimilarPairs(groupBySketch(changedPrevious), changedNext);
   matchPairs('similarity', similarPairs);
   matchPairs('heading', pairByKey(...listUnmatched(), getTitleKey));
   for (const next of [...unmatchedNext.values()]) {
@@ -135,4 +142,18 @@ export function alignChapters(
         isNew: !familiarIndexes.has(index),
       },
   );
+}
+
+/** Returns a function that finds the one of `chapters` with the same or the most similar text. */
+export function createChapterFinder<Chapter extends ChapterFingerprint>(
+  chapters: readonly Chapter[],
+): (fingerprint: ChapterFingerprint) => Chapter | undefined {
+  let chaptersByHash: Map<number, IndexedChapter[]> | undefined;
+  return (fingerprint) => {
+    const identicalChapter = chapters.find((chapter) => chapter.textHash === fingerprint.textHash);
+    if (identicalChapter) return identicalChapter;
+    chaptersByHash ??= groupBySketch(chapters.map((chapter, index) => ({ ...chapter, index })));
+    const [pair] = listSimilarPairs(chaptersByHash, [{ ...fingerprint, index: 0 }]);
+    return pair && chapters[pair[0].index];
+  };
 }

@@ -12,7 +12,7 @@ export interface AnchorPattern extends TextQuote {
 }
 
 const CJK_CHARACTERS = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
-const CJK_WEIGHT = 2.5;
+const CJK_WEIGHT = 3;
 
 /** Returns the punctuation and spacing before the first letter and after the last. */
 export function getEdgePunctuation(quote: string): { leading: string; trailing: string } {
