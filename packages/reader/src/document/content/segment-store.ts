@@ -2,7 +2,7 @@ import type { SegmentData } from '../../commands';
 import type { ReaderFont } from '../../display-settings';
 import type { SegmentQuery } from '../../events';
 import { createPromiseCache } from '../../promise-cache';
-import { requestSegment } from '../channel';
+import { requestSegment, runInBackground } from '../channel';
 import { flow } from '../elements';
 import { loadFontFaces } from '../fonts';
 import { applyDecorations, type Decorations, NO_DECORATIONS } from './decorations';
@@ -10,6 +10,8 @@ import { applyFolding, resetDisclosures } from './disclosures';
 import { createSegmentView, getAddressKey, type SegmentView } from './segment-view';
 
 const CACHED_VIEW_COUNT = 16;
+/** About the text on a phone's screen at the default size. */
+const SCREEN_TEXT_LENGTH = 900;
 
 /** Everything that changes a segment's DOM or the fonts that it needs. */
 export interface SegmentOptions extends Decorations {
@@ -35,6 +37,14 @@ function matchesQuery(view: SegmentView, query: SegmentQuery): boolean {
   return view.segmentIndex === query.segmentIndex;
 }
 
+/** Requests the next segment at once if a screen that starts at `textOffset` may reach it. */
+function readAhead(segment: SegmentData, textOffset: number) {
+  const segmentIndex = segment.segmentIndex + 1;
+  if (segmentIndex < segment.segmentCount && segment.endOffset - textOffset < SCREEN_TEXT_LENGTH) {
+    runInBackground(() => loadView({ sectionIndex: segment.sectionIndex, segmentIndex }));
+  }
+}
+
 async function findOrCreateView(query: SegmentQuery, data?: SegmentData): Promise<SegmentView> {
   const mountedView = listMountedViews().find((view) => matchesQuery(view, query));
   if (mountedView) return mountedView;
@@ -42,6 +52,7 @@ async function findOrCreateView(query: SegmentQuery, data?: SegmentData): Promis
   const { sectionIndex } = query;
   if ('textOffset' in query || query.segmentIndex === 'last') {
     const segment = await requestSegment(query);
+    if ('textOffset' in query) readAhead(segment, query.textOffset);
     return findOrCreateView({ sectionIndex, segmentIndex: segment.segmentIndex }, segment);
   }
   const address = { sectionIndex, segmentIndex: query.segmentIndex };
