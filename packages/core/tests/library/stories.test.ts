@@ -7,6 +7,7 @@ import {
   findStorySummary,
   findStoryToContinue,
   getFacetSizes,
+  listFacetCounts,
   listGroups,
   listStoryIds,
 } from '../../src/library';
@@ -156,4 +157,20 @@ it('continues the last opened story that is being read and has a file', async ()
   await setState(context, storyIds.Remote, { status: 'Reading', lastOpenedAt: 4 });
 
   expect((await findStoryToContinue(context)).id).toBe(later.storyId);
+});
+
+it('counts the ship of a small fandom that has none of the popular ships', async () => {
+  const context = await createTestContext();
+  const popularShips = Array.from({ length: 40 }, (_, index) => `Ann/Crew ${index}`);
+  const stories = [...generateStories(1, 20)].map((story, index) => ({
+    ...story,
+    fandoms: [index < 3 ? 'Small' : 'Large'],
+    relationships: index < 3 ? ['Kael/Irin'] : popularShips,
+  }));
+  await seedLibrary(context, stories);
+  const query = createQuery({ selections: [includeValue('fandom', 'Small')] });
+
+  const counts = await listFacetCounts(context, { query, facets: ['relationship'], limit: 1 });
+
+  expect(counts).toEqual([{ facet: 'relationship', value: 'Kael/Irin', storyCount: 3 }]);
 });
