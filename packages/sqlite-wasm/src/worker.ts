@@ -1,36 +1,107 @@
-import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
-import type { SqlValue } from '@tuckleaf/core';
+import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 
-/** Resolves once this worker holds the lock `name`. The browser releases it when the worker ends. */
-function acquireLock(name: string): Promise<void> {
-  return new Promise((resolve, reject) => {
-    navigator.locks.request(name, () => new Promise(() => resolve())).catch(reject);
-  });
+import { acquireLock, openRequestChannel, waitForFiles } from './pool-lock';
+import type { SqliteWorker } from './worker-api';
+
+const HIDDEN_IDLE_TIMEOUT_MS = 200;
+/** The pool has no shared memory, so write-ahead logging requires exclusive locking. */
+const CONNECTION_SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -65536`;
+
+/** This worker's exclusive use of the database files. */
+interface Lease {
+  database: Database;
+  isInTransaction: () => boolean;
+  isRequested: boolean;
+  release: () => void;
 }
 
-let database: Database;
+const sqliteLoading = initSqlite();
+let databaseName: string;
+let lease: Lease | null = null;
+let isPageHidden = false;
+let idleTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-const sqliteWorker = {
-  async openDatabase(name: string): Promise<void> {
-    // A pool has one user at a time, and SQLite tries to delete a pool that it fails to open.
-    await acquireLock(name);
-    const sqlite = await initSqlite();
-    const pool = await sqlite.installOpfsSAHPoolVfs({ name });
-    database = new pool.OpfsSAHPoolDb('/main.sqlite');
-    // The pool has no shared memory, so write-ahead logging requires exclusive locking.
-    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+async function acquirePool(name: string): Promise<{ pool: SAHPoolUtil; releasePool: () => void }> {
+  const releaseLock = await acquireLock(name);
+  try {
+    const directory = `.${name}`;
+    const [sqlite] = await Promise.all([sqliteLoading, waitForFiles(directory)]);
+    // After the first call, this returns the same pool.
+    const pool = await sqlite.installOpfsSAHPoolVfs({ name, directory });
+    await pool.unpauseVfs();
+    return {
+      pool,
+      releasePool() {
+        pool.pauseVfs();
+        releaseLock();
+      },
+    };
+  } catch (error) {
+    releaseLock();
+    throw error;
+  }
+}
+
+async function acquireLease(): Promise<Lease> {
+  const { pool, releasePool } = await acquirePool(databaseName);
+  const { capi } = await sqliteLoading;
+  const database = new pool.OpfsSAHPoolDb('/main.sqlite');
+  database.exec(CONNECTION_SETTINGS);
+  return {
+    database,
+    isInTransaction: () => capi.sqlite3_txn_state(database, 'main') !== capi.SQLITE_TXN_NONE,
+    isRequested: false,
+    release() {
+      database.close();
+      releasePool();
+    },
+  };
+}
+
+function endLease(): void {
+  lease?.release();
+  lease = null;
+}
+
+function scheduleRelease(): void {
+  clearTimeout(idleTimeoutId);
+  if (!lease || lease.isInTransaction()) return;
+  if (lease.isRequested) endLease();
+  else if (isPageHidden) idleTimeoutId = setTimeout(endLease, HIDDEN_IDLE_TIMEOUT_MS);
+}
+
+expose({
+  async openDatabase(name, isShared) {
+    databaseName = name;
+    lease = await acquireLease();
+    if (!isShared) return;
+    openRequestChannel(name).onmessage = () => {
+      if (lease) lease.isRequested = true;
+      scheduleRelease();
+    };
   },
 
-  execute(sql: string, parameters: readonly SqlValue[]): unknown[] {
-    return database.selectObjects(sql, parameters.length > 0 ? [...parameters] : undefined);
+  async execute(sql, parameters) {
+    lease ??= await acquireLease();
+    try {
+      return lease.database.selectObjects(sql, parameters.length > 0 ? [...parameters] : undefined);
+    } finally {
+      scheduleRelease();
+    }
   },
 
-  close(): void {
-    database.close();
+  setPageHidden(isHidden) {
+    isPageHidden = isHidden;
+    scheduleRelease();
   },
-};
 
-export type SqliteWorker = typeof sqliteWorker;
+  close: endLease,
 
-expose(sqliteWorker);
+  async eraseDatabase(name) {
+    const { pool, releasePool } = await acquirePool(name);
+    await pool.wipeFiles();
+    releasePool();
+  },
+} satisfies SqliteWorker);
