@@ -6,6 +6,7 @@ const SERVER = { name: 'server', command: 'npm --silent --prefix server run dev'
 const CLIENTS = [
   { name: 'metro', command: 'npm --silent start -w @tuckleaf/mobile -- --no-interactive' },
   { name: 'phone preview', command: 'npm --silent run preview -- --clearScreen false' },
+  { name: 'browser library', command: 'npm --silent run dev -w @tuckleaf/web' },
 ];
 
 const isServerInstalled = existsSync('server/node_modules');

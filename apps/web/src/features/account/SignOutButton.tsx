@@ -1,0 +1,40 @@
+import { Button, Notice, type ButtonAppearance } from '@tuckleaf/web-ui';
+import { LogOut } from 'lucide-react';
+import { useState } from 'react';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useAccountService } from './useAccount';
+import { useUnsentWork } from './useUnsentWork';
+
+export function SignOutButton(appearance: ButtonAppearance) {
+  const { signOut } = useAccountService();
+  const unsentWork = useUnsentWork();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button icon={LogOut} onClick={() => setIsConfirming(true)} {...appearance}>
+        Sign out
+      </Button>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Sign out?"
+          confirmLabel={unsentWork ? 'Discard and sign out' : 'Sign out'}
+          onConfirm={signOut}
+          onClose={() => setIsConfirming(false)}
+        >
+          {unsentWork && (
+            <Notice tone="warning" title={`You'll lose ${unsentWork}`}>
+              Only this browser has them. To keep them, cancel, save your notes and let Tuckleaf
+              sync.
+            </Notice>
+          )}
+          <p>
+            This removes your library from this browser. What has synced stays in your account and
+            on your phone.
+          </p>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { getDisplayedStatus, SYNC_STATUS_LABELS } from '@tuckleaf/state/sync/sync-text';
+import { Badge } from '@tuckleaf/web-ui';
+import { Check, Clock, CloudOff, RefreshCw, TriangleAlert } from 'lucide-react';
+
+import chipStyles from '../../components/Chip.module.css';
+import { useSyncCounts, useSyncState } from './useAccount';
+
+const STATUS_APPEARANCES = {
+  idle: { icon: Check, tone: 'muted' },
+  waiting: { icon: Clock, tone: 'info' },
+  syncing: { icon: RefreshCw, tone: 'info' },
+  offline: { icon: CloudOff, tone: 'warning' },
+  storageFull: { icon: TriangleAlert, tone: 'error' },
+  failed: { icon: TriangleAlert, tone: 'error' },
+} as const;
+
+export function SyncButton() {
+  const { account, syncStatus, syncNow } = useSyncState();
+  const status = getDisplayedStatus(syncStatus, account, useSyncCounts()?.unsentCount ?? 0);
+  const label = SYNC_STATUS_LABELS[status];
+
+  return (
+    <button
+      type="button"
+      aria-label={`Sync now: ${label}`}
+      title="Sync now"
+      className={chipStyles.chip}
+      onClick={syncNow}
+    >
+      <Badge label={label} {...STATUS_APPEARANCES[status]} />
+    </button>
+  );
+}

@@ -1,0 +1,49 @@
+import { useStoryDetails } from '@tuckleaf/state/library/useStoryDetails';
+import { useParams } from 'react-router';
+
+import { ErrorState } from '../components/EmptyState';
+import { Skeleton } from '../components/Skeleton';
+import { useSyncState } from '../features/account/useAccount';
+import { AnnotationList } from '../features/annotations/AnnotationList';
+import { StoryActions } from '../features/story/StoryActions';
+import { StoryHeader } from '../features/story/StoryHeader';
+import { StoryOverview } from '../features/story/StoryOverview';
+import { StoryRecord } from '../features/story/StoryRecord';
+import { NotFoundPage } from './NotFoundPage';
+import styles from './StoryPage.module.css';
+
+export function StoryPage() {
+  const { storyId = '' } = useParams();
+  const { syncStatus } = useSyncState();
+  const { data: story, isPending, isError, refetch } = useStoryDetails(storyId);
+
+  if (isError) return <ErrorState isPage title="Couldn't load this story" onRetry={refetch} />;
+  if (!story) {
+    return isPending || syncStatus === 'syncing' ? (
+      <Skeleton label="Loading the story" />
+    ) : (
+      <NotFoundPage
+        title="Story not found"
+        message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
+      />
+    );
+  }
+
+  return (
+    <div key={story.id} className={styles.page}>
+      <StoryActions story={story} />
+      <StoryHeader story={story} />
+      <div className={styles.columns}>
+        <section className={styles.column}>
+          <h2 className="text-heading">Story</h2>
+          <StoryOverview story={story} />
+        </section>
+        <section className={styles.column}>
+          <h2 className="text-heading">Your record</h2>
+          <StoryRecord story={story} />
+          <AnnotationList story={story} />
+        </section>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  openDatabase,
+  systemClock,
+  type ChangeListener,
+  type ChangeTopic,
+  type Database,
+  type RecordContext,
+} from '@tuckleaf/core';
+import { eraseWasmDatabase, openSharedWasmConnection } from '@tuckleaf/sqlite-wasm';
+import { createPreferenceStore, type PreferenceStore } from '@tuckleaf/state/preference-store';
+
+import { APPEARANCE } from './appearance';
+
+const DATABASE_NAME = 'tuckleaf-library';
+
+/** The browser lacks, or refuses, a kind of storage that the library needs. */
+export class StorageUnavailableError extends Error {
+  override readonly name = 'StorageUnavailableError';
+}
+
+export async function requireStorage(): Promise<void> {
+  try {
+    localStorage.getItem(APPEARANCE.key);
+    await Promise.all([navigator.storage.getDirectory(), navigator.locks.query()]);
+  } catch (cause) {
+    throw new StorageUnavailableError('Web Storage, Web Locks or OPFS is unavailable', { cause });
+  }
+}
+
+/** Returns a `database` whose subscribers also receive the commits of other tabs. */
+function shareChanges(database: Database): Database {
+  const channel = new BroadcastChannel(`${DATABASE_NAME}:changes`);
+  const listeners = new Set<ChangeListener>();
+  const notifyListeners: ChangeListener = (topics) =>
+    listeners.forEach((listener) => listener(topics));
+
+  channel.onmessage = ({ data }: MessageEvent<Set<ChangeTopic>>) => notifyListeners(data);
+  database.subscribe((topics) => {
+    channel.postMessage(topics);
+    notifyListeners(topics);
+  });
+  return {
+    ...database,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export async function openRecords(): Promise<RecordContext> {
+  // Two tabs that start together must not both apply the migrations.
+  return navigator.locks.request(`${DATABASE_NAME}:migrations`, async () => {
+    const database = await openDatabase(await openSharedWasmConnection(DATABASE_NAME), systemClock);
+    return { database: shareChanges(database), clock: systemClock, deviceId: 'browser' };
+  });
+}
+
+export function openPreferences(): PreferenceStore {
+  const preferences = createPreferenceStore({
+    getString: (key) => localStorage.getItem(key) ?? undefined,
+    setString: (key, value) => localStorage.setItem(key, value),
+  });
+  window.addEventListener('storage', preferences.reloadValues);
+  return preferences;
+}
+
+/** Removes the records, the unsent edits and the note drafts. Only the appearance stays. */
+export async function eraseRecords(): Promise<void> {
+  await navigator.locks.request(`${DATABASE_NAME}:migrations`, () =>
+    eraseWasmDatabase(DATABASE_NAME),
+  );
+  for (const key of Object.keys(localStorage)) {
+    if (key !== APPEARANCE.key) localStorage.removeItem(key);
+  }
+}
