@@ -32,6 +32,11 @@ const DEVICE_ONLY_TABLES = [
   'story_search',
   'tag_search',
   'story_search_queue',
+  'indexed_text',
+  'text_search',
+  'text_index_queue',
+  'notebook_document',
+  'notebook_search',
   // Imports and file access.
   'import_job',
   'watched_directory',
