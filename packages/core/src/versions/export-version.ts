@@ -12,19 +12,27 @@ const RESERVED_CHARACTERS = /[\p{Cc}\s<>:"/\\|?*%#]+/gu;
 /** In UTF-16 code units of at most 3 bytes each, which keeps a name below 255 bytes. */
 const MAX_LABEL_LENGTH = 64;
 
-/** Returns a name such as `Salt Road - wren (12 ch, 2027-01-03).epub`. */
-export function getEpubFileName(
-  { title, authors }: Pick<StoryMetadata, 'title' | 'authors'>,
-  { chapterCount, sourceUpdatedAt }: Pick<EpubVersion, 'chapterCount' | 'sourceUpdatedAt'>,
-): string {
+/** Returns `Salt Road - wren`, without the characters that a file name cannot have. */
+export function getStoryFileLabel({
+  title,
+  authors,
+}: Pick<StoryMetadata, 'title' | 'authors'>): string {
   const label = [title, ...authors.slice(0, 1)]
     .join(' - ')
     .replace(RESERVED_CHARACTERS, ' ')
     .slice(0, MAX_LABEL_LENGTH)
     // A leading dot hides the file, and a trailing high surrogate is half of a character.
     .replace(/^[ .-]+|[ \ud800-\udbff-]+$/g, '');
+  return label === '' ? 'Story' : label;
+}
+
+/** Returns a name such as `Salt Road - wren (12 ch, 2027-01-03).epub`. */
+export function getEpubFileName(
+  story: Pick<StoryMetadata, 'title' | 'authors'>,
+  { chapterCount, sourceUpdatedAt }: Pick<EpubVersion, 'chapterCount' | 'sourceUpdatedAt'>,
+): string {
   const details = [`${chapterCount} ch`, ...(sourceUpdatedAt ? [sourceUpdatedAt] : [])].join(', ');
-  return `${label === '' ? 'Story' : label} (${details}).epub`;
+  return `${getStoryFileLabel(story)} (${details}).epub`;
 }
 
 /**
