@@ -59,9 +59,15 @@ export function useSyncScheduler(
   useEffect(() => {
     if (!isActive) void queryClient.cancelQueries({ queryKey });
     if (!isActive || !isForeground) return;
-    syncNow();
-    const intervalId = setInterval(syncNow, PULL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function syncPeriodically() {
+      syncNow();
+      timeoutId = setTimeout(syncPeriodically, PULL_INTERVAL_MS);
+    }
+
+    syncPeriodically();
+    return () => clearTimeout(timeoutId);
   }, [isActive, isForeground, syncNow, queryClient]);
 
   useEffect(() => {
