@@ -40,6 +40,7 @@ export function createWorkView(metadata: WorkMetadata): WorkView | null {
   const chapterWords = estimateChapterWords(metadata, chapters);
   const findChapter = (chapterIndex: number) =>
     chapters.find((chapter) => chapter.chapterIndex === chapterIndex);
+  let resumedScrollY = Infinity;
 
   function locateOffset({ chapterIndex, element }: PageChapter, textOffset: number): TextLocation {
     const { textLength } = getTextIndex(element);
@@ -70,6 +71,7 @@ export function createWorkView(metadata: WorkMetadata): WorkView | null {
           ? locateOffset(lastChapter, getTextIndex(lastChapter.element).textLength)
           : null,
         isTextVisible: bottom > 0 && top < window.innerHeight,
+        isResumed: Math.abs(window.scrollY - resumedScrollY) < window.innerHeight,
         scrolledScreens: window.scrollY / window.innerHeight,
       };
     },
@@ -84,6 +86,7 @@ export function createWorkView(metadata: WorkMetadata): WorkView | null {
           index,
           resolveTextOffset({ textOffset: null, offsetRatio }, index.textLength),
         );
+        resumedScrollY = window.scrollY;
         return;
       }
       const path = findChapterPath(document, metadata.sourceWorkId, chapterIndex);

@@ -29,6 +29,8 @@ export interface ViewportSample {
   /** The end of the page's text, if it is in or above the viewport. */
   end: TextLocation | null;
   isTextVisible: boolean;
+  /** The viewport is within one screen of where the extension scrolled it. */
+  isResumed: boolean;
   /** The scroll position, in viewport heights. */
   scrolledScreens: number;
 }
@@ -37,6 +39,8 @@ export interface ViewportSample {
 export class Visit {
   private previousSample: ViewportSample | undefined;
   private msSinceJump = 0;
+  /** After a jump to the end notes or the comments, which can leave the last lines on screen. */
+  private hasSkippedToEnd = false;
   private unsentPosition: TextLocation | undefined;
   private isOverride = false;
   private session: (ActiveSession & { id: string }) | undefined;
@@ -51,10 +55,12 @@ export class Visit {
     const previous = this.previousSample;
     this.previousSample = sample;
     const distance = previous ? sample.scrolledScreens - previous.scrolledScreens : Infinity;
-    // Entering the text from the comments below it skips the text, however slow the scrolling.
-    const isEntryFromBelow = previous?.isTextVisible === false && previous.end !== null;
-    const isJump = isEntryFromBelow || Math.abs(distance) > MAX_SCREENS_PER_SAMPLE;
+    const isJump = Math.abs(distance) > MAX_SCREENS_PER_SAMPLE;
     if (isJump) this.msSinceJump = 0;
+
+    const isAtEnd = sample.end !== null && sample.top.textOffset > 0;
+    this.hasSkippedToEnd = isAtEnd && !sample.isResumed && (isJump || this.hasSkippedToEnd);
+    if (this.hasSkippedToEnd) return;
 
     const isLeavingText = !isJump && previous?.isTextVisible === true;
     if (!sample.isTextVisible && !isLeavingText) return;
