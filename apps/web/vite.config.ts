@@ -23,7 +23,7 @@ export default defineConfig({
   ],
   optimizeDeps: { include: ['comlink'], exclude: ['@sqlite.org/sqlite-wasm'] },
   worker: { format: 'es' },
-  build: { chunkSizeWarningLimit: 800 },
+  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 800 },
   clearScreen: false,
   server: { port: 5180, proxy: { [API_PATHS.source]: `http://${SERVER_HOST}:${SERVER_PORT}` } },
 });

@@ -1,5 +1,5 @@
 html {
-  scrollbar-gutter: stable;
+  overflow-y: scroll;
   scroll-padding-block: 5.5rem;
   -webkit-tap-highlight-color: transparent;
 }

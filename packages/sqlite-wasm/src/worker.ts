@@ -44,12 +44,11 @@ async function acquirePool(name: string): Promise<{ pool: SAHPoolUtil; releasePo
   }
 }
 
-async function acquireLease(): Promise<Lease> {
+async function startLease(): Promise<Lease> {
   const { pool, releasePool } = await acquirePool(databaseName);
   const { capi } = await sqliteLoading;
   const database = new pool.OpfsSAHPoolDb('/main.sqlite');
-  database.exec(CONNECTION_SETTINGS);
-  return {
+  lease = {
     database,
     isInTransaction: () => capi.sqlite3_txn_state(database, 'main') !== capi.SQLITE_TXN_NONE,
     isRequested: false,
@@ -58,6 +57,8 @@ async function acquireLease(): Promise<Lease> {
       releasePool();
     },
   };
+  database.exec(CONNECTION_SETTINGS);
+  return lease;
 }
 
 function endLease(): void {
@@ -75,7 +76,7 @@ function scheduleRelease(): void {
 expose({
   async openDatabase(name, isShared) {
     databaseName = name;
-    lease = await acquireLease();
+    await startLease();
     if (!isShared) return;
     openRequestChannel(name).onmessage = () => {
       if (lease) lease.isRequested = true;
@@ -84,9 +85,9 @@ expose({
   },
 
   async execute(sql, parameters) {
-    lease ??= await acquireLease();
+    const { database } = lease ?? (await startLease());
     try {
-      return lease.database.selectObjects(sql, parameters.length > 0 ? [...parameters] : undefined);
+      return database.selectObjects(sql, parameters.length > 0 ? [...parameters] : undefined);
     } finally {
       scheduleRelease();
     }

@@ -1,7 +1,3 @@
-html:has(.dialog[open]) {
-  overflow: hidden;
-}
-
 .dialog {
   width: min(100%, 30rem);
   max-width: none;
@@ -39,6 +35,7 @@ html:has(.dialog[open]) {
   min-height: 3rem;
   padding: var(--space-xs) var(--space-gutter);
   overflow-y: auto;
+  overscroll-behavior: contain;
 }
 
 .actions {

@@ -8,7 +8,7 @@
 
 .widePage {
   composes: page;
-  max-width: 72rem;
+  max-width: 78rem;
 }
 
 .header {

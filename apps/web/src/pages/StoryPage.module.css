@@ -2,7 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--space-lg);
-  max-width: 72rem;
+  max-width: 78rem;
   margin: calc(-1 * var(--space-md)) auto 0;
 }
 

@@ -75,9 +75,9 @@ export async function createAccountService(
     try {
       await core.database.close();
       await eraseRecords();
+      restartChannel.postMessage(null);
       await afterErasing();
     } finally {
-      restartChannel.postMessage(null);
       restartApp();
     }
   }

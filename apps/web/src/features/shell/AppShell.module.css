@@ -55,7 +55,7 @@
   padding: var(--space-sm) var(--page-margin) calc(var(--size-tab-bar) + 48px);
 }
 
-@media (min-width: 48em) {
+@media (min-width: 44em) {
   .shell {
     --size-tab-bar: 0px;
     --page-margin: max(32px, 50% - 48rem);
@@ -65,7 +65,7 @@
     position: sticky;
     top: 0;
     z-index: 3;
-    column-gap: 40px;
+    column-gap: var(--space-xl);
     padding-block: 0;
     border-bottom: 1px solid var(--color-border);
   }

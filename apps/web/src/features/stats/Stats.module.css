@@ -38,7 +38,7 @@
 
 .bars {
   align-items: end;
-  height: 220px;
+  height: 180px;
   margin-block: 2em var(--space-sm);
 }
 

@@ -64,6 +64,13 @@
   }
 }
 
+/* Keeps the stars on one line. */
+@media (max-width: 21em) {
+  .recordCard {
+    padding-inline: var(--space-md);
+  }
+}
+
 .summary {
   font: var(--text-prose);
 }

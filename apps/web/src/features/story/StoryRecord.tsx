@@ -4,8 +4,10 @@ import { estimateMinutes } from '@tuckleaf/domain/reading';
 import { formatChapterNumber } from '@tuckleaf/state/annotations/annotation-text';
 import type { StoryDetails } from '@tuckleaf/state/library/useStoryDetails';
 import { ProgressBar, RatingPicker, StatusPicker } from '@tuckleaf/web-ui';
+import { clsx } from 'clsx';
 
 import { PersonalTags } from './PersonalTags';
+import styles from './Story.module.css';
 import { useOptimisticEdit } from './useOptimisticEdit';
 
 function describeProgress({ chapterIndex, overallPercent, words }: StoryDetails): string {
@@ -39,7 +41,7 @@ export function StoryRecord({ story }: { story: StoryDetails }) {
   return (
     <>
       <StatusPicker value={status} onChange={editStatus} />
-      <div className="card stack">
+      <div className={clsx('card stack', styles.recordCard)}>
         <div className="cluster">
           <ProgressBar label="Reading progress" percent={story.overallPercent} />
           <p className="text-mono">{describeProgress(story)}</p>

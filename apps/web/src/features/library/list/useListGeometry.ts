@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 /** In rem, so that larger text gives fewer columns. */
 const CELL_SIZES = { list: { minWidth: 21, height: 9 }, grid: { minWidth: 10, height: 21 } };
-const MIN_PHONE_TILE_WIDTH = 8.5;
+const MIN_PHONE_TILE_WIDTH = 8;
 
 /** Measures the element that `measureList` is attached to, and derives its columns. */
 export function useListGeometry(layout: LibraryView['layout']) {
