@@ -143,13 +143,12 @@ export const exportedStorySchema = metadataSchema.extend({
   origins: originsSchema.nullable(),
 });
 
-export const exportHeaderSchema = z.object({
-  format: z.literal(EXPORT_FORMAT),
-  formatVersion: z.int().positive(),
-});
+export const formatNameSchema = z.object({ format: z.literal(EXPORT_FORMAT) });
+export const formatVersionSchema = z.object({ formatVersion: z.int().positive() });
 
 /** `stories` is validated one entry at a time, in time slices. */
 export const exportBodySchema = z.object({
+  lastEditedAt: timestamp,
   personalTags: z.array(personalTagNameSchema),
   savedFilters: z.array(savedFilterSchema),
   stories: z.array(z.unknown()),

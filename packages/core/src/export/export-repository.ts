@@ -1,3 +1,5 @@
+import type { Timestamp } from '@tuckleaf/domain';
+
 import type { SqlReader } from '../database/database';
 
 interface JsonRow {
@@ -25,6 +27,13 @@ export async function countExportedStories(reader: SqlReader): Promise<number> {
     'SELECT count(*) AS storyCount FROM story WHERE deleted_at IS NULL',
   );
   return row?.storyCount ?? 0;
+}
+
+export async function getLastEditTime(reader: SqlReader): Promise<Timestamp> {
+  const [row] = await reader.query<{ editedAt: Timestamp }>(
+    'SELECT latest_timestamp AS editedAt FROM edit_clock',
+  );
+  return row?.editedAt ?? 0;
 }
 
 export async function listStoryIdsAfter(

@@ -4,7 +4,8 @@ import {
   EXPORT_FORMAT_VERSION,
   exportBodySchema,
   exportedStorySchema,
-  exportHeaderSchema,
+  formatNameSchema,
+  formatVersionSchema,
   MAX_EXPORT_BYTES,
   type ExportedStory,
   type LibraryExport,
@@ -13,6 +14,7 @@ import { createProgressReporter, type ReportProgress } from './task';
 
 export type ExportErrorCode =
   | 'tooLarge'
+  | 'emptyFile'
   | 'notUtf8'
   | 'invalidJson'
   | 'notAnExport'
@@ -78,12 +80,13 @@ function listUniqueKeys(story: ExportedStory): string[] {
 }
 
 function checkHeader(document: unknown): void {
-  const { success, data, error } = exportHeaderSchema.safeParse(document);
+  const { success, error } = formatNameSchema.safeParse(document);
   if (!success) throw new ExportError('notAnExport', error.message);
-  if (data.formatVersion > EXPORT_FORMAT_VERSION) {
+  const { formatVersion } = parseValue(formatVersionSchema, document, []);
+  if (formatVersion > EXPORT_FORMAT_VERSION) {
     throw new ExportError(
       'newerFormat',
-      `formatVersion is ${data.formatVersion}, and this release supports up to ${EXPORT_FORMAT_VERSION}`,
+      `formatVersion is ${formatVersion}, and this release supports up to ${EXPORT_FORMAT_VERSION}`,
     );
   }
 }
@@ -93,6 +96,7 @@ export async function parseExport(
   bytes: Uint8Array,
   reportProgress = createProgressReporter(),
 ): Promise<LibraryExport> {
+  if (bytes.length === 0) throw new ExportError('emptyFile', 'bytes is empty');
   const text = await decodeText(bytes, reportProgress);
   const document = runOrThrow('invalidJson', (): unknown => JSON.parse(text));
   checkHeader(document);

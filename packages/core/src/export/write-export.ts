@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import { listPersonalTags } from '../personal-tags';
 import { listSavedFilters } from '../saved-filters';
 import { EXPORT_FORMAT, EXPORT_FORMAT_VERSION, type ExportedStory } from './export-format';
-import { countExportedStories, listStoryIdsAfter } from './export-repository';
+import { countExportedStories, getLastEditTime, listStoryIdsAfter } from './export-repository';
 import { readExportedStories } from './read-stories';
 import { createProgressReporter, type TaskOptions } from './task';
 
@@ -26,6 +26,7 @@ async function readHeader(database: Database): Promise<string> {
   const fields = [
     `"format":"${EXPORT_FORMAT}"`,
     `"formatVersion":${EXPORT_FORMAT_VERSION}`,
+    `"lastEditedAt":${await getLastEditTime(database)}`,
     `"personalTags":${JSON.stringify(personalTags)}`,
     `"savedFilters":${JSON.stringify(await listSavedFilters(database))}`,
   ];
@@ -41,8 +42,8 @@ function readPage(database: Database, previousId: string): Promise<ExportedStory
 }
 
 /**
- * Passes the export to `writeChunk` one page at a time, with one line for each story. Equal records
- * give equal text.
+ * Passes the export to `writeChunk` one page at a time, with one line for each story. An unchanged
+ * library gives the same text again.
  */
 export async function writeExport(
   { database }: RecordContext,

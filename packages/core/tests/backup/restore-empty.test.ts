@@ -21,7 +21,7 @@ import {
 import { expectConsistentLibrary } from '../support/consistency';
 import { createTestContext } from '../support/context';
 import { importFixture } from '../support/imports';
-import { includeValue, listTitles } from '../support/library';
+import { getEditTimestamp, includeValue, listTitles } from '../support/library';
 import {
   createStoryRecords,
   createVersionedStory,
@@ -90,7 +90,7 @@ test('a large backup reports its progress up to the last story', async () => {
 
   expect(savedCounts.size).toBeGreaterThan(10);
   expect([...savedCounts].at(-1)).toBe(520);
-  expect(await readExportText(context)).toBe(await readExportText(source));
+  expect(await readExport(context)).toEqual(await readExport(source));
 });
 
 test('a story restored without its file gets it from a later import', async () => {
@@ -171,4 +171,14 @@ test('a cancellation at the last step leaves no record and no file', async () =>
   await expect(restore).rejects.toThrow(TaskCancelledError);
   expect(await dumpDatabase(context)).toEqual(emptyDump);
   await expectConsistentLibrary(context);
+});
+
+test('a restored value is dated to the backup, so a later edit on another device wins', async () => {
+  const { source, storyId, directory } = await prepareRestore();
+  const { lastEditedAt } = JSON.parse(await readExportText(source));
+  const context = await createTestContext({ clock: { now: () => lastEditedAt + 86_400_000 } });
+
+  await restoreLatestBackup(context, directory);
+
+  expect(await getEditTimestamp(context, 'story', storyId, 'status')).toBe(lastEditedAt);
 });

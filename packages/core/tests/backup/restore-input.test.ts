@@ -6,7 +6,13 @@ import { expect, test, vi } from 'vitest';
 import { describeFile } from '../../dev/node-files';
 import { restoreLibrary } from '../../src/backup';
 import { ExportError, MAX_EXPORT_BYTES, parseExport } from '../../src/export';
-import { dumpDatabase, readExport, readExportText, restoreJson } from '../support/backups';
+import {
+  dumpDatabase,
+  parseRecords,
+  readExport,
+  readExportText,
+  restoreJson,
+} from '../support/backups';
 import { expectConsistentLibrary, listStoredPaths } from '../support/consistency';
 import { createTestContext } from '../support/context';
 import { getFixturePath, importFixture, writeSourceFile } from '../support/imports';
@@ -63,11 +69,11 @@ test.each([
 
   await restoreJson(context, content);
 
-  expect(await readExport(context)).toEqual(JSON.parse(TEXT));
+  expect(await readExport(context)).toEqual(parseRecords(TEXT));
 });
 
 test.each([
-  ['an empty file', '', { code: 'invalidJson' }],
+  ['an empty file', '', { code: 'emptyFile' }],
   ['a truncated file', TEXT.slice(0, -20), { code: 'invalidJson' }],
   ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), { code: 'notUtf8' }],
   ['Latin-1', Buffer.from(TEXT, 'latin1'), { code: 'notUtf8' }],
@@ -128,7 +134,7 @@ test('paths and file names in the JSON are never followed', async () => {
   await restoreJson(context, content);
 
   expect(await listStoredPaths(context.libraryFiles)).toEqual([]);
-  expect(await readExport(context)).toEqual(JSON.parse(TEXT));
+  expect(await readExport(context)).toEqual(parseRecords(TEXT));
 });
 
 test('mutated bytes either parse or give an ExportError', async () => {

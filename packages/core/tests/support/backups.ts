@@ -19,7 +19,13 @@ export async function readExportText(context) {
   return chunks.join('');
 }
 
-export const readExport = async (context) => JSON.parse(await readExportText(context));
+/** Leaves out `lastEditedAt`, which a restore advances. */
+export function parseRecords(text) {
+  const { lastEditedAt, ...records } = JSON.parse(text);
+  return records;
+}
+
+export const readExport = async (context) => parseRecords(await readExportText(context));
 
 export function createTarget(directory, directoryWriter = nodeDirectoryWriter) {
   return { directoryUri: directory, directoryScanner: nodeDirectoryScanner, directoryWriter };

@@ -57,6 +57,8 @@ export function commitRestore(
 ): Promise<RestoreCounts> {
   return database.runTransaction(async (transaction) => {
     const counts = { storyCount: 0, fileCount: 0, highlightCount: 0, noteCount: 0 };
+    // Restored values sync as edits of the backup's time, so they overwrite no later edit.
+    const savedAt = Math.min(library.lastEditedAt, transaction.startedAt);
     const tagIdsByName = await restorePersonalTags(transaction, library);
     await restoreSavedFilters(transaction, library);
 
@@ -67,11 +69,15 @@ export function commitRestore(
       await restoreCurrentVersions(transaction, stories, libraryFiles);
 
       const anchoredStories = await anchorMissingRecords(transaction, stories, libraryFiles);
-      const annotationCounts = await restoreAnnotationRecords(transaction, anchoredStories);
+      const annotationCounts = await restoreAnnotationRecords(
+        transaction,
+        anchoredStories,
+        savedAt,
+      );
       counts.highlightCount += annotationCounts.highlightCount;
       counts.noteCount += annotationCounts.noteCount;
-      await restoreReadingState(transaction, anchoredStories);
-      await restoreSessions(transaction, stories);
+      await restoreReadingState(transaction, anchoredStories, savedAt);
+      await restoreSessions(transaction, stories, savedAt);
       await restoreTagLinks(transaction, stories, tagIdsByName);
       await restoreNameReplacements(transaction, stories);
 

@@ -1,4 +1,4 @@
-import type { Progress } from '@tuckleaf/domain';
+import type { Progress, Timestamp } from '@tuckleaf/domain';
 
 import type { Transaction } from '../../database/database';
 import { recordEdits, type RecordEdit } from '../../edits';
@@ -22,6 +22,7 @@ const SYNCED_STATE_FIELDS = ['status', 'userRating', 'lastOpenedAt'] as const;
 export async function restoreReadingState(
   transaction: Transaction,
   stories: readonly AnchoredStory[],
+  savedAt: Timestamp,
 ): Promise<void> {
   const getStates = groupByStory(await listUserStates(transaction, listStoryIds(stories)));
   const states: UserState[] = [];
@@ -46,12 +47,13 @@ export async function restoreReadingState(
 
   await saveProgress(transaction, positions);
   await saveUserStates(transaction, states);
-  await recordEdits(transaction, edits);
+  await recordEdits(transaction, edits, savedAt);
 }
 
 export async function restoreSessions(
   transaction: Transaction,
   stories: readonly MatchedStory[],
+  savedAt: Timestamp,
 ): Promise<void> {
   const sessions = stories.flatMap(({ storyId, record }) =>
     record.sessions.map((session) => ({ ...session, storyId })),
@@ -68,5 +70,6 @@ export async function restoreSessions(
       storyId,
       fields: ['session'],
     })),
+    savedAt,
   );
 }
