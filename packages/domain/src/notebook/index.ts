@@ -1,0 +1,3 @@
+export * from './notebook-query';
+export * from './shared-quote';
+export * from './story-markdown';
