@@ -1,19 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { createPreferenceStore } from '@tuckleaf/state/preference-store';
+import { createQueryClient } from '@tuckleaf/state/query-client';
+import { clearToasts } from '@tuckleaf/state/toast-store';
+import { PreferenceProvider } from '@tuckleaf/state/usePreference';
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from './components/ToastHost';
+import { SyncProvider } from './features/account/SyncProvider';
 import { ImportProvider } from './features/import/ImportProvider';
+import { TextIndexProvider } from './features/search/TextIndexProvider';
 import { CoreLoader } from './features/startup/CoreLoader';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { AppPlatform } from './platform/app-platform';
-import { createPreferenceStore } from './state/preference-store';
-import { createQueryClient } from './state/query-client';
-import { clearToasts } from './state/toast-store';
 import { PlatformProvider } from './state/usePlatform';
-import { PreferenceProvider } from './state/usePreference';
 import { layout } from './theme/layout';
 import { useAppTheme } from './theme/useAppTheme';
 import { ThemeProvider } from './theme/useTheme';
@@ -53,7 +55,11 @@ function ThemedApp() {
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <CoreLoader>
         <ImportProvider>
-          <AppNavigator />
+          <SyncProvider>
+            <TextIndexProvider>
+              <AppNavigator />
+            </TextIndexProvider>
+          </SyncProvider>
         </ImportProvider>
       </CoreLoader>
       <ToastHost />

@@ -1,10 +1,15 @@
+import {
+  expireToast,
+  runToastAction,
+  useToastStore,
+  type Toast,
+} from '@tuckleaf/state/toast-store';
 import { RADIUS, SPACING } from '@tuckleaf/theme';
 import { X } from 'lucide-react-native';
 import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { expireToast, runToastAction, useToastStore, type Toast } from '../state/toast-store';
 import { useSystemState } from '../state/useSystemState';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';

@@ -2,13 +2,17 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ColorTheme } from '@tuckleaf/theme';
 
+import { AccountScreen } from '../screens/AccountScreen';
 import { ChangesScreen } from '../screens/ChangesScreen';
 import { ChapterDiffScreen } from '../screens/ChapterDiffScreen';
 import { ImportResultsScreen } from '../screens/ImportResultsScreen';
 import { LicencesScreen } from '../screens/LicencesScreen';
 import { PersonalTagsScreen } from '../screens/PersonalTagsScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
+import { SignInScreen } from '../screens/SignInScreen';
 import { StoryDetailsScreen } from '../screens/StoryDetailsScreen';
+import { TextSearchScreen } from '../screens/TextSearchScreen';
+import { UpgradeScreen } from '../screens/UpgradeScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
@@ -47,6 +51,10 @@ export function AppNavigator() {
         <Stack.Screen name="Changes" component={ChangesScreen} />
         <Stack.Screen name="ChapterDiff" component={ChapterDiffScreen} />
         <Stack.Screen name="PersonalTags" component={PersonalTagsScreen} />
+        <Stack.Screen name="TextSearch" component={TextSearchScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { NotebookScreen } from '../screens/NotebookScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { StatsScreen } from '../screens/StatsScreen';
 import { renderInErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
@@ -16,6 +18,8 @@ export function MainTabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Notebook" component={NotebookScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

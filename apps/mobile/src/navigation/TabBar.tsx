@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { SPACING } from '@tuckleaf/theme';
-import { Library, Settings, type LucideIcon } from 'lucide-react-native';
+import { ChartColumn, Library, NotebookPen, Settings, type LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
@@ -11,7 +11,12 @@ import { FONTS } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import type { TabParams } from './types';
 
-const TAB_ICONS: Record<keyof TabParams, LucideIcon> = { Library, Settings };
+const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
+  Library,
+  Notebook: NotebookPen,
+  Stats: ChartColumn,
+  Settings,
+};
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { palette } = useTheme();

@@ -11,6 +11,8 @@ export type ReaderTarget =
 
 export type TabParams = {
   Library: undefined;
+  Notebook: undefined;
+  Stats: undefined;
   Settings: undefined;
 };
 
@@ -24,6 +26,10 @@ export type StackParams = {
   /** With `versionId`, an earlier version is shown read-only. */
   Reader: { storyId: string; target?: ReaderTarget; versionId?: string };
   PersonalTags: undefined;
+  TextSearch: { text: string };
+  Account: undefined;
+  SignIn: undefined;
+  Upgrade: undefined;
   Licences: undefined;
 };
 

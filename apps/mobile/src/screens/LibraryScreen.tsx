@@ -1,4 +1,5 @@
 import { EMPTY_QUERY } from '@tuckleaf/domain/filters';
+import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
 import { View } from 'react-native';
 
 import { QueryFallback } from '../components/QueryFallback';
@@ -11,7 +12,6 @@ import { LibraryList } from '../features/library/LibraryList';
 import { SelectionActions } from '../features/library/selection/SelectionActions';
 import { useSelection } from '../features/library/selection/useSelection';
 import { useLibraryQuery } from '../features/library/useLibraryQuery';
-import { useStoryCount } from '../features/library/useLiveQuery';
 import { useSearchIndexing } from '../features/library/useSearchIndexing';
 import { layout } from '../theme/layout';
 

@@ -1,8 +1,9 @@
+import { usePersonalTags } from '@tuckleaf/state/library/usePersonalTags';
+
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { PersonalTagList } from '../features/personal-tags/PersonalTagList';
-import { usePersonalTags } from '../features/personal-tags/usePersonalTags';
 
 export function PersonalTagsScreen() {
   const query = usePersonalTags();

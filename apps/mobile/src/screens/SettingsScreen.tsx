@@ -1,5 +1,7 @@
 import { Screen, ScrollContent } from '../components/Screen';
 import { TabHeader } from '../components/ScreenHeader';
+import { AccountSection } from '../features/account/AccountSection';
+import { BackupSection } from '../features/backup/BackupSection';
 import { WatchedDirectorySection } from '../features/import/WatchedDirectorySection';
 import { AboutSection } from '../features/settings/AboutSection';
 import { AppearanceSection } from '../features/settings/AppearanceSection';
@@ -10,7 +12,9 @@ export function SettingsScreen() {
     <Screen hasTabBar>
       <ScrollContent>
         <TabHeader title="Settings" />
+        <AccountSection />
         <WatchedDirectorySection />
+        <BackupSection />
         <OrganiseSection />
         <AppearanceSection />
         <AboutSection />

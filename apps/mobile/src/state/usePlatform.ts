@@ -1,7 +1,7 @@
+import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
 
 import type { AppPlatform } from '../platform/app-platform';
-import { useRequiredContext } from './useRequiredContext';
 
 export const PlatformProvider = createContext<AppPlatform | null>(null);
 

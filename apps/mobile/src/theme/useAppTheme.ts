@@ -1,9 +1,8 @@
+import { definePreference } from '@tuckleaf/state/preference-store';
+import { usePreference } from '@tuckleaf/state/usePreference';
 import { DARK_THEME, LIGHT_THEME, type ColorTheme } from '@tuckleaf/theme';
 import { useColorScheme } from 'react-native';
 import { z } from 'zod';
-
-import { definePreference } from '../state/preference-store';
-import { usePreference } from '../state/usePreference';
 
 export const APPEARANCE_PREFERENCE = definePreference(
   'appearance',

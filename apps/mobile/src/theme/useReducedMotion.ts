@@ -1,7 +1,7 @@
+import { definePreference } from '@tuckleaf/state/preference-store';
+import { usePreference } from '@tuckleaf/state/usePreference';
 import { z } from 'zod';
 
-import { definePreference } from '../state/preference-store';
-import { usePreference } from '../state/usePreference';
 import { useSystemState } from '../state/useSystemState';
 
 export const REDUCE_MOTION_PREFERENCE = definePreference(

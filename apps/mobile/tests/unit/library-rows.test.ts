@@ -1,4 +1,4 @@
-import { buildGroupRows, buildStoryRows } from '../../src/features/library/library-rows';
+import { buildGroupRows, buildStoryRows } from '@tuckleaf/state/library/library-rows';
 
 const createPage = (ids, nextCursor = null) => ({ stories: ids.map((id) => ({ id })), nextCursor });
 

@@ -1,6 +1,5 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-
-import { invalidateOnChanges } from '../../src/state/query-invalidation';
+import { invalidateOnChanges } from '@tuckleaf/state/query-invalidation';
 
 const FETCH_DURATION_MS = 300;
 

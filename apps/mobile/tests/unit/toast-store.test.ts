@@ -4,7 +4,7 @@ import {
   runToastAction,
   showToast,
   useToastStore,
-} from '../../src/state/toast-store';
+} from '@tuckleaf/state/toast-store';
 
 function showUndoToast() {
   const onPress = jest.fn();

@@ -1,5 +1,7 @@
 import { unlinkAccount } from '@tuckleaf/core/sync';
 import { formatCount } from '@tuckleaf/domain/format';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { LogOut, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
 
@@ -7,8 +9,6 @@ import { RowCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { useAccount, type Connection } from './useAccount';
 import { useSyncCounts } from './useSyncCounts';
 

@@ -6,11 +6,11 @@ import {
   toSectionPosition,
   type SectionPosition,
 } from '@tuckleaf/domain/reading';
+import { useCore } from '@tuckleaf/state/useCore';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { MonitorSmartphone } from 'lucide-react-native';
 import { useEffect, useState } from 'react';
 
-import { useCore } from '../../state/useCore';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { ReaderNotice } from '../reader/bars/ReaderNotice';
 import { useReader, useReaderState } from '../reader/state/useReader';
 import { useAccount } from './useAccount';

@@ -1,12 +1,12 @@
 import type { StoryMetadata } from '@tuckleaf/domain';
 import { buildWorkUrl } from '@tuckleaf/domain/archive';
 import { formatCount, formatNumber } from '@tuckleaf/domain/format';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { ArrowUpRight, Sparkles } from 'lucide-react-native';
 
 import { RowCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { usePlatform } from '../../state/usePlatform';
 
 interface MoreChaptersNoticeProps {

@@ -4,11 +4,11 @@ import { createSyncEngine, findSyncAccount } from '@tuckleaf/core/sync';
 import { anchorRecords } from '@tuckleaf/core/versions';
 import { FREE_LIMIT_MESSAGE } from '@tuckleaf/domain/account';
 import { useSyncScheduler } from '@tuckleaf/state/sync/useSyncScheduler';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useCore } from '@tuckleaf/state/useCore';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { useMemo, type ReactNode } from 'react';
 
-import { showToast } from '../../state/toast-store';
-import { useCore } from '../../state/useCore';
-import { useLocalQuery } from '../../state/useLocalQuery';
 import { usePlatform } from '../../state/usePlatform';
 import { useSystemState } from '../../state/useSystemState';
 import { useEntitlement } from './upgrade/usePurchase';

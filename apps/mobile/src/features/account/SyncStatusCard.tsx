@@ -6,6 +6,7 @@ import {
   getDisplayedStatus,
   SYNC_STATUS_LABELS,
 } from '@tuckleaf/state/sync/sync-text';
+import { useCore } from '@tuckleaf/state/useCore';
 import { Check, Clock, CloudOff, RefreshCw, TriangleAlert } from 'lucide-react-native';
 import { View } from 'react-native';
 
@@ -14,7 +15,6 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useCore } from '../../state/useCore';
 import { layout } from '../../theme/layout';
 import { HeadlineFigure } from './HeadlineFigure';
 import { useAccount } from './useAccount';

@@ -1,9 +1,8 @@
 import type { ApiClient } from '@tuckleaf/api-client';
 import type { SyncAccount, SyncEngine } from '@tuckleaf/core/sync';
 import type { SyncStatus } from '@tuckleaf/state/sync/useSyncScheduler';
+import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
-
-import { useRequiredContext } from '../../state/useRequiredContext';
 
 export interface Connection {
   serverUrl: string;

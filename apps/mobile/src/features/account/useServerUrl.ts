@@ -1,10 +1,10 @@
 import { createServerUrlSchema } from '@tuckleaf/domain/account';
+import { definePreference } from '@tuckleaf/state/preference-store';
+import { usePreference } from '@tuckleaf/state/usePreference';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
-import { definePreference } from '../../state/preference-store';
 import { usePlatform } from '../../state/usePlatform';
-import { usePreference } from '../../state/usePreference';
 
 const CUSTOM_SERVER_URL = definePreference('serverUrl', z.string().nullable(), null);
 

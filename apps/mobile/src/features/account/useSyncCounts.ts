@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getSyncCounts, type SyncCounts } from '@tuckleaf/core/sync';
-
-import { useLocalQuery } from '../../state/useLocalQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 export function useSyncCounts(): SyncCounts | undefined {
   return useLocalQuery({

@@ -1,12 +1,12 @@
 import type { VersionReference } from '@tuckleaf/core/content';
 import { getNoteTarget } from '@tuckleaf/domain/reading';
+import type { NoteDraft } from '@tuckleaf/state/annotations/useNoteDrafts';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { HighlightSheet } from './HighlightSheet';
 import { NoteEditorSheet } from './NoteEditorSheet';
 import { AnnotationEditorContext, type AnnotationEditor } from './useAnnotationEditor';
 import { useAnnotations } from './useAnnotations';
-import type { NoteDraft } from './useNoteDrafts';
 
 interface AnnotationEditorProviderProps {
   version: VersionReference;

@@ -1,4 +1,5 @@
 import type { TextRange } from '@tuckleaf/domain';
+import { describeNoteTarget } from '@tuckleaf/state/annotations/annotation-text';
 import { SPACING } from '@tuckleaf/theme';
 import { Plus } from 'lucide-react-native';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { AnnotationRow } from './annotation-rows';
-import { describeNoteTarget } from './annotation-text';
 import { DraftCard } from './DraftCard';
 import { HighlightCard } from './HighlightCard';
 import { NoteCard } from './NoteCard';

@@ -1,4 +1,5 @@
 import { HIGHLIGHT_COLORS, type HighlightColor } from '@tuckleaf/domain';
+import { COLOR_LABELS } from '@tuckleaf/state/annotations/annotation-text';
 import { HIGHLIGHT_UNDERLINES, RADIUS, SPACING } from '@tuckleaf/theme';
 import { CaseSensitive, Check } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../theme/useTheme';
-import { COLOR_LABELS } from './annotation-text';
 import { HighlightUnderline } from './HighlightUnderline';
 
 interface ColorSwatchesProps {

@@ -1,11 +1,11 @@
+import { describeNoteTarget, getExcerpt } from '@tuckleaf/state/annotations/annotation-text';
+import type { NoteDraft } from '@tuckleaf/state/annotations/useNoteDrafts';
 import { PencilLine } from 'lucide-react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { describeNoteTarget, getExcerpt } from './annotation-text';
 import { AnnotationCard } from './AnnotationCard';
 import { useAnnotationEditor } from './useAnnotationEditor';
-import type { NoteDraft } from './useNoteDrafts';
 
 export function DraftCard({ draft }: { draft: NoteDraft }) {
   const { resumeDraft } = useAnnotationEditor();

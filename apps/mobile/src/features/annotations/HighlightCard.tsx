@@ -1,9 +1,9 @@
 import type { AnnotatedHighlight } from '@tuckleaf/domain/reading';
+import { COLOR_LABELS, getExcerpt } from '@tuckleaf/state/annotations/annotation-text';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { layout } from '../../theme/layout';
-import { COLOR_LABELS, getExcerpt } from './annotation-text';
 import { AnnotationCard } from './AnnotationCard';
 import { HighlightQuote } from './HighlightQuote';
 import { HighlightUnderline } from './HighlightUnderline';

@@ -1,12 +1,12 @@
 import { recolorHighlight } from '@tuckleaf/core/annotations';
 import type { HighlightColor } from '@tuckleaf/domain';
 import type { AnnotatedHighlight, Annotations } from '@tuckleaf/domain/reading';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Copy, NotebookPen, Trash2 } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { Sheet, type SheetProps } from '../../components/Sheet';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { ColorSwatches } from './ColorSwatches';
 import { HighlightQuote } from './HighlightQuote';
 import { NoteCard } from './NoteCard';

@@ -1,9 +1,9 @@
 import type { Note } from '@tuckleaf/domain';
+import { getExcerpt } from '@tuckleaf/state/annotations/annotation-text';
 import { GitCompareArrows } from 'lucide-react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { getExcerpt } from './annotation-text';
 
 const CONFLICT_LABEL = 'Conflict copy';
 

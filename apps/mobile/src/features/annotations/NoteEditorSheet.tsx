@@ -1,6 +1,9 @@
 import { MAX_NOTE_LENGTH } from '@tuckleaf/domain';
 import { formatNumber } from '@tuckleaf/domain/format';
 import { countNoteCharacters, type Annotations } from '@tuckleaf/domain/reading';
+import { describeNoteTarget, getExcerpt } from '@tuckleaf/state/annotations/annotation-text';
+import type { NoteDraft } from '@tuckleaf/state/annotations/useNoteDrafts';
+import { showToast } from '@tuckleaf/state/toast-store';
 import { Trash2 } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,11 +11,8 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { showToast } from '../../state/toast-store';
 import { layout } from '../../theme/layout';
-import { describeNoteTarget, getExcerpt } from './annotation-text';
 import { HighlightQuote } from './HighlightQuote';
-import type { NoteDraft } from './useNoteDrafts';
 import { useNoteForm } from './useNoteForm';
 
 interface NoteEditorSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'onClosed'> {

@@ -1,9 +1,8 @@
 import type { Note, TextRange } from '@tuckleaf/domain';
 import { formatNumber } from '@tuckleaf/domain/format';
 import type { AnnotatedHighlight, AnnotationGroups, NoteTarget } from '@tuckleaf/domain/reading';
-
-import { formatChapterNumber } from './annotation-text';
-import { getDraftKey, type NoteDraft } from './useNoteDrafts';
+import { formatChapterNumber } from '@tuckleaf/state/annotations/annotation-text';
+import { getDraftKey, type NoteDraft } from '@tuckleaf/state/annotations/useNoteDrafts';
 
 /** `range` is the passage that the row opens, or `null` if it has none on this device. */
 export type AnnotationRow = { key: string } & (

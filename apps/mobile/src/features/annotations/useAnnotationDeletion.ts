@@ -5,10 +5,9 @@ import {
 } from '@tuckleaf/core/annotations';
 import { findCurrentVersion } from '@tuckleaf/core/versions';
 import type { Annotations } from '@tuckleaf/domain/reading';
-
-import { showErrorToast } from '../../state/query-client';
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
+import { showErrorToast } from '@tuckleaf/state/query-client';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 type DeletionRequest = { highlightId: string } | { noteId: string };
 

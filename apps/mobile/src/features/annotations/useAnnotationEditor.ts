@@ -1,9 +1,8 @@
 import type { Note } from '@tuckleaf/domain';
 import type { NoteTarget } from '@tuckleaf/domain/reading';
+import type { NoteDraft } from '@tuckleaf/state/annotations/useNoteDrafts';
+import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
-
-import { useRequiredContext } from '../../state/useRequiredContext';
-import type { NoteDraft } from './useNoteDrafts';
 
 /** Opens the sheets that edit one story's annotations. */
 export interface AnnotationEditor {

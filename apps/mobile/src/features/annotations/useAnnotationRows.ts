@@ -1,10 +1,10 @@
 import type { VersionReference } from '@tuckleaf/core/content';
 import { groupAnnotations } from '@tuckleaf/domain/reading';
+import { useStoryDrafts } from '@tuckleaf/state/annotations/useNoteDrafts';
 import { useMemo } from 'react';
 
 import { buildAnnotationRows, type RowOptions } from './annotation-rows';
 import { useAnnotations } from './useAnnotations';
-import { useStoryDrafts } from './useNoteDrafts';
 
 /** `list` is undefined until `query` has loaded. */
 export function useAnnotationRows(

@@ -1,7 +1,6 @@
 import { listAnnotationsInVersion } from '@tuckleaf/core/annotations';
 import type { VersionReference } from '@tuckleaf/core/content';
-
-import { useLocalQuery } from '../../state/useLocalQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 /** Returns a story's highlights and notes, located in `version`. */
 export function useAnnotations(version: VersionReference) {

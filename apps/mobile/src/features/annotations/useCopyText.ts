@@ -1,4 +1,5 @@
-import { showToast } from '../../state/toast-store';
+import { showToast } from '@tuckleaf/state/toast-store';
+
 import { usePlatform } from '../../state/usePlatform';
 
 export function useCopyText(): (text: string) => void {

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { writeNoteFromVersion } from '@tuckleaf/core/annotations';
 import { noteBodySchema } from '@tuckleaf/domain/reading';
+import { useDraftStore, type NoteDraft } from '@tuckleaf/state/annotations/useNoteDrafts';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { useAnnotationDeletion } from './useAnnotationDeletion';
-import { useDraftStore, type NoteDraft } from './useNoteDrafts';
 
 const resolver = zodResolver(z.object({ body: noteBodySchema }));
 

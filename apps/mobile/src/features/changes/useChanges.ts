@@ -5,8 +5,7 @@ import {
   type ChapterPair,
   type VersionPair,
 } from '@tuckleaf/core/versions';
-
-import { useLocalQuery } from '../../state/useLocalQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 export function useVersionChanges(pair: VersionPair) {
   return useLocalQuery({

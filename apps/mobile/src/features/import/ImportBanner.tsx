@@ -7,12 +7,12 @@ import {
   type ImportCounts,
   type ImportProgress,
 } from '@tuckleaf/core/imports';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { CircleCheck, Download, FolderX, TriangleAlert } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useLocalMutation } from '../../state/useLocalMutation';
-import { useLocalQuery } from '../../state/useLocalQuery';
 import { layout } from '../../theme/layout';
 import { Banner } from './Banner';
 import { describeCounts, describeProgress } from './import-text';

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { retryImports, type ImportJob } from '@tuckleaf/core/imports';
 import { formatCount, formatDate } from '@tuckleaf/domain/format';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { SPACING } from '@tuckleaf/theme';
 import { RotateCw } from 'lucide-react-native';
 import { useState } from 'react';
@@ -8,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Section';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { layout } from '../../theme/layout';
 import { RestoreVersionSheet } from '../versions/RestoreVersionSheet';
 import { ImportJobRow } from './ImportJobRow';

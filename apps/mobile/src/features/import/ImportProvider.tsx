@@ -1,7 +1,7 @@
 import { createImportRunner, type ImportErrorCode } from '@tuckleaf/core/imports';
+import { useCore } from '@tuckleaf/state/useCore';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import { useCore } from '../../state/useCore';
 import { usePlatform } from '../../state/usePlatform';
 import { ImportQueueContext } from './useImportQueue';
 import { useIncomingFiles } from './useIncomingFiles';

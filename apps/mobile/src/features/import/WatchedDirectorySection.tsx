@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { unwatchDirectory } from '@tuckleaf/core/watched-directory';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { FolderMinus, FolderOpen, FolderX, ListChecks } from 'lucide-react-native';
 
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { useDirectoryPicker, useWatchedDirectory } from './useWatchedDirectory';
 
 export function WatchedDirectorySection() {

@@ -1,6 +1,6 @@
 import { enqueueImports } from '@tuckleaf/core/imports';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { usePlatform } from '../../state/usePlatform';
 
 /** Opens the system's file dialog, and queues the chosen files. */

@@ -1,7 +1,6 @@
 import type { ImportErrorCode } from '@tuckleaf/core/imports';
+import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
-
-import { useRequiredContext } from '../../state/useRequiredContext';
 
 export interface ImportQueue {
   /** Why the queue is paused, or `null` if it is running or empty. */

@@ -5,9 +5,8 @@ import {
   listImportJobs,
   type ImportCategory,
 } from '@tuckleaf/core/imports';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { useState } from 'react';
-
-import { useLocalQuery } from '../../state/useLocalQuery';
 
 const PAGE_SIZE = 50;
 

@@ -1,9 +1,9 @@
 import type { ExternalFile } from '@tuckleaf/core';
 import { importFiles } from '@tuckleaf/core/imports';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { useEffect } from 'react';
 
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { usePlatform } from '../../state/usePlatform';
 import { describeIncomingFile } from './import-text';
 

@@ -3,10 +3,10 @@ import {
   scanWatchedDirectory,
   watchDirectory,
 } from '@tuckleaf/core/watched-directory';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
-import { useLocalQuery } from '../../state/useLocalQuery';
 import { usePlatform } from '../../state/usePlatform';
 
 export function useWatchedDirectory() {

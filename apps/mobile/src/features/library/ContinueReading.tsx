@@ -1,6 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { findStoryToContinue } from '@tuckleaf/core/library';
 import { formatCount, formatPercent } from '@tuckleaf/domain/format';
+import { SUMMARY_TOPICS } from '@tuckleaf/state/library/useLiveQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { RADIUS, SPACING } from '@tuckleaf/theme';
 import { BookOpen } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
@@ -9,12 +11,10 @@ import { AppText } from '../../components/AppText';
 import { TouchableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
-import { useLocalQuery } from '../../state/useLocalQuery';
 import { useIsLargeText } from '../../state/useSystemState';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { StoryCover } from './cards/StoryCover';
-import { SUMMARY_TOPICS } from './useLiveQuery';
 
 export function ContinueReading() {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
+import type { LibraryRow } from '@tuckleaf/state/library/library-rows';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../theme/layout';
-import type { LibraryRow } from './library-rows';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { LibraryRowView } from './LibraryRowView';

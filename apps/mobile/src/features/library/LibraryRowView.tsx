@@ -1,5 +1,7 @@
 import { STORY_PAGE_SIZE, type StorySummary } from '@tuckleaf/core/library';
 import { getGroupLabel, type GroupKey } from '@tuckleaf/domain/filters';
+import type { LibraryRow } from '@tuckleaf/state/library/library-rows';
+import { INITIAL_STORY_LIMIT } from '@tuckleaf/state/library/useStoryGroups';
 import { SPACING } from '@tuckleaf/theme';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,9 +10,7 @@ import type { StoryControlProps } from './cards/story-control';
 import { StoryCard } from './cards/StoryCard';
 import { StoryTile } from './cards/StoryTile';
 import { GroupHeader } from './GroupHeader';
-import type { LibraryRow } from './library-rows';
 import { TILE_GAP } from './useGridLayout';
-import { INITIAL_STORY_LIMIT } from './useStoryGroups';
 
 interface LibraryRowViewProps extends Pick<StoryControlProps, 'onOpen' | 'onToggle'> {
   row: LibraryRow;

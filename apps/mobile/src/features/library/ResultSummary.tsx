@@ -5,6 +5,8 @@ import {
   type StoryQuery,
 } from '@tuckleaf/domain/filters';
 import { formatStoryCount } from '@tuckleaf/domain/format';
+import { useDebouncedText } from '@tuckleaf/state/library/useDebouncedText';
+import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
 import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,9 +16,7 @@ import { layout } from '../../theme/layout';
 import { SaveFilterSheet } from './filter/SaveFilterSheet';
 import { useSavedFilters } from './filter/useSavedFilters';
 import { TextButton } from './TextButton';
-import { useDebouncedText } from './useDebouncedText';
 import { useLibraryView } from './useLibraryView';
-import { useStoryCount } from './useLiveQuery';
 
 /** A search takes this long only while it waits for thousands of new stories to be indexed. */
 const SLOW_SEARCH_MS = 400;

@@ -1,8 +1,8 @@
 import type { StoryQuery } from '@tuckleaf/domain/filters';
+import { useDebouncedText } from '@tuckleaf/state/library/useDebouncedText';
 import { useEffect, useMemo } from 'react';
 
 import { setSearchText, useSearchStore } from './search-store';
-import { useDebouncedText } from './useDebouncedText';
 import { useLibraryView } from './useLibraryView';
 
 /** Returns the Library's filter and search text. The text lasts until the Library unmounts. */

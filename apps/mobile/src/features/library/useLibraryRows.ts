@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getStoryOrder, type LibraryView, type StoryQuery } from '@tuckleaf/domain/filters';
+import { buildGroupRows, buildStoryRows } from '@tuckleaf/state/library/library-rows';
+import { useStoryGroups } from '@tuckleaf/state/library/useStoryGroups';
+import { useStoryPages } from '@tuckleaf/state/library/useStoryPages';
 import { useMemo } from 'react';
-
-import { buildGroupRows, buildStoryRows } from './library-rows';
-import { useStoryGroups } from './useStoryGroups';
-import { useStoryPages } from './useStoryPages';
 
 /** Returns the list's rows, grouped or not. They refresh only while the Library is on screen. */
 export function useLibraryRows(query: StoryQuery, view: LibraryView, columnCount: number | null) {

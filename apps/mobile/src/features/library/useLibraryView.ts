@@ -1,7 +1,6 @@
 import { DEFAULT_LIBRARY_VIEW, libraryViewSchema } from '@tuckleaf/domain/filters';
-
-import { definePreference } from '../../state/preference-store';
-import { usePreference } from '../../state/usePreference';
+import { definePreference } from '@tuckleaf/state/preference-store';
+import { usePreference } from '@tuckleaf/state/usePreference';
 
 const LIBRARY_VIEW_PREFERENCE = definePreference(
   'libraryView',

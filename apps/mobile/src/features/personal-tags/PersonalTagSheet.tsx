@@ -2,6 +2,8 @@ import { addPersonalTag, removePersonalTag } from '@tuckleaf/core/personal-tags'
 import type { PersonalTag } from '@tuckleaf/domain';
 import { personalTagNameSchema, suggestPersonalTags } from '@tuckleaf/domain/filters';
 import { formatStoryCount } from '@tuckleaf/domain/format';
+import { usePersonalTags } from '@tuckleaf/state/library/usePersonalTags';
+import type { UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 import { Plus, X } from 'lucide-react-native';
 
 import { Button } from '../../components/Button';
@@ -9,8 +11,6 @@ import { Chip } from '../../components/Chip';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { ChipSection } from '../library/ChipSection';
 import { NameForm } from '../library/NameForm';
-import type { UndoableEdit } from '../library/useUndoableEdit';
-import { usePersonalTags } from './usePersonalTags';
 
 interface TagEditorProps extends Pick<SheetProps, 'onClose'> {
   storyIds: readonly string[];

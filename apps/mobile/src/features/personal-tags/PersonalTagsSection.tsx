@@ -1,13 +1,13 @@
+import { usePersonalTags } from '@tuckleaf/state/library/usePersonalTags';
+import type { UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Pencil, Plus } from 'lucide-react-native';
 import { useState } from 'react';
 
 import { Chip } from '../../components/Chip';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { ChipSection } from '../library/ChipSection';
 import { useShowInLibrary } from '../library/useShowInLibrary';
-import type { UndoableEdit } from '../library/useUndoableEdit';
 import { PersonalTagSheet } from './PersonalTagSheet';
-import { usePersonalTags } from './usePersonalTags';
 
 export function PersonalTagsSection({ storyId }: { storyId: string }) {
   const [isEditing, setIsEditing] = useState(false);

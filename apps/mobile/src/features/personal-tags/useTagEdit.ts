@@ -1,7 +1,7 @@
 import { isSameFilter, type StoryFilter } from '@tuckleaf/domain/filters';
+import { useUndoableEdit, type UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 
 import { useLibraryView } from '../library/useLibraryView';
-import { useUndoableEdit, type UndoableEdit } from '../library/useUndoableEdit';
 
 interface TagEdit extends UndoableEdit {
   /** Applies the same edit to the Library's current filter, which names tags. */

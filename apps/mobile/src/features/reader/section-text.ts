@@ -1,6 +1,5 @@
 import type { Section } from '@tuckleaf/domain';
-
-import { formatChapterNumber } from '../annotations/annotation-text';
+import { formatChapterNumber } from '@tuckleaf/state/annotations/annotation-text';
 
 /** Returns a name that fits in a button: a chapter's number, or the title of other matter. */
 export function getShortSectionName({ chapterIndex, kind, title }: Section): string {

@@ -1,7 +1,6 @@
 import { openStory } from '@tuckleaf/core/reading';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { useId } from 'react';
-
-import { useLocalQuery } from '../../state/useLocalQuery';
 
 /** Loads a story once for each mount. No commit refreshes it, so an open page never moves. */
 export function useOpenedStory(storyId: string, versionId: string | undefined) {

@@ -1,7 +1,8 @@
+import { usePreference } from '@tuckleaf/state/usePreference';
+
 import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { usePreference } from '../../state/usePreference';
 import { APPEARANCE_PREFERENCE } from '../../theme/useAppTheme';
 import { REDUCE_MOTION_PREFERENCE } from '../../theme/useReducedMotion';
 

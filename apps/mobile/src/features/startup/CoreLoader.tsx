@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { invalidateOnChanges } from '@tuckleaf/state/query-invalidation';
+import { CoreProvider } from '@tuckleaf/state/useCore';
 import { useEffect, type ReactNode } from 'react';
 
-import { invalidateOnChanges } from '../../state/query-invalidation';
-import { CoreProvider } from '../../state/useCore';
 import { usePlatform } from '../../state/usePlatform';
 import { openCore } from './open-core';
 import { StartupFailure } from './StartupFailure';

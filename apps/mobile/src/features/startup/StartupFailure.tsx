@@ -2,6 +2,7 @@ import { NewerSchemaError } from '@tuckleaf/core';
 
 import { ErrorState } from '../../components/ErrorState';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { RescueButton } from '../backup/RescueButton';
 
 export function StartupFailure({ error, onRetry }: { error: Error; onRetry: () => void }) {
   const message =
@@ -11,7 +12,9 @@ export function StartupFailure({ error, onRetry }: { error: Error; onRetry: () =
   return (
     <Screen>
       <ScrollContent>
-        <ErrorState title="Couldn't open your library" message={message} onRetry={onRetry} />
+        <ErrorState title="Couldn't open your library" message={message} onRetry={onRetry}>
+          <RescueButton />
+        </ErrorState>
       </ScrollContent>
     </Screen>
   );

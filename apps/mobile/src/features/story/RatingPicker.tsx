@@ -1,13 +1,13 @@
 import { setUserRating } from '@tuckleaf/core/library';
 import { MAX_USER_RATING, type Story } from '@tuckleaf/domain';
 import { formatCount } from '@tuckleaf/domain/format';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Star, StarOff } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { layout } from '../../theme/layout';
 import { TextButton } from '../library/TextButton';
 

@@ -1,9 +1,9 @@
 import { setStoryStatus } from '@tuckleaf/core/library';
 import { READING_STATUSES, type ReadingStatus, type Story } from '@tuckleaf/domain';
 import { STATUS_LABELS } from '@tuckleaf/domain/format';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 import { Chip } from '../../components/Chip';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { STATUS_APPEARANCES } from '../library/cards/StoryBadges';
 import { ChipSection } from '../library/ChipSection';
 

@@ -1,12 +1,12 @@
 import type { StoryMetadata } from '@tuckleaf/domain';
 import { buildWorkUrl } from '@tuckleaf/domain/archive';
 import { formatSeriesEntry } from '@tuckleaf/domain/format';
+import { showToast } from '@tuckleaf/state/toast-store';
 import { ArrowUpRight, Globe, Layers } from 'lucide-react-native';
 
 import { RowCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../state/toast-store';
 import { usePlatform } from '../../state/usePlatform';
 import { useShowInLibrary } from '../library/useShowInLibrary';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Story } from '@tuckleaf/domain';
 import { buildWorkUrl } from '@tuckleaf/domain/archive';
+import { showToast } from '@tuckleaf/state/toast-store';
 import { Ellipsis, Share2, Trash2 } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../state/toast-store';
 import { usePlatform } from '../../state/usePlatform';
 import { DeleteStoriesSheet } from '../versions/DeleteStoriesSheet';
 

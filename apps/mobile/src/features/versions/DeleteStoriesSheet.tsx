@@ -3,9 +3,9 @@ import type { RecordContext } from '@tuckleaf/core';
 import { countStoryRecords } from '@tuckleaf/core/deletion';
 import { listStoriesByIds } from '@tuckleaf/core/stories';
 import { formatStoryCount } from '@tuckleaf/domain/format';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useLocalQuery } from '../../state/useLocalQuery';
 import { describeDeletion } from './deletion-message';
 import { useDeleteStories } from './useDeleteStories';
 

@@ -1,12 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { findVersion, restoreVersion } from '@tuckleaf/core/versions';
 import { describeHighlightCounts } from '@tuckleaf/domain/changes';
+import { showErrorToast } from '@tuckleaf/state/query-client';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { showErrorToast } from '../../state/query-client';
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
-import { useLocalQuery } from '../../state/useLocalQuery';
 import { describeVersion, getVersionErrorMessage } from './version-labels';
 
 export const RESTORE_MUTATION_KEY = ['restoreVersion'];

@@ -1,12 +1,12 @@
 import { deleteVersion, exportVersion, type EpubVersion } from '@tuckleaf/core/versions';
+import { showErrorToast } from '@tuckleaf/state/query-client';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Download, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { showErrorToast } from '../../state/query-client';
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
 import { usePlatform } from '../../state/usePlatform';
 import { describeVersion, formatVersionTitle, getVersionErrorMessage } from './version-labels';
 

@@ -1,8 +1,7 @@
 import { deleteStories, purgeDeletedStories, undoStoryDeletion } from '@tuckleaf/core/deletion';
 import { formatStoryCount } from '@tuckleaf/domain/format';
-
-import { showToast } from '../../state/toast-store';
-import { useLocalMutation } from '../../state/useLocalMutation';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 /** Returns a function that deletes stories and offers Undo. The toast outlives the caller. */
 export function useDeleteStories(onDeleted?: () => void): (storyIds: readonly string[]) => void {

@@ -1,6 +1,5 @@
 import { listVersions } from '@tuckleaf/core/versions';
-
-import { useLocalQuery } from '../../state/useLocalQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 /** The versions of a story, the latest import first. */
 export function useVersions(storyId: string) {

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { DEFAULT_LIBRARY_VIEW, EMPTY_FILTER } from '@tuckleaf/domain/filters';
+import { useDebouncedText } from '@tuckleaf/state/library/useDebouncedText';
+import { useStoryPages } from '@tuckleaf/state/library/useStoryPages';
 import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +12,6 @@ import { QueryFallback } from '../../../components/QueryFallback';
 import { SearchField } from '../../../components/SearchField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { layout } from '../../../theme/layout';
-import { useDebouncedText } from '../../library/useDebouncedText';
-import { useStoryPages } from '../../library/useStoryPages';
 import { useInclusion } from './useInclusion';
 
 /** Every story with its "Include in sync" switch, the most recently read first. */

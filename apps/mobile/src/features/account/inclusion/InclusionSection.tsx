@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { setIncludesNewImports, type SyncAccount } from '@tuckleaf/core/sync';
 import { formatSyncedCount } from '@tuckleaf/state/sync/sync-text';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { FilePlus, ListChecks } from 'lucide-react-native';
 import { useState } from 'react';
 
@@ -9,7 +10,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useLocalMutation } from '../../../state/useLocalMutation';
 import { useSyncCounts } from '../useSyncCounts';
 import { InclusionList } from './InclusionList';
 

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { excludeStories, includeStories } from '@tuckleaf/core/sync';
 import { FREE_LIMIT_MESSAGE } from '@tuckleaf/domain/account';
 import { formatNumber } from '@tuckleaf/domain/format';
-
-import { showToast } from '../../../state/toast-store';
-import { useLocalMutation } from '../../../state/useLocalMutation';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 interface InclusionEdit {
   storyIds: readonly string[];

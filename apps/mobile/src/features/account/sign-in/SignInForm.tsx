@@ -7,13 +7,13 @@ import {
   emailSchema,
   NOT_ARCHIVE_LOGIN_MESSAGE,
 } from '@tuckleaf/domain/account';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { ShieldCheck } from 'lucide-react-native';
 import { useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
-import { useLocalMutation } from '../../../state/useLocalMutation';
 import { FactCard } from '../FactCard';
 import { useAccount, type Connection } from '../useAccount';
 import { FieldForm } from './FieldForm';

@@ -1,5 +1,6 @@
 import { answerSyncOffer, countIncludableStories, type SyncAccount } from '@tuckleaf/core/sync';
 import { formatStoryCount } from '@tuckleaf/domain/format';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { Skeleton } from '../../../components/Skeleton';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useLocalMutation } from '../../../state/useLocalMutation';
 import { layout } from '../../../theme/layout';
 import { useSyncCounts } from '../useSyncCounts';
 

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { Receipt } from '@tuckleaf/api-client';
 import type { RecordContext } from '@tuckleaf/core';
 import { saveAccountDetails } from '@tuckleaf/core/sync';
+import { useCore } from '@tuckleaf/state/useCore';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
-import { useCore } from '../../../state/useCore';
-import { useLocalMutation } from '../../../state/useLocalMutation';
 import { usePlatform } from '../../../state/usePlatform';
 import { useSystemState } from '../../../state/useSystemState';
 import { useAccount, type SignedInState } from '../useAccount';

@@ -1,9 +1,9 @@
 import type { StorySummary } from '@tuckleaf/core/library';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { COVER_LEAF_COLOR, COVER_TEXT_COLOR, getCoverColor, RADIUS } from '@tuckleaf/theme';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { useLocalQuery } from '../../../state/useLocalQuery';
 import { useIsLargeText } from '../../../state/useSystemState';
 import { FONTS } from '../../../theme/typography';
 

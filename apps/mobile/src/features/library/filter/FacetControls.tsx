@@ -1,4 +1,5 @@
 import { FILTER_MODE_LABELS, FILTER_MODES } from '@tuckleaf/domain/filters';
+import type { FacetOptions } from '@tuckleaf/state/library/useFacetOptions';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -7,7 +8,6 @@ import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Skeleton } from '../../../components/Skeleton';
 import { layout } from '../../../theme/layout';
-import type { FacetOptions } from './useFacetOptions';
 import type { FilterDraft } from './useFilterDraft';
 
 const MODE_OPTIONS = FILTER_MODES.map((value) => ({ value, label: FILTER_MODE_LABELS[value] }));

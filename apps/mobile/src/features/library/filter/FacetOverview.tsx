@@ -7,6 +7,8 @@ import {
   type Facet,
 } from '@tuckleaf/domain/filters';
 import { formatNumber } from '@tuckleaf/domain/format';
+import { useFacetOptions } from '@tuckleaf/state/library/useFacetOptions';
+import { useLiveQuery } from '@tuckleaf/state/library/useLiveQuery';
 import { SPACING } from '@tuckleaf/theme';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,12 +17,10 @@ import { Chip } from '../../../components/Chip';
 import { layout } from '../../../theme/layout';
 import { ChipSection } from '../ChipSection';
 import { useIsCompactHeight } from '../useIsCompactHeight';
-import { useLiveQuery } from '../useLiveQuery';
 import { getChipState } from './chip-state';
 import { FacetControls, FacetStatus } from './FacetControls';
 import type { FacetListing } from './FacetValueList';
 import { DateLimits, WordLimits } from './LimitFields';
-import { useFacetOptions } from './useFacetOptions';
 import type { FilterDraft } from './useFilterDraft';
 
 interface FacetOverviewProps {

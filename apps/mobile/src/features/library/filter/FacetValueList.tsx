@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { FACET_LABELS, type Facet } from '@tuckleaf/domain/filters';
+import { useFacetOptions } from '@tuckleaf/state/library/useFacetOptions';
 import { SPACING } from '@tuckleaf/theme';
 import { ChevronLeft } from 'lucide-react-native';
 import { useState } from 'react';
@@ -11,7 +12,6 @@ import { layout } from '../../../theme/layout';
 import { useIsCompactHeight } from '../useIsCompactHeight';
 import { FacetControls, FacetStatus } from './FacetControls';
 import { FacetOptionRow } from './FacetOptionRow';
-import { useFacetOptions } from './useFacetOptions';
 import type { FilterDraft } from './useFilterDraft';
 
 const INITIAL_VALUE_COUNT = 50;

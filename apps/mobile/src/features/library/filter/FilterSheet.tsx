@@ -1,17 +1,17 @@
 import { applyFilter } from '@tuckleaf/domain/filters';
 import { formatNumber, formatStoryCount } from '@tuckleaf/domain/format';
+import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
+import { showToast } from '@tuckleaf/state/toast-store';
 import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { showToast } from '../../../state/toast-store';
 import { useIsLargeText } from '../../../state/useSystemState';
 import { layout } from '../../../theme/layout';
 import { useTheme } from '../../../theme/useTheme';
 import { useLibraryView } from '../useLibraryView';
-import { useStoryCount } from '../useLiveQuery';
 import { FacetOverview } from './FacetOverview';
 import { FacetValueList, type FacetListing } from './FacetValueList';
 import { useFilterDraft } from './useFilterDraft';

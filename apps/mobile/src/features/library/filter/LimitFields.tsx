@@ -1,4 +1,6 @@
 import { listDatePresets, type LimitName } from '@tuckleaf/domain/filters';
+import { useDebouncedText } from '@tuckleaf/state/library/useDebouncedText';
+import { useCore } from '@tuckleaf/state/useCore';
 import { SPACING } from '@tuckleaf/theme';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,10 +9,8 @@ import { Chip } from '../../../components/Chip';
 import { InlineError } from '../../../components/InlineError';
 import { Section } from '../../../components/Section';
 import { TextField } from '../../../components/TextField';
-import { useCore } from '../../../state/useCore';
 import { useIsLargeText } from '../../../state/useSystemState';
 import { layout } from '../../../theme/layout';
-import { useDebouncedText } from '../useDebouncedText';
 import type { FilterDraft } from './useFilterDraft';
 
 /** Half-typed text such as `50,0` is invalid, so a message waits for typing to pause. */

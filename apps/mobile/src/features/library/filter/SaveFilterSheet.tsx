@@ -5,12 +5,12 @@ import {
   findByName,
   type StoryFilter,
 } from '@tuckleaf/domain/filters';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { showToast } from '../../../state/toast-store';
-import { useLocalMutation } from '../../../state/useLocalMutation';
 import { NameForm } from '../NameForm';
 import { useSavedFilters } from './useSavedFilters';
 

@@ -1,5 +1,6 @@
 import { deleteSavedFilter } from '@tuckleaf/core/saved-filters';
 import { applyFilter, describeFilter, type SavedFilter } from '@tuckleaf/domain/filters';
+import { useUndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 import { Trash2 } from 'lucide-react-native';
 import { View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { layout } from '../../../theme/layout';
 import { useLibraryView } from '../useLibraryView';
-import { useUndoableEdit } from '../useUndoableEdit';
 import { useSavedFilters } from './useSavedFilters';
 
 export function SavedFiltersSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>) {

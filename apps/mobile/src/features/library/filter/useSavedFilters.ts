@@ -1,7 +1,6 @@
 import { listSavedFilters } from '@tuckleaf/core/saved-filters';
 import type { SavedFilter } from '@tuckleaf/domain/filters';
-
-import { useLocalQuery } from '../../../state/useLocalQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 export function useSavedFilters(): SavedFilter[] {
   const { data: savedFilters = [] } = useLocalQuery({

@@ -2,6 +2,8 @@ import { setStoryStatus } from '@tuckleaf/core/library';
 import { READING_STATUSES } from '@tuckleaf/domain';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
 import { formatStoryCount, STATUS_LABELS } from '@tuckleaf/domain/format';
+import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
+import { useUndoableEdit, type UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 import { BookOpen, RefreshCw, Tag, Trash2 } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 
@@ -11,8 +13,6 @@ import { useAccount } from '../../account/useAccount';
 import { PersonalTagSheet } from '../../personal-tags/PersonalTagSheet';
 import { DeleteStoriesSheet } from '../../versions/DeleteStoriesSheet';
 import { STATUS_APPEARANCES } from '../cards/StoryBadges';
-import { useStoryCount } from '../useLiveQuery';
-import { useUndoableEdit, type UndoableEdit } from '../useUndoableEdit';
 import { SelectionBar, type SelectionAction } from './SelectionBar';
 import type { Selection } from './useSelection';
 

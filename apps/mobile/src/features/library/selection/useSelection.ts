@@ -1,10 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { listStoryIds } from '@tuckleaf/core/library';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
+import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-
-import { useLocalMutation } from '../../../state/useLocalMutation';
 
 export interface Selection {
   /** `null` outside selection mode. */

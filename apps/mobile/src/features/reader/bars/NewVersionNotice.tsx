@@ -1,9 +1,9 @@
 import { findCurrentVersion } from '@tuckleaf/core/versions';
 import { describeChange } from '@tuckleaf/domain/changes';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { Sparkles } from 'lucide-react-native';
 import { useState } from 'react';
 
-import { useLocalQuery } from '../../../state/useLocalQuery';
 import { useReader } from '../state/useReader';
 import { ReaderNotice } from './ReaderNotice';
 

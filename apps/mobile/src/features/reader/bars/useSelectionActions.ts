@@ -1,9 +1,9 @@
 import { createHighlight, listHighlightNotes, QuoteTooLongError } from '@tuckleaf/core/annotations';
 import { MAX_QUOTE_LENGTH, type HighlightColor, type TextRange } from '@tuckleaf/domain';
 import { formatNumber } from '@tuckleaf/domain/format';
+import { showErrorToast } from '@tuckleaf/state/query-client';
+import { useCore } from '@tuckleaf/state/useCore';
 
-import { showErrorToast } from '../../../state/query-client';
-import { useCore } from '../../../state/useCore';
 import { useAnnotationEditor } from '../../annotations/useAnnotationEditor';
 import { useReader } from '../state/useReader';
 

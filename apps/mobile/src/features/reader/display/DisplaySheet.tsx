@@ -1,4 +1,5 @@
 import type { ReaderFont } from '@tuckleaf/reader';
+import { usePreference } from '@tuckleaf/state/usePreference';
 import { READER_THEME_NAMES, READER_THEMES } from '@tuckleaf/theme';
 import { Platform, View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { usePreference } from '../../../state/usePreference';
 import { useSystemState } from '../../../state/useSystemState';
 import { FONTS } from '../../../theme/typography';
 import { useReaderSheet } from '../sheets/useReaderSheet';

@@ -3,9 +3,9 @@ import {
   displaySettingsSchema,
   type DisplaySettings,
 } from '@tuckleaf/reader';
+import { definePreference } from '@tuckleaf/state/preference-store';
+import { usePreference } from '@tuckleaf/state/usePreference';
 
-import { definePreference } from '../../../state/preference-store';
-import { usePreference } from '../../../state/usePreference';
 import { useAppTheme } from '../../../theme/useAppTheme';
 
 const DISPLAY_PREFERENCE = definePreference(

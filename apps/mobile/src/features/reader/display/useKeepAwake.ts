@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { definePreference } from '@tuckleaf/state/preference-store';
+import { usePreference } from '@tuckleaf/state/usePreference';
 import { useCallback } from 'react';
 import { z } from 'zod';
 
-import { definePreference } from '../../../state/preference-store';
 import { usePlatform } from '../../../state/usePlatform';
-import { usePreference } from '../../../state/usePreference';
 
 export const KEEP_AWAKE_PREFERENCE = definePreference('readerKeepAwake', z.boolean(), false);
 

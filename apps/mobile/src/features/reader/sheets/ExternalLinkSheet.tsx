@@ -1,7 +1,8 @@
+import { showToast } from '@tuckleaf/state/toast-store';
+
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { showToast } from '../../../state/toast-store';
 import { usePlatform } from '../../../state/usePlatform';
 import { useReaderSheet } from './useReaderSheet';
 

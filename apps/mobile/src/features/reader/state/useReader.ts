@@ -1,7 +1,7 @@
+import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import { useRequiredContext } from '../../../state/useRequiredContext';
 import type { ReaderController } from './reader-controller';
 import type { ReaderState } from './reader-state';
 

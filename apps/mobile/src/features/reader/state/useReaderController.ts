@@ -7,12 +7,12 @@ import {
   type StatusChange,
 } from '@tuckleaf/core/reading';
 import { STATUS_LABELS } from '@tuckleaf/domain/format';
+import { showErrorToast } from '@tuckleaf/state/query-client';
+import { showToast } from '@tuckleaf/state/toast-store';
+import { useCore } from '@tuckleaf/state/useCore';
 import { useCallback, useState } from 'react';
 
 import type { ReaderTarget } from '../../../navigation/types';
-import { showErrorToast } from '../../../state/query-client';
-import { showToast } from '../../../state/toast-store';
-import { useCore } from '../../../state/useCore';
 import { usePlatform } from '../../../state/usePlatform';
 import { createReaderController, type ReaderController } from './reader-controller';
 

@@ -1,1 +1,0 @@
-export * from '@tuckleaf/state/library/useStoryGroups';

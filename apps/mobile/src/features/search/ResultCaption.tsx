@@ -1,0 +1,16 @@
+import { AppText } from '../../components/AppText';
+import { useAnnouncement } from '../../components/useAnnouncement';
+
+/** A count of results. The screen reader speaks it once it `isFinal`. */
+export function ResultCaption({ text, isFinal }: { text: string; isFinal: boolean }) {
+  return (
+    <AppText variant="caption" tone="textMuted">
+      {isFinal ? <AnnouncedText text={text} /> : text}
+    </AppText>
+  );
+}
+
+function AnnouncedText({ text }: { text: string }) {
+  useAnnouncement(text);
+  return text;
+}

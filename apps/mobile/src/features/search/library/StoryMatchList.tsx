@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { StoryMatch, TextHit } from '@tuckleaf/core/text-search';
+import { formatStoryCount } from '@tuckleaf/domain/format';
+import { SPACING } from '@tuckleaf/theme';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '../../../components/ErrorState';
+import { layout } from '../../../theme/layout';
+import { ActiveFilters } from '../../library/filter/ActiveFilters';
+import { useLibraryView } from '../../library/useLibraryView';
+import { ResultCaption } from '../ResultCaption';
+import { CoverageNotice } from './CoverageNotice';
+import { NoMatches } from './NoMatches';
+import { StoryHitsSheet } from './StoryHitsSheet';
+import { StoryMatchCard } from './StoryMatchCard';
+import { useStoryMatches } from './useStoryMatches';
+
+/** The stories within the Library's filter whose text has `searchText`. */
+export function StoryMatchList({ searchText }: { searchText: string }) {
+  const navigation = useNavigation();
+  const [{ filter }] = useLibraryView();
+  const query = { filter, searchText };
+  const { data, isError, isPlaceholderData, fetchNextPage, refetch } = useStoryMatches(query);
+  const [sheet, setSheet] = useState<(StoryMatch & { isOpen: boolean }) | null>(null);
+  const firstPage = data?.pages[0];
+  const isSearching = !firstPage || isPlaceholderData;
+  const isIndexing = Boolean(firstPage?.coverage.pendingCount);
+
+  const listRef = useRef<FlashListRef<StoryMatch>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [searchText]);
+
+  const closeSheet = () => setSheet(sheet && { ...sheet, isOpen: false });
+
+  function openHit({ story }: StoryMatch, { range }: TextHit) {
+    closeSheet();
+    navigation.navigate('Reader', { storyId: story.id, target: { type: 'passage', range } });
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={isError ? [] : data?.pages.flatMap((page) => page.matches)}
+        keyExtractor={({ story }) => story.id}
+        renderItem={({ item: match }) => (
+          <View style={layout.column}>
+            <StoryMatchCard
+              {...match}
+              onOpenHit={(hit) => openHit(match, hit)}
+              onShowAll={() => setSheet({ ...match, isOpen: true })}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View style={[layout.column, styles.header]}>
+            <ActiveFilters />
+            {firstPage && <CoverageNotice {...firstPage.coverage} />}
+            {firstPage && searchText !== '' && (
+              <ResultCaption
+                text={`Found in ${formatStoryCount(firstPage.storyCount)}`}
+                isFinal={!isSearching && !isIndexing}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={layout.column}>
+            {isError ? (
+              <ErrorState title="Couldn't search your stories" onRetry={() => void refetch()} />
+            ) : (
+              <NoMatches query={query} isSearching={isSearching} isIndexing={isIndexing} />
+            )}
+          </View>
+        }
+        onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {sheet && (
+        <StoryHitsSheet
+          {...sheet}
+          onOpenHit={(hit) => openHit(sheet, hit)}
+          onClose={closeSheet}
+          onClosed={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+export function NotebookScreen() {
+  return null;
+}
