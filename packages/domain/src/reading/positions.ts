@@ -15,6 +15,9 @@ export interface ChapterPosition {
 
 export type MeasuredPosition = ChapterPosition & Pick<Progress, 'offsetRatio' | 'overallPercent'>;
 
+/** A position that holds on any device: the ratio stands for a text offset in the chapter. */
+export type SyncedPosition = Pick<Progress, 'chapterIndex' | 'offsetRatio'>;
+
 type StoredOffset = Pick<Progress, 'textOffset' | 'offsetRatio'>;
 
 export const STORY_START: SectionPosition = { sectionIndex: 0, textOffset: 0 };
@@ -24,6 +27,12 @@ const isChapter = (section: Section) => section.kind === 'chapter';
 /** Returns a negative number if `first` is before `second`, 0 if they are equal, else a positive. */
 export function comparePositions(first: SectionPosition, second: SectionPosition): number {
   return first.sectionIndex - second.sectionIndex || first.textOffset - second.textOffset;
+}
+
+export function isFurther(position: SyncedPosition, other: SyncedPosition): boolean {
+  return (
+    (position.chapterIndex - other.chapterIndex || position.offsetRatio - other.offsetRatio) > 0
+  );
 }
 
 export function getSection(sections: readonly Section[], sectionIndex: number): Section {
