@@ -31,17 +31,6 @@ ol {
   }
 }
 
-.stack {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-content: start;
-  gap: var(--space-md);
-}
-
-.stack-loose {
-  gap: var(--space-xl);
-}
-
 .cluster {
   display: flex;
   flex-wrap: wrap;

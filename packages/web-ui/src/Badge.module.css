@@ -8,12 +8,6 @@
     font: var(--text-badge);
   }
 
-  .tinted {
-    padding: 2px var(--space-sm);
-    border-radius: var(--radius-cover);
-    background: var(--color-accent-tint);
-  }
-
   .accent {
     color: var(--color-accent);
   }

@@ -10,12 +10,11 @@ interface BadgeProps {
   label: string;
   icon: LucideIcon;
   tone?: BadgeTone;
-  isTinted?: boolean;
 }
 
-export function Badge({ label, icon: Icon, tone = 'accent', isTinted = false }: BadgeProps) {
+export function Badge({ label, icon: Icon, tone = 'accent' }: BadgeProps) {
   return (
-    <span className={clsx(styles.badge, styles[tone], isTinted && styles.tinted)}>
+    <span className={clsx(styles.badge, styles[tone])}>
       <Icon aria-hidden size="1.2em" />
       {label}
     </span>

@@ -6,7 +6,6 @@ import styles from './TextField.module.css';
 
 interface FieldProps {
   label: string;
-  hint?: string;
   error?: string;
   className?: string;
 }
@@ -18,7 +17,6 @@ type ControlProps = Pick<
 
 function Field({
   label,
-  hint,
   error,
   className,
   children,
@@ -34,17 +32,12 @@ function Field({
         id,
         className: styles.control,
         'aria-invalid': Boolean(error),
-        'aria-describedby': error || hint ? descriptionId : undefined,
+        'aria-describedby': error ? descriptionId : undefined,
       })}
       {error && (
         <p id={descriptionId} role="alert" className={styles.error}>
           <CircleAlert aria-hidden size={16} />
           {error}
-        </p>
-      )}
-      {!error && hint && (
-        <p id={descriptionId} className="text-small text-muted">
-          {hint}
         </p>
       )}
     </div>
@@ -53,13 +46,12 @@ function Field({
 
 export function TextField({
   label,
-  hint,
   error,
   className,
   ...props
 }: FieldProps & ComponentProps<'input'>) {
   return (
-    <Field {...{ label, hint, error, className }}>
+    <Field {...{ label, error, className }}>
       {(controlProps) => <input {...controlProps} {...props} />}
     </Field>
   );
@@ -67,13 +59,12 @@ export function TextField({
 
 export function TextArea({
   label,
-  hint,
   error,
   className,
   ...props
 }: FieldProps & ComponentProps<'textarea'>) {
   return (
-    <Field {...{ label, hint, error, className }}>
+    <Field {...{ label, error, className }}>
       {(controlProps) => <textarea {...controlProps} {...props} />}
     </Field>
   );

@@ -110,6 +110,13 @@
     text-transform: uppercase;
   }
 
+  .stack {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    align-content: start;
+    gap: var(--space-md);
+  }
+
   .card {
     padding: var(--space-lg);
     border: 1px solid var(--color-border);

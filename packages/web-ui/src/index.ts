@@ -1,5 +1,7 @@
 export * from './Badge';
 export * from './Button';
+export * from './ConfirmDialog';
+export * from './Dialog';
 export * from './Notice';
 export * from './ProgressBar';
 export * from './RatingPicker';

@@ -4,9 +4,10 @@ import {
   type ReadingStatus,
   type Timestamp,
 } from '@tuckleaf/domain';
+import { isFurther } from '@tuckleaf/domain/reading';
 
 import type { ReadingReport, WorkMetadata } from '../messages/requests';
-import { getResumePosition, isFurther } from '../reading/positions';
+import { getResumePosition } from '../reading/positions';
 import type { Account } from './database';
 import { applyPageMetadata } from './metadata-edits';
 import { advanceStatus, issueTimestamp } from './story-edits';

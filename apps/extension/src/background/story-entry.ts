@@ -1,8 +1,8 @@
 import type { ChangeOf, RecordOf } from '@tuckleaf/api-client';
 import type { CalendarDate, Timestamp } from '@tuckleaf/domain';
+import { isFurther } from '@tuckleaf/domain/reading';
 
 import type { StopReason, WorkState } from '../messages/replies';
-import { isFurther } from '../reading/positions';
 
 export type OutboxChange = ChangeOf<'story' | 'progress' | 'session'>;
 

@@ -1,18 +1,15 @@
+import { isFurther, type SyncedPosition } from '@tuckleaf/domain/reading';
+
 import { CHAPTER_TEXT_FRAGMENT } from '../archive/chapters';
 import type { WorkState } from '../messages/replies';
-import {
-  formatContinueLabel,
-  getResumePosition,
-  isFurther,
-  type Position,
-} from '../reading/positions';
+import { formatContinueLabel, getResumePosition } from '../reading/positions';
 import { showPrompt } from './prompt';
 import type { WorkView } from './work-view';
 
 /** The archive's "Next Chapter" links have the second. Any other fragment is the user's target. */
 const PAGE_START_FRAGMENTS = ['', '#workskin'];
 
-function findResumePosition({ story }: WorkState, chapterCount: number): Position | null {
+function findResumePosition({ story }: WorkState, chapterCount: number): SyncedPosition | null {
   return story?.position ? getResumePosition(story.position, chapterCount) : null;
 }
 

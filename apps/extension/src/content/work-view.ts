@@ -1,10 +1,14 @@
 import type { Section } from '@tuckleaf/domain';
-import { countWordsBefore, measureProgress, resolveTextOffset } from '@tuckleaf/domain/reading';
+import {
+  countWordsBefore,
+  measureProgress,
+  resolveTextOffset,
+  type SyncedPosition,
+} from '@tuckleaf/domain/reading';
 import { countWords } from '@tuckleaf/epub/text';
 
 import { findChapterPath, readChapters, type PageChapter } from '../archive/chapters';
 import type { WorkMetadata } from '../messages/requests';
-import type { Position } from '../reading/positions';
 import type { TextLocation, ViewportSample } from '../reading/visit';
 import { findTopOffset, scrollToOffset } from './text-geometry';
 import { getTextIndex } from './text-index';
@@ -14,7 +18,7 @@ export interface WorkView {
   sampleViewport(): ViewportSample;
   hasChapter(chapterIndex: number): boolean;
   /** Scrolls to `position`, or opens the page of its chapter. */
-  goToPosition(position: Position): void;
+  goToPosition(position: SyncedPosition): void;
 }
 
 /** The page states only the work's total, so the chapters that it lacks share the rest equally. */

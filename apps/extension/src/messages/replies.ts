@@ -1,7 +1,7 @@
 import type { ReadingStatus } from '@tuckleaf/domain';
+import type { SyncedPosition } from '@tuckleaf/domain/reading';
 
 import type { NonWorkPageKind } from '../archive/page-kind';
-import type { Position } from '../reading/positions';
 import type { WorkMetadata } from './requests';
 
 export interface Overview {
@@ -26,7 +26,7 @@ export type StopReason = 'stopped' | 'removed';
 export interface StoryState {
   status: ReadingStatus;
   userRating: number | null;
-  position: (Position & { overallPercent: number }) | null;
+  position: (SyncedPosition & { overallPercent: number }) | null;
 }
 
 export interface WorkState {
@@ -57,7 +57,7 @@ export interface WorkPageDescription {
   kind: 'work';
   metadata: WorkMetadata;
   /** The position on screen, or `null` if the page has no posted chapter. */
-  position: Position | null;
+  position: SyncedPosition | null;
 }
 
 export type PageDescription = WorkPageDescription | { kind: NonWorkPageKind };

@@ -1,11 +1,10 @@
 import { formatStoryCount } from '@tuckleaf/domain/format';
-import { Badge, getButtonClassName, IconButton } from '@tuckleaf/web-ui';
+import { Badge, ConfirmDialog, getButtonClassName, IconButton } from '@tuckleaf/web-ui';
 import { CloudCheck, CloudOff, LogOut, RefreshCw } from 'lucide-react';
 import { useEffect, useState } from 'react';
 
 import type { Overview } from '../messages/replies';
-import { ConfirmSheet } from './ConfirmSheet';
-import { useCommand } from './queries';
+import { sendCommand, useCommand } from './queries';
 
 function SyncBadge({ overview, isSyncing }: { overview: Overview; isSyncing: boolean }) {
   const { hasSyncFailed, queuedStoryCount, refusedStoryCount } = overview;
@@ -30,8 +29,8 @@ function SyncBadge({ overview, isSyncing }: { overview: Overview; isSyncing: boo
 export function AccountFooter({ overview }: { overview: Overview }) {
   const unsentStoryCount = overview.queuedStoryCount + overview.refusedStoryCount;
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate: sendCommand, isPending } = useCommand();
-  useEffect(() => sendCommand({ type: 'synchronize' }), [sendCommand]);
+  const { mutate, isPending } = useCommand();
+  useEffect(() => mutate({ type: 'synchronize' }), [mutate]);
 
   return (
     <footer className="bar">
@@ -49,17 +48,19 @@ export function AccountFooter({ overview }: { overview: Overview }) {
       </a>
       <IconButton label="Sign out" icon={LogOut} onClick={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmDialog
           title="Sign out?"
           confirmLabel="Sign out"
-          variant={unsentStoryCount > 0 ? 'danger' : 'primary'}
+          confirmVariant={unsentStoryCount > 0 ? 'danger' : 'primary'}
           onConfirm={() => sendCommand({ type: 'signOut' })}
           onClose={() => setIsConfirming(false)}
         >
-          {unsentStoryCount > 0
-            ? `Your changes to ${formatStoryCount(unsentStoryCount)} haven’t synced, and will be lost.`
-            : 'Your library stays in your account, and is removed from this extension.'}
-        </ConfirmSheet>
+          <p>
+            {unsentStoryCount > 0
+              ? `Your changes to ${formatStoryCount(unsentStoryCount)} haven’t synced, and will be lost.`
+              : 'Your library stays in your account, and is removed from this extension.'}
+          </p>
+        </ConfirmDialog>
       )}
     </footer>
   );

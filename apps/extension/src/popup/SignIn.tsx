@@ -35,6 +35,12 @@ export function SignIn({ overview }: { overview: Overview }) {
           .
         </Notice>
       )}
+      {pendingEmail && pendingEmail !== expiredEmail && unsentStoryCount > 0 && (
+        <Notice tone="warning" title="This is a different account">
+          Signing in discards the unsynced changes that {expiredEmail} made to{' '}
+          {formatStoryCount(unsentStoryCount)}.
+        </Notice>
+      )}
       <SignInForm
         pendingEmail={pendingEmail}
         onRequestCode={(email) => sendCommand({ type: 'requestCode', email })}

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { Button } from '@tuckleaf/web-ui';
+import { Button, ConfirmDialog } from '@tuckleaf/web-ui';
 import { CircleStop, MapPin } from 'lucide-react';
 import { useState } from 'react';
 
-import { ConfirmSheet } from './ConfirmSheet';
 import { savePosition, useCommand } from './queries';
 
 interface TrackingActionsProps {
@@ -14,7 +13,10 @@ interface TrackingActionsProps {
 export function TrackingActions({ workId, canMovePosition }: TrackingActionsProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const command = useCommand();
-  const override = useMutation({ mutationFn: () => savePosition({ isOverride: true }) });
+  const override = useMutation({
+    mutationFn: () => savePosition({ isOverride: true }),
+    onSettled: () => setIsConfirming(false),
+  });
 
   return (
     <div className="button-row">
@@ -37,14 +39,17 @@ export function TrackingActions({ workId, canMovePosition }: TrackingActionsProp
         Stop tracking
       </Button>
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmDialog
           title="Move your place here?"
           confirmLabel="Move my place"
+          confirmVariant="primary"
           onConfirm={() => override.mutate()}
           onClose={() => setIsConfirming(false)}
         >
-          Every device will continue from the passage on this page, even if you had read further.
-        </ConfirmSheet>
+          <p>
+            Every device will continue from the passage on this page, even if you had read further.
+          </p>
+        </ConfirmDialog>
       )}
     </div>
   );

@@ -28,13 +28,6 @@ footer.bar {
   background: var(--color-surface);
 }
 
-.stack {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-content: start;
-  gap: var(--space-md);
-}
-
 .row {
   display: flex;
   align-items: center;
@@ -101,19 +94,4 @@ footer.bar {
   border-radius: 50%;
   background: var(--color-accent-tint);
   color: var(--color-accent);
-}
-
-dialog {
-  width: auto;
-  max-width: none;
-  margin: auto 0 0;
-  padding: var(--space-gutter);
-  border: 1px solid var(--color-border);
-  border-radius: var(--radius-card) var(--radius-card) 0 0;
-  background: var(--color-surface);
-  color: inherit;
-}
-
-dialog::backdrop {
-  background: var(--color-scrim);
 }

@@ -1,19 +1,10 @@
-import type { Progress } from '@tuckleaf/domain';
-
-/** A position as it is synced: the ratio stands for a text offset in the chapter. */
-export type Position = Pick<Progress, 'chapterIndex' | 'offsetRatio'>;
-
-export function isFurther(position: Position, other: Position): boolean {
-  return (
-    (position.chapterIndex - other.chapterIndex || position.offsetRatio - other.offsetRatio) > 0
-  );
-}
+import type { SyncedPosition } from '@tuckleaf/domain/reading';
 
 /** A finished chapter continues at the start of the next. Returns `null` after the last chapter. */
 export function getResumePosition(
-  { chapterIndex, offsetRatio }: Position,
+  { chapterIndex, offsetRatio }: SyncedPosition,
   chapterCount: number,
-): Position | null {
+): SyncedPosition | null {
   const position =
     offsetRatio < 1
       ? { chapterIndex, offsetRatio }
@@ -21,6 +12,6 @@ export function getResumePosition(
   return position.chapterIndex < chapterCount ? position : null;
 }
 
-export function formatContinueLabel({ chapterIndex }: Position): string {
+export function formatContinueLabel({ chapterIndex }: SyncedPosition): string {
   return `Continue from chapter ${chapterIndex + 1}`;
 }

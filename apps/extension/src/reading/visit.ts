@@ -1,6 +1,7 @@
 import type { Timestamp } from '@tuckleaf/domain';
 import {
   extendSession,
+  isFurther,
   isSessionExpired,
   startSession,
   type ActiveSession,
@@ -9,7 +10,6 @@ import {
 import { v4 as createUuid } from 'uuid';
 
 import type { ReadingReport } from '../messages/requests';
-import { isFurther } from './positions';
 import { TRACKING_THRESHOLD_MS } from './threshold';
 
 export const SAMPLE_INTERVAL_MS = 1_000;

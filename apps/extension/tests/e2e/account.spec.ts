@@ -50,6 +50,28 @@ test('Sign out asks first, and returns to the sign-in form', async ({ extension 
   await expectAccessible(popup);
 });
 
+test('signing in as another account warns about unsent changes', async ({
+  context,
+  extension,
+  tab,
+  server,
+  otherDevice,
+}) => {
+  await tab.openChapter(createWork(), 0);
+  await context.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
+  await (await extension.trackWork()).close();
+  await otherDevice.deleteAccount();
+  await context.unroute(`${server.url}/**`);
+
+  const popup = await extension.openPopup();
+  await expect(popup.getByText('sync your changes to 1 story')).toBeVisible();
+  await popup.getByLabel('Email').fill('someone-else@example.com');
+  await popup.getByRole('button', { name: 'Send code' }).click();
+
+  await expect(popup.getByText('discards the unsynced changes')).toBeVisible();
+  await expectAccessible(popup);
+});
+
 test("a content script can use neither the popup's requests nor the extension's storage", async ({
   extension,
   tab,

@@ -1,11 +1,16 @@
-import { createRequire } from 'node:module';
-
 import { startTestServer } from '@tuckleaf/api-client/dev/test-server';
 import { generateEpub } from '@tuckleaf/epub/dev/generate-epub';
 import { extractText } from '@tuckleaf/epub/text';
 
 import { buildWebApp } from '../../../web/dev/build-web-app';
 import { BrowserLibrary } from '../../../web/tests/e2e/support/browser-library';
+import {
+  AccountPage,
+  PHONE_EMAIL,
+  PreviewApp,
+  ReaderPage,
+  servePreview,
+} from '../../../web/tests/e2e/support/phone-helpers';
 import {
   createWork,
   getChapterPath,
@@ -14,13 +19,6 @@ import {
   renderListingPage,
 } from './support/archive-pages';
 import { test as base, expect } from './support/fixtures';
-
-// The phone's test helpers are CommonJS modules.
-const requireHelper = createRequire(new URL('../../../mobile/tests/e2e/support/', import.meta.url));
-const { AccountPage, EMAIL } = requireHelper('./account-page.ts');
-const { PreviewApp } = requireHelper('./preview-app.ts');
-const { ReaderPage } = requireHelper('./reader-page.ts');
-const { default: servePreview } = requireHelper('./serve-preview.ts');
 
 /** The phone and the site wrap text differently, so their top lines start up to a line apart. */
 const MAX_LINE_LENGTH = 130;
@@ -61,7 +59,7 @@ test('reading moves from the site to the phone and back, as one story', async ({
   const reader = new ReaderPage(phone);
 
   const passage = await test.step('read on the site', async () => {
-    await extension.signIn(server, EMAIL);
+    await extension.signIn(server, PHONE_EMAIL);
     await tab.openChapter(work, 1);
     const paragraph = await tab.scrollToParagraph(14);
     await (await extension.trackWork()).close();
@@ -71,7 +69,7 @@ test('reading moves from the site to the phone and back, as one story', async ({
 
   await test.step('the browser library has the story', async () => {
     const library = new BrowserLibrary(await context.newPage(), server);
-    await library.signIn(EMAIL);
+    await library.signIn(PHONE_EMAIL);
     await expect(library.getStoryCard(title)).toContainText('Reading');
     await library.openStory(title);
     await expect(library.page.getByText(/^Chapter 2\b/).first()).toBeVisible();

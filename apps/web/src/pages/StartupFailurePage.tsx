@@ -1,11 +1,11 @@
 import { NewerSchemaError } from '@tuckleaf/core';
-import { Button, Wordmark } from '@tuckleaf/web-ui';
+import { Button, ConfirmDialog, Wordmark } from '@tuckleaf/web-ui';
 import { HardDrive } from 'lucide-react';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { EmptyState } from '../components/EmptyState';
 import { eraseRecords, StorageUnavailableError } from '../services/storage';
+import { openTokenStore } from '../services/token-store';
 import styles from './StandalonePage.module.css';
 
 function describeFailure(error: unknown): { title: string; message: string; canReset?: boolean } {
@@ -36,6 +36,11 @@ function describeFailure(error: unknown): { title: string; message: string; canR
   };
 }
 
+async function resetStorage(): Promise<void> {
+  await eraseRecords();
+  await (await openTokenStore()).clearSession();
+}
+
 export function StartupFailurePage({ error }: { error: unknown }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { canReset, ...text } = describeFailure(error);
@@ -56,7 +61,7 @@ export function StartupFailurePage({ error }: { error: unknown }) {
         <ConfirmDialog
           title="Reset this browser's copy?"
           confirmLabel="Reset"
-          onConfirm={() => eraseRecords().then(reloadPage)}
+          onConfirm={() => resetStorage().then(reloadPage)}
           onClose={() => setIsConfirming(false)}
         >
           <p>

@@ -23,3 +23,8 @@
   padding-bottom: var(--space-md);
   border-bottom: 1px solid var(--color-border);
 }
+
+.column:disabled :is(button, label, input:not([type='radio'])) {
+  opacity: 0.55;
+  pointer-events: none;
+}

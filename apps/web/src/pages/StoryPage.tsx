@@ -5,10 +5,12 @@ import { ErrorState } from '../components/EmptyState';
 import { Skeleton } from '../components/Skeleton';
 import { useSyncState } from '../features/account/useAccount';
 import { AnnotationList } from '../features/annotations/AnnotationList';
+import { OrphanedDrafts } from '../features/annotations/OrphanedDrafts';
 import { StoryActions } from '../features/story/StoryActions';
 import { StoryHeader } from '../features/story/StoryHeader';
 import { StoryOverview } from '../features/story/StoryOverview';
 import { StoryRecord } from '../features/story/StoryRecord';
+import { SyncStoppedNotice } from '../features/story/SyncStoppedNotice';
 import { NotFoundPage } from './NotFoundPage';
 import styles from './StoryPage.module.css';
 
@@ -22,10 +24,14 @@ export function StoryPage() {
     return isPending || syncStatus === 'syncing' ? (
       <Skeleton label="Loading the story" />
     ) : (
-      <NotFoundPage
-        title="Story not found"
-        message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
-      />
+      <>
+        {' '}
+        <NotFoundPage
+          title="Story not found"
+          message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
+        />
+        <OrphanedDrafts storyId={storyId} />
+      </>
     );
   }
 
@@ -40,8 +46,16 @@ export function StoryPage() {
         </section>
         <section className={styles.column}>
           <h2 className="text-heading">Your record</h2>
-          <StoryRecord story={story} />
-          <AnnotationList story={story} />
+          {!story.syncEnabled && <SyncStoppedNotice storyId={story.id} />}
+          {/* An edit to a story outside sync would never leave this browser. */}
+          <fieldset
+            aria-label="Your record"
+            disabled={!story.syncEnabled}
+            className={styles.column}
+          >
+            <StoryRecord story={story} />
+            <AnnotationList story={story} />
+          </fieldset>
         </section>
       </div>
     </div>

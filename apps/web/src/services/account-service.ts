@@ -1,4 +1,9 @@
-import { createApiClient, type ApiClient, type TokenStore } from '@tuckleaf/api-client';
+import {
+  createApiClient,
+  type AccountDetails,
+  type ApiClient,
+  type TokenStore,
+} from '@tuckleaf/api-client';
 import type { RecordContext } from '@tuckleaf/core';
 import {
   createSyncEngine,
@@ -70,16 +75,22 @@ export async function createAccountService(
     loadState().catch(() => undefined);
   }
 
-  async function eraseAccount(afterErasing: () => Promise<void>): Promise<void> {
+  async function eraseLibrary(): Promise<void> {
     store.setState({ status: 'erasing' }, true);
-    try {
-      await core.database.close();
-      await eraseRecords();
-      restartChannel.postMessage(null);
-      await afterErasing();
-    } finally {
-      restartApp();
-    }
+    await core.database.close();
+    await eraseRecords();
+    restartChannel.postMessage(null);
+  }
+
+  /** Neither step waits for the other, so that a failure of one cannot leave the other undone. */
+  async function signOut(): Promise<void> {
+    await Promise.allSettled([eraseLibrary(), api.signOut()]);
+    restartApp();
+  }
+
+  async function replaceAccount(details: AccountDetails): Promise<void> {
+    await eraseLibrary();
+    await linkAccount(await openRecords(), serverUrl, details);
   }
 
   sessionChannel.onmessage = refreshState;
@@ -87,7 +98,6 @@ export async function createAccountService(
   core.database.subscribe((topics) => topics.has('sync') && refreshState());
   await loadState();
 
-  const signOut = () => eraseAccount(api.signOut);
   return {
     api,
     store,
@@ -98,7 +108,7 @@ export async function createAccountService(
       const details = await api.verifyCode(email, code);
       const storedAccount = await findSyncAccount(core.database);
       if (storedAccount && storedAccount.userId !== details.userId) {
-        await eraseAccount(async () => linkAccount(await openRecords(), serverUrl, details));
+        await replaceAccount(details).finally(restartApp);
       } else {
         await linkAccount(core, serverUrl, details);
       }

@@ -1,15 +1,9 @@
-import { definePreference, type PreferenceStore } from '@tuckleaf/state/preference-store';
-import { z } from 'zod';
-
-export const APPEARANCE = definePreference(
-  'appearance',
-  z.enum(['system', 'light', 'dark']),
-  'system',
-);
+import { APPEARANCE_PREFERENCE } from '@tuckleaf/state/appearance';
+import type { PreferenceStore } from '@tuckleaf/state/preference-store';
 
 export function followAppearance(preferences: PreferenceStore): void {
   const applyAppearance = () => {
-    document.documentElement.dataset.theme = preferences.getValue(APPEARANCE);
+    document.documentElement.dataset.theme = preferences.getValue(APPEARANCE_PREFERENCE);
   };
   applyAppearance();
   preferences.subscribe(applyAppearance);

@@ -7,9 +7,8 @@ import {
   type RecordContext,
 } from '@tuckleaf/core';
 import { eraseWasmDatabase, openSharedWasmConnection } from '@tuckleaf/sqlite-wasm';
+import { APPEARANCE_PREFERENCE } from '@tuckleaf/state/appearance';
 import { createPreferenceStore, type PreferenceStore } from '@tuckleaf/state/preference-store';
-
-import { APPEARANCE } from './appearance';
 
 const DATABASE_NAME = 'tuckleaf-library';
 
@@ -20,7 +19,7 @@ export class StorageUnavailableError extends Error {
 
 export async function requireStorage(): Promise<void> {
   try {
-    localStorage.getItem(APPEARANCE.key);
+    localStorage.getItem(APPEARANCE_PREFERENCE.key);
     await Promise.all([navigator.storage.getDirectory(), navigator.locks.query()]);
   } catch (cause) {
     throw new StorageUnavailableError('Web Storage, Web Locks or OPFS is unavailable', { cause });
@@ -71,6 +70,6 @@ export async function eraseRecords(): Promise<void> {
     eraseWasmDatabase(DATABASE_NAME),
   );
   for (const key of Object.keys(localStorage)) {
-    if (key !== APPEARANCE.key) localStorage.removeItem(key);
+    if (key !== APPEARANCE_PREFERENCE.key) localStorage.removeItem(key);
   }
 }

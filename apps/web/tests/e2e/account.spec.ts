@@ -78,7 +78,7 @@ test('Sign out removes the account from every tab and from storage', async ({
   await expect(async () => expect(await findStoredTexts(page)).toEqual(ACCOUNT_TEXTS)).toPass();
 
   await library.getButton('Sign out').click();
-  await library.confirmDialog('Sign out');
+  await library.confirmDialog('Discard and sign out');
 
   await expect(library.getHeading('Sign in')).toBeVisible();
   await expect(secondTab.getHeading('Sign in')).toBeVisible();
@@ -95,6 +95,23 @@ test('Sign out warns about unsent edits and unsaved notes', async ({ library, co
   await library.getButton('Sign out').click();
 
   await expect(library.dialog).toContainText("You'll lose 1 unsent change and 1 unsaved note");
+});
+
+test('Sign out counts a deletion that still offers Undo as unsent', async ({
+  library,
+  context,
+}) => {
+  await context.setOffline(true);
+  await library.openStory(SALT_ROAD.title);
+  await library.getButton('Delete story').click();
+  await library.confirmDialog('Delete');
+  await expect(library.getText('Story deleted')).toBeVisible();
+  await library.openPage('Settings');
+
+  await library.getButton('Sign out').click();
+
+  await expect(library.getButton('Undo')).toBeHidden();
+  await expect(library.dialog).toContainText("You'll lose 1 unsent change");
 });
 
 test('Delete account removes it from the server and the browser', async ({
@@ -199,6 +216,8 @@ test('a damaged database can be reset and fetched again', async ({ library, page
 
   await library.getButton("Reset this browser's copy").click();
   await library.confirmDialog('Reset');
+  await expect(library.getHeading('Sign in')).toBeVisible();
+  expect(await findStoredTexts(page)).toEqual([]);
   await library.submitEmail(EMAIL);
   await library.submitCode(EMAIL);
 

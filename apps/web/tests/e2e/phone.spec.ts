@@ -1,14 +1,10 @@
-import { AccountPage } from '../../../mobile/tests/e2e/support/account-page';
-import { PreviewApp } from '../../../mobile/tests/e2e/support/preview-app';
-import previewServer from '../../../mobile/tests/e2e/support/serve-preview';
 import { expect, test } from './support/fixtures';
-import { EMAIL } from './support/sample-library';
+import { AccountPage, PHONE_EMAIL, PreviewApp, servePreview } from './support/phone-helpers';
 
 let stopPreview;
 test.beforeAll(async () => {
   test.slow();
-  // The phone's test helpers are CommonJS, whose default export is a property of the module.
-  stopPreview = await previewServer.default();
+  stopPreview = await servePreview();
 });
 test.afterAll(() => stopPreview());
 
@@ -27,7 +23,7 @@ test('edits travel from the browser library to the phone, and back', async ({
   await phone.app.importFiles('wip-5-chapters.epub');
   await phone.signIn();
   const [{ title }] = await phone.app.queryDatabase('SELECT title FROM story');
-  await visitor.signIn(EMAIL);
+  await visitor.signIn(PHONE_EMAIL);
   await visitor.openStory(title);
 
   await test.step('from the browser library to the phone', async () => {

@@ -1,5 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+export { expectAccessible } from '../../../../web/tests/e2e/support/accessibility';
 
 /** Drives the loaded extension. */
 export class Extension {
@@ -89,20 +90,5 @@ export class Extension {
     await session.send('ServiceWorker.enable');
     await session.send('ServiceWorker.stopAllWorkers');
     await session.detach();
-  }
-}
-
-/** Runs every default rule of axe, in the dark and the light theme. */
-export async function expectAccessible(page: Page, selector = 'html') {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .include(selector)
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    ).toEqual([]);
-    await page.screenshot({ path: `/tmp/extension/shots/${Date.now()}-${colorScheme}.png` }); // SHOT
   }
 }

@@ -21,7 +21,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide) => {
-      const server = await startTestServer({ webDirectory: process.env.WEB_DIRECTORY });
+      const server = await startTestServer();
       await provide(server);
       await server.close();
     },

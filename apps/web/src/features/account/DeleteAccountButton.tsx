@@ -1,8 +1,7 @@
-import { Button, Notice } from '@tuckleaf/web-ui';
+import { Button, ConfirmDialog, Notice } from '@tuckleaf/web-ui';
 import { Trash2 } from 'lucide-react';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAccountService, useSyncState } from './useAccount';
 
 export function DeleteAccountButton() {

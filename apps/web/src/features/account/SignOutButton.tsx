@@ -1,8 +1,8 @@
-import { Button, Notice, type ButtonAppearance } from '@tuckleaf/web-ui';
+import { expireToast, useToastStore } from '@tuckleaf/state/toast-store';
+import { Button, ConfirmDialog, Notice, type ButtonAppearance } from '@tuckleaf/web-ui';
 import { LogOut } from 'lucide-react';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAccountService } from './useAccount';
 import { useUnsentWork } from './useUnsentWork';
 
@@ -11,15 +11,22 @@ export function SignOutButton(appearance: ButtonAppearance) {
   const unsentWork = useUnsentWork();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function openDialog() {
+    // A deletion joins the unsent changes only once its Undo has ended.
+    useToastStore.getState().toasts.forEach(expireToast);
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      <Button icon={LogOut} onClick={() => setIsConfirming(true)} {...appearance}>
+      <Button icon={LogOut} onClick={openDialog} {...appearance}>
         Sign out
       </Button>
       {isConfirming && (
         <ConfirmDialog
           title="Sign out?"
           confirmLabel={unsentWork ? 'Discard and sign out' : 'Sign out'}
+          confirmVariant={unsentWork ? 'danger' : 'primary'}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}
         >

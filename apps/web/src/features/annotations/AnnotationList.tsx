@@ -45,7 +45,10 @@ const renderNotes = (notes: Note[]) =>
   ));
 
 export function AnnotationList({ story }: { story: StoryDetails }) {
-  const [highlightLimit, setHighlightLimit] = useState(HIGHLIGHTS_PER_STEP);
+  // The buttons of a story outside sync are disabled, including the one that shows more.
+  const [highlightLimit, setHighlightLimit] = useState(
+    story.syncEnabled ? HIGHLIGHTS_PER_STEP : Infinity,
+  );
   const drafts = useStoryDrafts(story.id);
   const {
     data: annotations,

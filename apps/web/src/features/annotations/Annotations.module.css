@@ -39,3 +39,8 @@
   padding-top: var(--space-md);
   border-top: 1px solid var(--color-border);
 }
+
+.orphanedDraft {
+  max-width: 28rem;
+  margin: 0 auto var(--space-xl);
+}

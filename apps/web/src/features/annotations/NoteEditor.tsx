@@ -7,11 +7,12 @@ import {
   useStoryDrafts,
   type NoteDraft,
 } from '@tuckleaf/state/annotations/useNoteDrafts';
-import { showToast } from '@tuckleaf/state/toast-store';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Button, TextArea } from '@tuckleaf/web-ui';
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
+
+import { useDiscardDraft } from './useDiscardDraft';
 
 interface NoteEditorProps {
   /** The note as it is stored. A new note has no `noteId` and an empty `body`. */
@@ -22,6 +23,7 @@ interface NoteEditorProps {
 /** Every keystroke is stored as a draft, and the editor stays open for as long as one exists. */
 export function NoteEditor({ saved, renderClosed }: NoteEditorProps) {
   const { saveDraft, removeDraft } = useDraftStore();
+  const discardDraft = useDiscardDraft();
   const storedDraft = useStoryDrafts(saved.storyId).find(
     (other) => getDraftKey(other) === getDraftKey(saved),
   );
@@ -56,19 +58,15 @@ export function NoteEditor({ saved, renderClosed }: NoteEditorProps) {
     if (!error && !write.isPending) write.mutate(draft);
   }
 
-  function discardDraft() {
+  function cancelEdit() {
+    if (storedDraft) discardDraft(storedDraft);
     switchMode(false);
-    if (storedDraft)
-      showToast({
-        message: 'Draft discarded',
-        action: { label: 'Undo', onPress: () => saveDraft(storedDraft) },
-      });
   }
 
   function handleKeyDown(event: KeyboardEvent) {
     if (event.nativeEvent.isComposing) return;
     if (event.key === 'Enter' && (event.ctrlKey || event.metaKey)) saveNote();
-    if (event.key === 'Escape') discardDraft();
+    if (event.key === 'Escape') cancelEdit();
   }
 
   if (!isOpen && !storedDraft) {
@@ -90,7 +88,7 @@ export function NoteEditor({ saved, renderClosed }: NoteEditorProps) {
         <Button size="compact" isBusy={write.isPending} onClick={saveNote}>
           Save note
         </Button>
-        <Button size="compact" variant="secondary" onClick={discardDraft}>
+        <Button size="compact" variant="secondary" onClick={cancelEdit}>
           Cancel
         </Button>
       </div>

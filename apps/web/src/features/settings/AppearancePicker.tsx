@@ -1,16 +1,10 @@
+import { APPEARANCE_OPTIONS, APPEARANCE_PREFERENCE } from '@tuckleaf/state/appearance';
 import { usePreference } from '@tuckleaf/state/usePreference';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { APPEARANCE } from '../../services/appearance';
-
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
 
 export function AppearancePicker() {
-  const [appearance, setAppearance] = usePreference(APPEARANCE);
+  const [appearance, setAppearance] = usePreference(APPEARANCE_PREFERENCE);
   return (
     <SegmentedControl
       label="Colour scheme"

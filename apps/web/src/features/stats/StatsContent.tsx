@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isApiError, type Stats } from '@tuckleaf/api-client';
 import { describeApiError, listStatsCharts, type StatsRange } from '@tuckleaf/domain/account';
 import { formatMinutes, formatNumber } from '@tuckleaf/domain/format';
+import { createStatsQuery } from '@tuckleaf/state/stats-query';
 import { Notice, ProgressBar } from '@tuckleaf/web-ui';
 import { ChartColumn, Lock } from 'lucide-react';
 
@@ -48,17 +49,7 @@ function TopFandoms({ fandoms }: { fandoms: Stats['topFandoms'] }) {
 export function StatsContent({ range }: { range: StatsRange }) {
   const { api } = useAccountService();
   const { account } = useSyncState();
-  const {
-    data: stats,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['stats', account.userId, range],
-    queryFn: () =>
-      api.getStats({ range, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
-    meta: { topics: ['sessions'] },
-    staleTime: 0,
-  });
+  const { data: stats, error, refetch } = useQuery(createStatsQuery(api, account.userId, range));
 
   if (isApiError(error, 'payment_required')) return <StatsExplanation />;
   if (!stats) {

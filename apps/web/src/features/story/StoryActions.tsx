@@ -1,12 +1,11 @@
 import type { Story } from '@tuckleaf/domain';
 import { showToast } from '@tuckleaf/state/toast-store';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
-import { Button, IconButton } from '@tuckleaf/web-ui';
+import { Button, ConfirmDialog, IconButton } from '@tuckleaf/web-ui';
 import { ChevronLeft, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PATHS } from '../../paths';
 import { deleteStory } from '../../services/story-deletion';
 import styles from './Story.module.css';

@@ -1,12 +1,11 @@
 import { EMPTY_FILTER, listFilterChips } from '@tuckleaf/domain/filters';
 import { formatStoryCount } from '@tuckleaf/domain/format';
 import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
-import { Button } from '@tuckleaf/web-ui';
+import { Button, Dialog } from '@tuckleaf/web-ui';
 import { SlidersHorizontal } from 'lucide-react';
 import { useState } from 'react';
 
 import chipStyles from '../../../components/Chip.module.css';
-import { Dialog } from '../../../components/Dialog';
 import type { LibraryControls } from '../useLibraryState';
 import { FilterPanel } from './FilterPanel';
 

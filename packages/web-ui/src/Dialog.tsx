@@ -1,8 +1,8 @@
-import { IconButton } from '@tuckleaf/web-ui';
 import { clsx } from 'clsx';
 import { X } from 'lucide-react';
 import { useId, useLayoutEffect, useRef, type ReactNode } from 'react';
 
+import { IconButton } from './Button';
 import styles from './Dialog.module.css';
 
 interface DialogProps {

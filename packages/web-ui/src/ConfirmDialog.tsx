@@ -1,12 +1,14 @@
 import { describeApiError } from '@tuckleaf/domain/account';
-import { Button, Notice } from '@tuckleaf/web-ui';
 import { useState, useTransition, type ReactNode } from 'react';
 
+import { Button, type ButtonAppearance } from './Button';
 import { Dialog } from './Dialog';
+import { Notice } from './Notice';
 
 interface ConfirmDialogProps {
   title: string;
   confirmLabel: string;
+  confirmVariant?: ButtonAppearance['variant'];
   /** A rejection is shown in the dialog. */
   onConfirm: () => Promise<void> | void;
   onClose: () => void;
@@ -16,6 +18,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({
   title,
   confirmLabel,
+  confirmVariant = 'danger',
   onConfirm,
   onClose,
   children,
@@ -36,7 +39,11 @@ export function ConfirmDialog({
       <Button variant="secondary" onClick={onClose}>
         Cancel
       </Button>
-      <Button variant="danger" isBusy={isPending} onClick={() => startTransition(runAction)}>
+      <Button
+        variant={confirmVariant}
+        isBusy={isPending}
+        onClick={() => startTransition(runAction)}
+      >
         {confirmLabel}
       </Button>
     </>
