@@ -1,7 +1,7 @@
 import { createProgressReporter, type TaskOptions } from '../export';
 import { EPUB_DIRECTORY } from '../imports';
 import type { Clock } from '../ports/clock';
-import { FileError, type StoredEntry } from '../ports/files';
+import type { StoredEntry } from '../ports/files';
 import {
   createEpubCopier,
   listTopLevelFiles,
@@ -9,6 +9,7 @@ import {
   type FileStores,
 } from './epub-copier';
 import { formatFileTime, getUnusedName } from './file-names';
+import { skipIfUnreadable } from './unreadable-file';
 
 /** The directory of `libraryFiles` that holds the phone's database and its write-ahead log. */
 export const DATABASE_DIRECTORY = 'database';
@@ -54,11 +55,7 @@ export async function rescueLibrary(
   let failedFileCount = 0;
   for (const [index, copyFile] of copySteps.entries()) {
     await reportProgress('copyingFiles', index, copySteps.length);
-    await copyFile().catch((error: unknown) => {
-      // The storage may be failing, and one unreadable file must not block the others.
-      if (!(error instanceof FileError && error.code === 'inputOutput')) throw error;
-      failedFileCount += 1;
-    });
+    if ((await skipIfUnreadable(copyFile())) === null) failedFileCount += 1;
   }
   return { savedFileCount: copySteps.length - failedFileCount, failedFileCount };
 }

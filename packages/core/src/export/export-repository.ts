@@ -1,6 +1,7 @@
 import type { Timestamp } from '@tuckleaf/domain';
 
 import type { SqlReader } from '../database/database';
+import { DETACHED_SOURCE_HASH_SQL } from '../versions/detached-version-repository';
 
 interface JsonRow {
   storyId: string;
@@ -9,18 +10,19 @@ interface JsonRow {
 
 const SELECTED_STORIES = 'WITH selected AS (SELECT value FROM json_each(?))';
 
-/** The chapters that hold the position or an annotation of the enclosing query's `story`. */
-const REFERENCED_CHAPTERS = `SELECT chapter_index FROM progress WHERE story_id = story.id
-  UNION ALL SELECT chapter_index FROM highlight WHERE story_id = story.id
-  UNION ALL SELECT chapter_index FROM note WHERE story_id = story.id AND scope = 'chapter'`;
+/** The chapters of the selected stories that hold the position or an annotation. */
+const REFERENCED_CHAPTERS = `referenced (story_id, chapter_index) AS MATERIALIZED (
+  SELECT story_id, chapter_index FROM progress WHERE story_id IN selected
+  UNION SELECT story_id, chapter_index FROM highlight WHERE story_id IN selected
+  UNION SELECT story_id, chapter_index FROM note WHERE story_id IN selected AND scope = 'chapter')`;
 
 /** Sketches are large, so only the referenced chapters have one. */
 const CHAPTERS_JSON = `SELECT json_group_array(json_object('title', chapter.title,
     'words', chapter.words, 'textHash', text_hash,
-    'textSketch', json(iif(chapter.chapter_index IN (${REFERENCED_CHAPTERS}), text_sketch_json, '[]')),
+    'textSketch', json(iif((story.id, chapter.chapter_index) IN referenced, text_sketch_json, '[]')),
     'textLength', text_length) ORDER BY chapter.chapter_index)
   FROM chapter WHERE version_id = version.id AND version.id = story.current_version_id
-    AND EXISTS (${REFERENCED_CHAPTERS})`;
+    AND story.id IN (SELECT story_id FROM referenced)`;
 
 export async function countExportedStories(reader: SqlReader): Promise<number> {
   const [row] = await reader.query<{ storyCount: number }>(
@@ -75,7 +77,7 @@ export function listVersionRows(
   storyIds: readonly string[],
 ): Promise<JsonRow[]> {
   return reader.query(
-    `${SELECTED_STORIES} SELECT storyId, json FROM (
+    `${SELECTED_STORIES}, ${REFERENCED_CHAPTERS} SELECT storyId, json FROM (
        SELECT story.id AS storyId, version.imported_at AS importedAt, version.rowid AS sequence,
          json_object('fileHash', version.file_hash, 'fileSize', version.file_size,
            'importedAt', version.imported_at, 'chapterCount', version.chapter_count,
@@ -90,7 +92,7 @@ export function listVersionRows(
        WHERE story.id IN selected
        UNION ALL
        SELECT story.id, record_json ->> 'importedAt', detached_version.rowid,
-         iif(story.current_version_id IS NULL, record_json,
+         iif(file_hash = ${DETACHED_SOURCE_HASH_SQL}, record_json,
            json_set(record_json, '$.isCurrent', json('false'), '$.chapters', json('[]')))
        FROM story CROSS JOIN detached_version ON detached_version.story_id = story.id
        WHERE story.id IN selected

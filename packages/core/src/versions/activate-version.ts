@@ -37,12 +37,12 @@ export async function activateVersion(
   cause: ActivationCause,
 ): Promise<HighlightCounts> {
   const hasMoreChapters = await refreshMetadata(transaction, story, transition, cause);
+  const counts = await commitReanchoring(transaction, transition, { isUpdate: cause === 'update' });
   await updateStoryState(transaction, [story.id], {
     currentVersionId: transition.next.id,
     hasUpdate: cause !== 'restore' && transition.previous !== null,
   });
   transaction.markChanged('versions');
-  const counts = await commitReanchoring(transaction, transition, { isUpdate: cause === 'update' });
 
   // A position at the very end means that the added chapters were read before, or elsewhere.
   const progress = await findProgress(transaction, story.id);

@@ -19,7 +19,9 @@ function placeNote(
 
   const previousChapter = previous?.chapters[chapterIndex];
   // Written on another device for a chapter that this one never had: the index is all there is.
-  if (!previousChapter) return { chapterIndex, orphaned: chapterIndex >= next.chapters.length };
+  if (!previousChapter) {
+    return { chapterIndex, orphaned: chapterIndex >= next.chapters.length, originChapter };
+  }
 
   const successor = successors.get(chapterIndex);
   // A chapter that was merged into another has no successor, but its text is still there.

@@ -105,6 +105,8 @@ async function searchPosition(
     position: substitute,
     origin: { chapter, offsetRatio, passage: extractPassage(previousText, textOffset), substitute },
   });
+  const estimate = estimatePosition(transition, chapterIndex, offsetRatio);
+  if (previousText === '') return displaceTo(estimate);
 
   const findOffset = (offset: number, chapterTexts: string[]) =>
     findPosition(previousText, { chapterIndex: nextIndex, textOffset: offset }, chapterTexts);
@@ -118,7 +120,7 @@ async function searchPosition(
     const earlierPosition = await findOffset(Math.max(0, textOffset - distance), ownTexts);
     if (earlierPosition) return displaceTo(earlierPosition);
   }
-  return displaceTo(estimatePosition(transition, chapterIndex, offsetRatio));
+  return displaceTo(estimate);
 }
 
 /** Maps a position of the previous version to the same text in the next one. */

@@ -15,11 +15,11 @@ const MAX_SUBSTITUTE_DISTANCE = 3000;
 /** A chapter with more than this after the old ending has been extended with unread text. */
 const MAX_ENDING_DISTANCE = 100;
 
-function isNearSubstitute({ substitute }: PositionOrigin, position: ChapterPosition): boolean {
-  return (
-    position.chapterIndex === substitute.chapterIndex &&
-    Math.abs(position.textOffset - substitute.textOffset) <= MAX_SUBSTITUTE_DISTANCE
-  );
+function keepOriginIfNear(origin: PositionOrigin | null, position: ChapterPosition) {
+  const isNearSubstitute =
+    position.chapterIndex === origin?.substitute.chapterIndex &&
+    Math.abs(position.textOffset - origin.substitute.textOffset) <= MAX_SUBSTITUTE_DISTANCE;
+  return isNearSubstitute ? origin : null;
 }
 
 async function findOriginPosition(
@@ -73,13 +73,13 @@ export async function mapProgress(
   if (!previous || !chapter) {
     // Saved on another device in a chapter that this one never had. It waits for that chapter.
     const nextChapter = next.chapters[chapterIndex];
-    return nextChapter
-      ? moveTo(getPositionAtRatio(nextChapter, offsetRatio), null)
-      : { progress, origin: null };
+    if (!nextChapter) return { progress, origin: null };
+    const position = getPositionAtRatio(nextChapter, offsetRatio);
+    return moveTo(position, keepOriginIfNear(origin, position));
   }
 
   const position = { chapterIndex, textOffset: resolveTextOffset(progress, chapter.textLength) };
-  const validOrigin = origin && isNearSubstitute(origin, position) ? origin : null;
+  const validOrigin = keepOriginIfNear(origin, position);
   const originPosition = validOrigin && (await findOriginPosition(transition, validOrigin));
   if (originPosition) return moveTo(originPosition, null);
 

@@ -5,11 +5,13 @@ import { listHighlights, saveHighlights } from '../annotations/highlight-reposit
 import { listNotes, saveNotes } from '../annotations/note-repository';
 import type { SqlReader, Transaction } from '../database/database';
 import { findProgress, saveProgress } from '../progress/progress-repository';
+import { findDetachedSource } from './detached-version-repository';
+import { describeVersion } from './loaded-version';
 import { mapHighlights } from './map-highlights';
 import { mapNotes } from './map-notes';
 import { mapProgress } from './map-progress';
 import { findOrigins, saveOrigins, type StoryOrigins } from './origin-repository';
-import type { VersionTransition } from './version-transition';
+import { createTransition, type VersionTransition } from './version-transition';
 
 /** The records of a story that refer to its text. */
 export interface AnchoredRecords {
@@ -44,6 +46,28 @@ export async function mapRecords(
   };
 }
 
+/**
+ * Like `mapRecords`. If `transition` attaches the first file of a story that was restored without
+ * one, the position and the notes follow the chapters that the export describes.
+ */
+async function mapStoredRecords(
+  reader: SqlReader,
+  transition: VersionTransition,
+  records: AnchoredRecords,
+  isUpdate: boolean,
+): Promise<AnchoredRecords> {
+  const { previous, next } = transition;
+  const source = previous ? null : await findDetachedSource(reader, next.storyId);
+  if (!source?.chapters.length) return mapRecords(transition, records, isUpdate);
+
+  const sourceTransition = await createTransition(describeVersion(next, source.chapters), next);
+  return {
+    ...(await mapRecords(sourceTransition, { ...records, highlights: [] }, false)),
+    // Their offsets can come from another export, so each is searched for by its quote.
+    highlights: await mapHighlights(transition, records.highlights),
+  };
+}
+
 function isChanged(before: unknown, after: unknown): boolean {
   return JSON.stringify(before) !== JSON.stringify(after);
 }
@@ -63,7 +87,10 @@ export async function prepareReanchoring(
   await mapRecords(transition, await readRecords(reader, transition.next.storyId), false);
 }
 
-/** Reads the records again, so one that was written after `prepareReanchoring` moves too. */
+/**
+ * Reads the records again, so one that was written after `prepareReanchoring` moves too. Call it
+ * before `transition.next` becomes current.
+ */
 export async function commitReanchoring(
   transaction: Transaction,
   transition: VersionTransition,
@@ -71,7 +98,7 @@ export async function commitReanchoring(
 ): Promise<HighlightCounts> {
   const { storyId } = transition.next;
   const before = await readRecords(transaction, storyId);
-  const after = await mapRecords(transition, before, isUpdate);
+  const after = await mapStoredRecords(transaction, transition, before, isUpdate);
 
   const changedHighlights = listChanged(before.highlights, after.highlights);
   const changedNotes = listChanged(before.notes, after.notes);

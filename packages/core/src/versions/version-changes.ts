@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '@tuckleaf/domain';
+import { alignChapters, createTimeSlicer } from '@tuckleaf/domain';
 import {
   compareVersions,
   diffChapterTexts,
@@ -32,17 +32,13 @@ export async function loadVersionChanges(
   { database, libraryFiles }: CoreContext,
   { fromVersionId, toVersionId }: VersionPair,
 ): Promise<VersionChanges> {
-  const from = await loadVersion(database, libraryFiles, fromVersionId);
-  const to = await loadVersion(database, libraryFiles, toVersionId);
+  const slicer = createTimeSlicer();
+  const from = await loadVersion(database, libraryFiles, fromVersionId, slicer);
+  const to = await loadVersion(database, libraryFiles, toVersionId, slicer);
+  const matches = await alignChapters(from.chapters, to.chapters, slicer);
+  await slicer.yieldIfExpired();
   const versions = await listVersions(database, [to.storyId]);
-  return { ...compareVersions(from, to), storyId: to.storyId, versions };
-}
-
-async function readChapter(context: CoreContext, versionId: string, chapterIndex: number) {
-  const version = await loadVersion(context.database, context.libraryFiles, versionId);
-  await assertFileExists(context, version);
-  const title = version.chapters[chapterIndex]?.title ?? '';
-  return { title, text: await version.readChapterText(chapterIndex) };
+  return { ...compareVersions(from, to, matches), storyId: to.storyId, versions };
 }
 
 export async function loadChapterDiff(
@@ -50,9 +46,15 @@ export async function loadChapterDiff(
   pair: ChapterPair,
 ): Promise<{ title: string; blocks: DiffBlock[] }> {
   const slicer = createTimeSlicer();
-  const from = await readChapter(context, pair.fromVersionId, pair.fromIndex);
-  await slicer.yieldIfExpired();
-  const to = await readChapter(context, pair.toVersionId, pair.toIndex);
-  await slicer.yieldIfExpired();
+  async function readChapter(versionId: string, chapterIndex: number) {
+    const version = await loadVersion(context.database, context.libraryFiles, versionId, slicer);
+    await assertFileExists(context, version);
+    const text = await version.readChapterText(chapterIndex);
+    await slicer.yieldIfExpired();
+    return { title: version.chapters[chapterIndex]?.title ?? '', text };
+  }
+
+  const from = await readChapter(pair.fromVersionId, pair.fromIndex);
+  const to = await readChapter(pair.toVersionId, pair.toIndex);
   return { title: to.title, blocks: await diffChapterTexts(from.text, to.text, slicer) };
 }

@@ -32,7 +32,7 @@ export async function openVersionMapper(
   fromVersionId: string,
   toVersionId: string,
 ): Promise<VersionMapper> {
-  const transition = createTransition(
+  const transition = await createTransition(
     await loadVersion(database, libraryFiles, fromVersionId),
     await loadVersion(database, libraryFiles, toVersionId),
   );

@@ -43,11 +43,11 @@ export interface VersionTransition {
   positionCache: Map<string, MappedPosition>;
 }
 
-export function createTransition(
+export async function createTransition(
   previous: LoadedVersion | null,
   next: LoadedVersion,
-): VersionTransition {
-  const matches = alignChapters(previous?.chapters ?? [], next.chapters);
+): Promise<VersionTransition> {
+  const matches = await alignChapters(previous?.chapters ?? [], next.chapters);
   const successors = new Map<number, Successor>();
   matches.forEach(({ previousIndex, basis }, index) => {
     const chapter = next.chapters[index];

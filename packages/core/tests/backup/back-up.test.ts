@@ -1,9 +1,10 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { nodeDirectoryScanner } from '../../dev/node-files';
+import { FileError } from '../../src';
 import { backUpLibrary, listBackups, parseRecordsFileName } from '../../src/backup';
 import { deleteStories, purgeDeletedStories } from '../../src/deletion';
 import { TaskCancelledError } from '../../src/export';
@@ -15,6 +16,8 @@ import {
   listFilePaths,
   readDirectory,
   readExport,
+  readExportText,
+  restoreJson,
 } from '../support/backups';
 import { createTestContext } from '../support/context';
 import { createSourceDirectory, getFixturePath, importFixture } from '../support/imports';
@@ -60,7 +63,7 @@ test('a second run of an unchanged library writes nothing', async () => {
 
   const { fileCounts } = await backUpAgain();
 
-  expect(fileCounts).toEqual({ copied: 0, present: 1, unavailable: 0 });
+  expect(fileCounts).toEqual({ copied: 0, present: 1 });
   expect(await readDirectory(directory)).toEqual(contents);
 });
 
@@ -71,7 +74,7 @@ test('a second run copies only the new version, even of a retitled story', async
 
   const { fileCounts } = await backUpLibrary(context, createTarget(directory));
 
-  expect(fileCounts).toEqual({ copied: 1, present: 1, unavailable: 0 });
+  expect(fileCounts).toEqual({ copied: 1, present: 1 });
 });
 
 test.each([0, 1_000])('a copy that stopped after %i bytes is replaced', async (byteCount) => {
@@ -110,14 +113,37 @@ test('an emptier library adds a backup beside the earlier one', async () => {
   expect(details).toMatchObject([{ storyCount: 0 }, { storyCount: 2 }]);
 });
 
-test('a stored file that is damaged is reported and not copied', async () => {
-  const { context, storyId } = await createVersionedStory([ONE]);
+test('a stored file that is damaged is named and not copied', async () => {
+  const { context, storyId } = await createVersionedStory([ONE], { title: 'Salt Road' });
   const { filePath } = await findCurrentVersion(context.database, storyId);
   await context.libraryFiles.writeText(filePath, 'damaged');
 
-  const { fileCounts } = await backUpLibrary(context, createTarget(await createSourceDirectory()));
+  const result = await backUpLibrary(context, createTarget(await createSourceDirectory()));
 
-  expect(fileCounts).toEqual({ copied: 0, present: 0, unavailable: 1 });
+  expect(result).toMatchObject({ fileCounts: { copied: 0 }, unavailableTitles: ['Salt Road'] });
+});
+
+test('a stored file that cannot be read does not block the other files or the records', async () => {
+  const { context } = await createSampleLibrary();
+  vi.spyOn(context.libraryFiles, 'computeSha256').mockRejectedValueOnce(
+    new FileError('inputOutput', 'EIO'),
+  );
+
+  const directory = await createBackup(context);
+
+  expect(await listFilePaths(directory, /\.epub$/)).toHaveLength(2);
+  expect(await listFilePaths(directory, /\.json$/)).toHaveLength(1);
+});
+
+test('a download that only a restored export names is not reported once its story has a file', async () => {
+  const { context: source } = await createVersionedStory([ONE]);
+  const context = await createTestContext();
+  await restoreJson(context, await readExportText(source));
+  await importVersion(context, [ONE, TWO]);
+
+  const result = await backUpLibrary(context, createTarget(await createSourceDirectory()));
+
+  expect(result.unavailableTitles).toEqual([]);
 });
 
 test('a cancelled run stops between files, and the next one continues', async () => {
@@ -132,7 +158,7 @@ test('a cancelled run stops between files, and the next one continues', async ()
 
   await expect(cancelledRun).rejects.toThrow(TaskCancelledError);
   const { fileCounts } = await backUpLibrary(context, target);
-  expect(fileCounts).toEqual({ copied: 2, present: 1, unavailable: 0 });
+  expect(fileCounts).toEqual({ copied: 2, present: 1 });
 });
 
 test('a backup in the watched directory does not bring back a deleted story', async () => {

@@ -1,10 +1,11 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { generateStories } from '../../dev/generate-library';
 import { seedLibrary } from '../../dev/seed-library';
+import { FileError } from '../../src';
 import { TaskCancelledError } from '../../src/export';
 import { findStory } from '../../src/stories';
 import { findCurrentVersion, listVersions, restoreVersion } from '../../src/versions';
@@ -47,6 +48,7 @@ test('groupings and progress return with the stories on another device', async (
     fileCount: 3,
     highlightCount: 1,
     noteCount: 3,
+    storyWithoutFileCount: 0,
     unavailableTitles: [],
   });
   const selections = [
@@ -153,6 +155,19 @@ test('a damaged EPUB is reported, and its story opens in the version that is lef
   expect(unavailableTitles).toEqual([(await findStory(context.database, storyId)).title]);
   expect((await findCurrentVersion(context.database, storyId)).chapterCount).toBe(5);
   await expectConsistentLibrary(context);
+});
+
+test('an EPUB that cannot be read is reported, and the others are restored', async () => {
+  const { context, directory } = await prepareRestore();
+  const { copyExternalFile } = context.libraryFiles;
+  vi.spyOn(context.libraryFiles, 'copyExternalFile').mockImplementation(async (file, filePath) => {
+    if (file.name.includes('(5 ch')) throw new FileError('inputOutput', 'EIO');
+    await copyExternalFile(file, filePath);
+  });
+
+  const result = await restoreLatestBackup(context, directory);
+
+  expect(result).toMatchObject({ fileCount: 2, unavailableTitles: ['The Distant Harbour'] });
 });
 
 test('a cancellation at the last step leaves no record and no file', async () => {

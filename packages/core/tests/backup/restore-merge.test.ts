@@ -7,7 +7,7 @@ import { setStoryStatus, setUserRating } from '../../src/library';
 import { getNameReplacements, setNameReplacements } from '../../src/name-replacements';
 import { addPersonalTag } from '../../src/personal-tags';
 import { listSavedFilters, writeSavedFilter } from '../../src/saved-filters';
-import { findCurrentVersion } from '../../src/versions';
+import { findCurrentVersion, listVersions, restoreVersion } from '../../src/versions';
 import {
   createBackup,
   createSampleLibrary,
@@ -56,6 +56,16 @@ test('what was added or chosen after the backup stays', async () => {
   await restore();
 
   expect(await readExport(context)).toEqual(records);
+});
+
+test('a version that was made current after the backup stays current', async () => {
+  const { context, storyId, restore } = await createBackedUpLibrary();
+  const [, earlierVersion] = await listVersions(context.database, [storyId]);
+  await restoreVersion(context, earlierVersion.id);
+
+  await restore();
+
+  expect((await findCurrentVersion(context.database, storyId)).id).toBe(earlierVersion.id);
 });
 
 test('a note that differs keeps both texts', async () => {

@@ -1,3 +1,4 @@
+import { createTimeSlicer, type TimeSlicer } from '../time-slicer';
 import { normalizeText } from './normalized-text';
 import { estimateSimilarity, type TextSketch } from './text-sketch';
 
@@ -20,6 +21,9 @@ export interface ChapterMatch {
 
 type IndexedChapter = ChapterFingerprint & { index: number };
 type ChapterPair = [previous: IndexedChapter, next: IndexedChapter];
+type RatedPair = { pair: ChapterPair; similarity: number };
+/** The chapters whose sketch has each hash. */
+type SketchIndex = Map<number, IndexedChapter[]>;
 
 const MIN_SIMILARITY = 0.2;
 /** A passage in more chapters than this is boilerplate, and identifies none of them. */
@@ -33,19 +37,10 @@ function getTitleKey(chapter: ChapterFingerprint): string {
   return normalizeText(chapter.title.replace(CHAPTER_NUMBER, ''));
 }
 
-function groupChapters<Key>(
-  chapters: IndexedChapter[],
-  getKeys: (chapter: IndexedChapter) => Key[],
-): Map<Key, IndexedChapter[]> {
-  const groups = new Map<Key, IndexedChapter[]>();
-  for (const chapter of chapters) {
-    for (const key of getKeys(chapter)) {
-      const group = groups.get(key);
-      if (group) group.push(chapter);
-      else groups.set(key, [chapter]);
-    }
-  }
-  return groups;
+function addToGroup<Key>(groups: Map<Key, IndexedChapter[]>, key: Key, chapter: IndexedChapter) {
+  const group = groups.get(key);
+  if (group) group.push(chapter);
+  else groups.set(key, [chapter]);
 }
 
 /** Pairs the chapters that have the same non-empty key, in order where a key repeats. */
@@ -54,7 +49,8 @@ function pairByKey(
   next: IndexedChapter[],
   getKey: (chapter: IndexedChapter) => string,
 ): ChapterPair[] {
-  const groups = groupChapters(previous, (chapter) => [getKey(chapter)]);
+  const groups = new Map<string, IndexedChapter[]>();
+  for (const chapter of previous) addToGroup(groups, getKey(chapter), chapter);
   groups.delete('');
   return next.flatMap((chapter): ChapterPair[] => {
     const partner = groups.get(getKey(chapter))?.shift();
@@ -62,28 +58,46 @@ function pairByKey(
   });
 }
 
-function groupBySketch(chapters: IndexedChapter[]): Map<number, IndexedChapter[]> {
-  return groupChapters(chapters, (chapter) => chapter.textSketch);
+function indexSketch(sketchIndex: SketchIndex, chapter: IndexedChapter): void {
+  for (const hash of chapter.textSketch) addToGroup(sketchIndex, hash, chapter);
+}
+
+/** Pairs `chapter` with each similar chapter of `sketchIndex`. */
+function ratePartners(sketchIndex: SketchIndex, chapter: IndexedChapter): RatedPair[] {
+  const candidates = chapter.textSketch
+    .map((hash) => sketchIndex.get(hash) ?? [])
+    .filter((group) => group.length <= MAX_CHAPTERS_PER_HASH);
+  return [...new Set(candidates.flat())]
+    .map((partner): RatedPair => ({
+      pair: [partner, chapter],
+      similarity: estimateSimilarity(partner.textSketch, chapter.textSketch),
+    }))
+    .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+}
+
+function sortBySimilarity(ratedPairs: RatedPair[]): ChapterPair[] {
+  return ratedPairs
+    .sort((left, right) => right.similarity - left.similarity)
+    .map(({ pair }) => pair);
 }
 
 /** Lists the pairs of similar chapters, most similar first. A chapter can be in several. */
-function listSimilarPairs(
-  previousByHash: Map<number, IndexedChapter[]>,
+async function listSimilarPairs(
+  previous: IndexedChapter[],
   next: IndexedChapter[],
-): ChapterPair[] {
-  return next
-    .flatMap((chapter) => {
-      const candidates = chapter.textSketch
-        .map((hash) => previousByHash.get(hash) ?? [])
-        .filter((group) => group.length <= MAX_CHAPTERS_PER_HASH);
-      return [...new Set(candidates.flat())].map((partner) => ({
-        pair: [partner, chapter] satisfies ChapterPair,
-        similarity: estimateSimilarity(partner.textSketch, chapter.textSketch),
-      }));
-    })
-    .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
-    .sort((left, right) => right.similarity - left.similarity)
-    .map(({ pair }) => pair);
+  slicer: TimeSlicer,
+): Promise<ChapterPair[]> {
+  const sketchIndex: SketchIndex = new Map();
+  for (const chapter of previous) {
+    indexSketch(sketchIndex, chapter);
+    if (slicer.isExpired()) await slicer.yieldIfExpired();
+  }
+  const ratedPairs: RatedPair[] = [];
+  for (const chapter of next) {
+    ratedPairs.push(...ratePartners(sketchIndex, chapter));
+    if (slicer.isExpired()) await slicer.yieldIfExpired();
+  }
+  return sortBySimilarity(ratedPairs);
 }
 
 function hasConflictingTitles(pair: ChapterPair): boolean {
@@ -92,12 +106,13 @@ function hasConflictingTitles(pair: ChapterPair): boolean {
 
 /**
  * Matches chapters one to one by text hash, then by text similarity, then by title, then by their
- * index after the preceding match. Returns one entry for each of `nextChapters`.
+ * index after the preceding match. Returns one entry for each of `nextChapters`, in time slices.
  */
-export function alignChapters(
+export async function alignChapters(
   previousChapters: readonly ChapterFingerprint[],
   nextChapters: readonly ChapterFingerprint[],
-): ChapterMatch[] {
+  slicer = createTimeSlicer(),
+): Promise<ChapterMatch[]> {
   const indexChapters = (chapters: readonly ChapterFingerprint[]) =>
     new Map(chapters.map((chapter, index) => [index, { ...chapter, index }]));
   const unmatchedPrevious = indexChapters(previousChapters);
@@ -122,8 +137,7 @@ export function alignChapters(
     'hash',
     pairByKey(...listUnmatched(), (chapter) => chapter.textHash),
   );
-  const [changedPrevious, changedNext] = listUnmatched();
-  const similarPairs = listSimilarPairs(groupBySketch(changedPrevious), changedNext);
+  const similarPairs = await listSimilarPairs(...listUnmatched(), slicer);
   matchPairs('similarity', similarPairs);
   matchPairs('heading', pairByKey(...listUnmatched(), getTitleKey));
   for (const next of [...unmatchedNext.values()]) {
@@ -148,12 +162,14 @@ export function alignChapters(
 export function createChapterFinder<Chapter extends ChapterFingerprint>(
   chapters: readonly Chapter[],
 ): (fingerprint: ChapterFingerprint) => Chapter | undefined {
-  let chaptersByHash: Map<number, IndexedChapter[]> | undefined;
+  const sketchIndex: SketchIndex = new Map();
   return (fingerprint) => {
     const identicalChapter = chapters.find((chapter) => chapter.textHash === fingerprint.textHash);
     if (identicalChapter) return identicalChapter;
-    chaptersByHash ??= groupBySketch(chapters.map((chapter, index) => ({ ...chapter, index })));
-    const [pair] = listSimilarPairs(chaptersByHash, [{ ...fingerprint, index: 0 }]);
+    if (sketchIndex.size === 0) {
+      chapters.forEach((chapter, index) => indexSketch(sketchIndex, { ...chapter, index }));
+    }
+    const [pair] = sortBySimilarity(ratePartners(sketchIndex, { ...fingerprint, index: 0 }));
     return pair && chapters[pair[0].index];
   };
 }

@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
 
-import { alignChapters, type ChapterFingerprint, type ChapterMatch } from '../anchoring';
+import type { ChapterFingerprint, ChapterMatch } from '../anchoring';
 import type { CalendarDate, StoryMetadata } from '../story';
 import { compareTags, type TagChange } from './compare-tags';
 import { MAX_EDIT_COUNT } from './diff-words';
@@ -73,10 +73,11 @@ function compareChapters(
   return changes;
 }
 
+/** `matches` is the result of `alignChapters` for the two versions. */
 export function compareVersions(
   from: ComparableVersion,
   to: ComparableVersion,
-  matches: readonly ChapterMatch[] = alignChapters(from.chapters, to.chapters),
+  matches: readonly ChapterMatch[],
 ): VersionComparison {
   const countWords = ({ chapters }: ComparableVersion) =>
     chapters.reduce((sum, chapter) => sum + chapter.words, 0);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { alignChapters } from '../../src';
 import {
   compareVersions,
   describeChange,
@@ -12,7 +13,10 @@ import { createFingerprints, writeChapterText } from '../anchoring/support/finge
 const [FIRST, SECOND, THIRD, FOURTH] = [1, 2, 3, 4].map((seed) => writeChapterText(seed));
 const editText = (text) => `${text} The end.`;
 const createVersion = (texts, metadata = {}) => ({ metadata, chapters: createFingerprints(texts) });
-const describeUpdate = (from, to) => describeChange(summarizeComparison(compareVersions(from, to)));
+const alignAndCompare = async (from, to) =>
+  compareVersions(from, to, await alignChapters(from.chapters, to.chapters));
+const describeUpdate = async (from, to) =>
+  describeChange(summarizeComparison(await alignAndCompare(from, to)));
 
 test.each([
   ['Same text', [FIRST, SECOND, THIRD]],
@@ -22,36 +26,36 @@ test.each([
   ['2 chapters edited', [editText(FIRST), editText(SECOND), THIRD]],
   ['1 new chapter, chapter 3 edited', [FIRST, SECOND, editText(THIRD), FOURTH]],
   ['More than half the words are gone, 2 chapters removed', [FIRST]],
-])('an update is described as "%s"', (expected, texts) => {
-  expect(describeUpdate(createVersion([FIRST, SECOND, THIRD]), createVersion(texts))).toBe(
+])('an update is described as "%s"', async (expected, texts) => {
+  expect(await describeUpdate(createVersion([FIRST, SECOND, THIRD]), createVersion(texts))).toBe(
     expected,
   );
 });
 
-test('an update that only adds a tag is described as "Tags changed"', () => {
+test('an update that only adds a tag is described as "Tags changed"', async () => {
   const from = createVersion([FIRST], { freeformTags: [] });
   const to = createVersion([FIRST], { freeformTags: ['Slow Burn'] });
 
-  expect(describeUpdate(from, to)).toBe('Tags changed');
+  expect(await describeUpdate(from, to)).toBe('Tags changed');
 });
 
-test('added and removed tags are listed with their kind', () => {
+test('added and removed tags are listed with their kind', async () => {
   const from = createVersion([FIRST], {
     rating: 'Mature',
     warnings: ['No Archive Warnings Apply'],
   });
   const to = createVersion([FIRST], { rating: 'Mature', warnings: ['Major Character Death'] });
 
-  expect(compareVersions(from, to).tagChanges).toEqual([
+  expect((await alignAndCompare(from, to)).tagChanges).toEqual([
     { kind: 'added', field: 'warnings', name: 'Major Character Death' },
     { kind: 'removed', field: 'warnings', name: 'No Archive Warnings Apply' },
   ]);
 });
 
-test('a format that cannot state tags removes none', () => {
+test('a format that cannot state tags removes none', async () => {
   const from = createVersion([FIRST], { freeformTags: ['Slow Burn'] });
 
-  expect(compareVersions(from, createVersion([FIRST])).tagChanges).toEqual([]);
+  expect((await alignAndCompare(from, createVersion([FIRST]))).tagChanges).toEqual([]);
 });
 
 test.each([

@@ -50,6 +50,20 @@ function listTitles(titles: readonly string[]): string {
   return joinPhrases(quotedTitles);
 }
 
+function describeUnavailable(titles: readonly string[], location: string): string[] {
+  if (titles.length === 0) return [];
+  return [
+    `${formatCount(titles.length, 'EPUB')} missing or damaged ${location}: ${listTitles(titles)}.`,
+  ];
+}
+
+function describeStoriesWithoutFile(storyCount: number): string[] {
+  if (storyCount === 0) return [];
+  return [
+    `An export holds no EPUBs. To read ${formatStoryCount(storyCount)} without a file, import ${storyCount === 1 ? 'it' : 'them'} again or restore from a backup folder.`,
+  ];
+}
+
 function describeExportError({ code, valuePath }: ExportError): string {
   switch (code) {
     case 'tooLarge':
@@ -81,14 +95,9 @@ export function describeTaskError(error: unknown): string {
 }
 
 export function describeBackup(result: BackupResult, directoryName: string): TaskOutcome {
-  const { copied, present, unavailable } = result.fileCounts;
+  const { copied, present } = result.fileCounts;
   const presentText = present > 0 ? `, ${formatNumber(present)} already there` : '';
-  const warnings = [];
-  if (unavailable > 0) {
-    warnings.push(
-      `Not copied: ${formatCount(unavailable, 'EPUB')} missing or damaged on this device.`,
-    );
-  }
+  const warnings = describeUnavailable(result.unavailableTitles, 'on this device, so not copied');
   if (result.isTooLargeToRestore) {
     warnings.push(`Your records take more than ${SIZE_LIMIT}, the most that Tuckleaf can restore.`);
   }
@@ -108,17 +117,15 @@ export function describeRestore(result: RestoreResult, hasFiles: boolean): TaskO
     highlightCount > 0 && formatCount(highlightCount, 'highlight'),
     noteCount > 0 && formatCount(noteCount, 'note'),
   ].filter((phrase) => phrase !== false);
-  const unavailableFiles = formatCount(unavailableTitles.length, 'EPUB');
-  const warning = hasFiles
-    ? `${unavailableFiles} missing or damaged in this backup: ${listTitles(unavailableTitles)}.`
-    : `An export holds no story files. Import ${unavailableFiles} again, or restore from a backup folder.`;
   return {
     title: 'Library restored',
     message:
       additions.length > 0
         ? `Added ${joinPhrases(additions)}.`
         : 'Your library already had these stories, highlights and notes.',
-    warnings: unavailableTitles.length > 0 ? [warning] : [],
+    warnings: hasFiles
+      ? describeUnavailable(unavailableTitles, 'in this backup')
+      : describeStoriesWithoutFile(result.storyWithoutFileCount),
   };
 }
 

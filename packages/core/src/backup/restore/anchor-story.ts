@@ -1,8 +1,8 @@
 import type { SqlReader } from '../../database/database';
-import type { ExportedStory, ExportedVersion } from '../../export';
+import type { ExportedStory } from '../../export';
 import type { FileStore } from '../../ports/files';
 import type { EpubVersion } from '../../versions';
-import { loadVersion, type LoadedVersion } from '../../versions/loaded-version';
+import { describeVersion, loadVersion, omitText } from '../../versions/loaded-version';
 import { mapRecords, type AnchoredRecords } from '../../versions/reanchoring';
 import { createTransition } from '../../versions/version-transition';
 
@@ -13,23 +13,11 @@ interface AnchoringRequest {
   versions: readonly EpubVersion[];
 }
 
-const WITHOUT_TEXT = { isFileMissing: true, readChapterText: () => Promise.resolve('') };
-
 /** A file that has gone must not fail the restore: its chapters are still aligned by their hashes. */
 async function loadAvailableVersion(reader: SqlReader, libraryFiles: FileStore, versionId: string) {
   const version = await loadVersion(reader, libraryFiles, versionId);
   const hasFile = (await libraryFiles.getSize(version.filePath)) === version.fileSize;
-  return hasFile ? version : { ...version, ...WITHOUT_TEXT };
-}
-
-/** Represents a version that only the export describes. A transition reads only its chapters. */
-function describeVersion(base: LoadedVersion, { chapters }: ExportedVersion): LoadedVersion {
-  const rowFields = { id: '', versionId: '', isNew: false };
-  return {
-    ...base,
-    ...WITHOUT_TEXT,
-    chapters: chapters.map((chapter, index) => ({ ...chapter, ...rowFields, index })),
-  };
+  return hasFile ? version : omitText(version);
 }
 
 /** Maps `records` from the version that was current at the export to the one that is current now. */
@@ -48,6 +36,6 @@ export async function anchorStory(
   const storedSource = versions.find((version) => version.fileHash === source?.fileHash);
   const previous = storedSource
     ? await loadAvailableVersion(reader, libraryFiles, storedSource.id)
-    : source && describeVersion(next, source);
-  return mapRecords(createTransition(previous ?? null, next), records, false);
+    : source && describeVersion(next, source.chapters);
+  return mapRecords(await createTransition(previous ?? null, next), records, false);
 }

@@ -26,6 +26,8 @@ export interface RestoreCounts {
   fileCount: number;
   highlightCount: number;
   noteCount: number;
+  /** The stories, added or not, that still wait for their EPUB. */
+  storyWithoutFileCount: number;
 }
 
 /** Matches every record before any is written, so that two backed-up stories stay apart. */
@@ -56,7 +58,13 @@ export function commitRestore(
   reportProgress: ReportProgress,
 ): Promise<RestoreCounts> {
   return database.runTransaction(async (transaction) => {
-    const counts = { storyCount: 0, fileCount: 0, highlightCount: 0, noteCount: 0 };
+    const counts = {
+      storyCount: 0,
+      fileCount: 0,
+      highlightCount: 0,
+      noteCount: 0,
+      storyWithoutFileCount: 0,
+    };
     // Restored values sync as edits of the backup's time, so they overwrite no later edit.
     const savedAt = Math.min(library.lastEditedAt, transaction.startedAt);
     const tagIdsByName = await restorePersonalTags(transaction, library);
@@ -65,8 +73,13 @@ export function commitRestore(
     let mergedCount = 0;
     for (const stories of await matchPages(transaction, library.stories, reportProgress)) {
       counts.storyCount += await restoreStories(transaction, stories);
-      counts.fileCount += await restoreVersions(transaction, stories, staging);
-      await restoreCurrentVersions(transaction, stories, libraryFiles);
+      counts.fileCount += await restoreVersions(transaction, stories, staging, libraryFiles);
+      counts.storyWithoutFileCount += await restoreCurrentVersions(
+        transaction,
+        stories,
+        staging,
+        libraryFiles,
+      );
 
       const anchoredStories = await anchorMissingRecords(transaction, stories, libraryFiles);
       const annotationCounts = await restoreAnnotationRecords(

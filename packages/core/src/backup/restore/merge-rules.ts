@@ -2,6 +2,7 @@
 import type { Note, Progress, Timestamp } from '@tuckleaf/domain';
 import { isOlderCopy } from '@tuckleaf/domain/changes';
 import { findByName, isSameFilter, type SavedFilter } from '@tuckleaf/domain/filters';
+import { isFurther } from '@tuckleaf/domain/reading';
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { ExportedStory, ExportedVersion } from '../../export';
@@ -18,12 +19,14 @@ function isOlderVersion(left: EpubVersion, right: EpubVersion): boolean {
 }
 
 /**
- * Chooses the backup's current version, unless its file is unavailable or the library's is a later
- * download that the backup lacks. `versions` are the library's, the latest import first.
+ * Chooses the backup's current version, unless its file is unavailable, the library already had it
+ * and the user reads another, or the library's is a later download that the backup lacks.
+ * `versions` are the library's, the latest import first. `addedHashes` are the restored files.
  */
 export function chooseCurrentVersion(
   versions: readonly EpubVersion[],
   records: readonly ExportedVersion[],
+  addedHashes: ReadonlySet<string>,
 ): EpubVersion | undefined {
   const findRecord = (version: EpubVersion) =>
     records.find((record) => record.fileHash === version.fileHash);
@@ -35,9 +38,9 @@ export function chooseCurrentVersion(
       !versions.some((other) => isOlderVersion(version, other));
     return local ?? versions.find(isNewest) ?? versions[0];
   }
-  const isLaterDownload =
-    local && !local.isFileMissing && !findRecord(local) && !isOlderVersion(local, backedUp);
-  return isLaterDownload ? local : backedUp;
+  if (!local || local.isFileMissing) return backedUp;
+  const isLaterDownload = !findRecord(local) && !isOlderVersion(local, backedUp);
+  return isLaterDownload || !addedHashes.has(backedUp.fileHash) ? local : backedUp;
 }
 
 /**
@@ -51,9 +54,7 @@ export function shouldRestoreProgress(
 ): boolean {
   if (!local) return true;
   if (local.updatedAt >= backedUp.updatedAt && addedAt <= backedUp.updatedAt) return false;
-  return (
-    (backedUp.chapterIndex - local.chapterIndex || backedUp.offsetRatio - local.offsetRatio) > 0
-  );
+  return isFurther(backedUp, local);
 }
 
 /** A status or rating that the user set in this library is kept. */

@@ -84,14 +84,17 @@ export async function saveInitialVersions(
   transaction.markChanged('stories', 'versions');
 }
 
-export function insertDetachedVersions(
+/** A record with chapters replaces a stored one, because it comes with records that need them. */
+export function saveDetachedVersions(
   transaction: Transaction,
   rows: readonly { storyId: string; version: ExportedVersion }[],
 ): Promise<void> {
   return transaction.execute(
-    `INSERT OR IGNORE INTO detached_version (file_hash, story_id, record_json)
+    `INSERT INTO detached_version (file_hash, story_id, record_json)
      SELECT value ->> '$.version.fileHash', value ->> 'storyId', value -> 'version'
-     FROM json_each(?)`,
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET record_json = excluded.record_json
+       WHERE json_array_length(excluded.record_json, '$.chapters') > 0`,
     [JSON.stringify(rows)],
   );
 }

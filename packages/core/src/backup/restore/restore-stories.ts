@@ -22,13 +22,10 @@ export async function restoreStories(
     addedAt: record.addedAt,
   }));
   await saveStoryMetadata(transaction, writes);
-
-  const createdIds = listStoryIds(stories.filter((story) => !story.existing));
-  const refreshedIds = listStoryIds(writes).filter((storyId) => !createdIds.includes(storyId));
-  await recordStoryEdits(transaction, createdIds, ['metadata', 'isDeleted']);
-  await recordStoryEdits(transaction, refreshedIds, ['metadata']);
+  // Without `isDeleted`, sync does not take a restored story for a new import and upload it.
+  await recordStoryEdits(transaction, listStoryIds(writes), ['metadata']);
 
   const deletedIds = listStoryIds(stories.filter((story) => story.existing?.isDeleted === 1));
   await updateStoryState(transaction, deletedIds, { deletedAt: null });
-  return createdIds.length + deletedIds.length;
+  return stories.filter((story) => !story.existing).length + deletedIds.length;
 }

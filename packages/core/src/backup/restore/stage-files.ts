@@ -15,6 +15,7 @@ import type { ReservePath } from '../../stored-files';
 import { findVersionByHash, prepareVersion } from '../../versions';
 import type { LoadedVersion } from '../../versions/loaded-version';
 import { getHashTag, parseHashTag } from '../file-names';
+import { skipIfUnreadable } from '../unreadable-file';
 
 /** The rows of a version whose files are in the library's storage, ready to be inserted. */
 export type StagedVersion = Omit<LoadedVersion, 'readChapterText'>;
@@ -22,6 +23,7 @@ export type StagedVersion = Omit<LoadedVersion, 'readChapterText'>;
 export interface Staging {
   /** Returns `null` if the library already has the file or the source does not. */
   readVersion(fileHash: string): Promise<StagedVersion | null>;
+  stagedHashes: ReadonlySet<string>;
   unavailableTitles: string[];
 }
 
@@ -62,8 +64,10 @@ async function stageFile(
 ): Promise<boolean> {
   const filePath = createEpubPath();
   await reservePath(filePath);
-  const copy = await copyEpub(context, file, filePath);
-  if (copy.fileHash !== version.fileHash) return false;
+  const attemptCopy = () => skipIfUnreadable(copyEpub(context, file, filePath));
+  // A transient error must not leave a story without its file.
+  const copy = (await attemptCopy()) ?? (await attemptCopy());
+  if (copy?.fileHash !== version.fileHash) return false;
 
   const { content, cover, fileSize } = await parseCopy(context, copy);
   content.metadata.title ||= story.title;
@@ -94,7 +98,9 @@ export async function stageFiles(
 
   async function stageVersion(entry: VersionEntry) {
     const storedVersion = await findVersionByHash(context.database, entry.version.fileHash);
-    if (storedVersion && (await isVersionFileIntact(context, storedVersion))) return;
+    if (storedVersion && (await skipIfUnreadable(isVersionFileIntact(context, storedVersion)))) {
+      return;
+    }
     for (const file of listCandidates(entry.version)) {
       try {
         if (!(await stageFile(context, entry, file, reservePath))) continue;
@@ -114,6 +120,7 @@ export async function stageFiles(
   }
 
   return {
+    stagedHashes,
     unavailableTitles,
     async readVersion(fileHash) {
       if (!stagedHashes.has(fileHash)) return null;
