@@ -2,7 +2,7 @@ import { recolorHighlight } from '@tuckleaf/core/annotations';
 import type { HighlightColor } from '@tuckleaf/domain';
 import type { AnnotatedHighlight, Annotations } from '@tuckleaf/domain/reading';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
-import { Copy, NotebookPen, Trash2 } from 'lucide-react-native';
+import { Copy, NotebookPen, Share2, Trash2 } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +13,7 @@ import { NoteCard } from './NoteCard';
 import { useAnnotationDeletion } from './useAnnotationDeletion';
 import { useAnnotationEditor } from './useAnnotationEditor';
 import { useCopyText } from './useCopyText';
+import { useShareQuote } from './useShareQuote';
 
 interface HighlightSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'onClosed'> {
   highlightId: string | null;
@@ -42,6 +43,7 @@ function HighlightActions({
   const { id: highlightId, storyId, quote, color, orphaned } = highlight;
   const { addNote } = useAnnotationEditor();
   const copyText = useCopyText();
+  const shareQuote = useShareQuote();
   const deleteAnnotation = useAnnotationDeletion(storyId);
   const recolor = useLocalMutation((core, next: HighlightColor) =>
     recolorHighlight(core, highlightId, next),
@@ -72,6 +74,13 @@ function HighlightActions({
             copyText(quote);
             onDone();
           }}
+        />
+        {/* The sheet stays open: iOS presents the share sheet on it, and would dismiss both. */}
+        <ListRow
+          label="Share quote"
+          icon={Share2}
+          accessory={null}
+          onPress={() => shareQuote(highlight)}
         />
         <ListRow
           label="Delete highlight"

@@ -25,7 +25,7 @@ export interface RowOptions {
 const ORPHANS_DESCRIPTION =
   "These aren't in this version of the story. They are kept, and tried again after each update.";
 
-function createNoteRow(note: Note, hasFile: boolean): AnnotationRow {
+export function createNoteRow(note: Note, hasFile: boolean): AnnotationRow {
   const row = { type: 'note', key: note.id, note, range: null } as const;
   const { scope, chapterIndex, orphaned } = note;
   if (scope === 'highlight') return { ...row, caption: 'Its highlight was deleted' };
@@ -39,7 +39,7 @@ function createNoteRow(note: Note, hasFile: boolean): AnnotationRow {
   };
 }
 
-function createHighlightRow(entry: AnnotatedHighlight, hasFile: boolean): AnnotationRow {
+export function createHighlightRow(entry: AnnotatedHighlight, hasFile: boolean): AnnotationRow {
   const { id, chapterIndex, startOffset, endOffset, orphaned } = entry.highlight;
   const chapterLabel = formatChapterNumber(chapterIndex);
   return {

@@ -5,11 +5,13 @@ import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 import { usePlatform } from '../../state/usePlatform';
 
+type StoryQuote = Pick<Highlight, 'storyId' | 'quote'>;
+
 /** Opens the system's share sheet with a quote and its story's title, authors and link. */
-export function useShareQuote(): (highlight: Highlight) => void {
+export function useShareQuote(): (storyQuote: StoryQuote) => void {
   const { systemActions } = usePlatform();
   return useLocalMutation(
-    async (core, { storyId, quote }: Highlight) => {
+    async (core, { storyId, quote }: StoryQuote) => {
       const story = await findStory(core.database, storyId);
       if (story) await systemActions.shareText(formatSharedQuote(quote, story));
     },

@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { ImportBanner } from '../import/ImportBanner';
 import { ImportButton } from '../import/ImportButton';
+import { TextSearchLink } from '../search/library/TextSearchLink';
 import { ContinueReading } from './ContinueReading';
 import { ActiveFilters } from './filter/ActiveFilters';
 import { LibraryToolbar } from './LibraryToolbar';
@@ -49,6 +50,7 @@ export function LibraryHeader({ query, selection }: { query: StoryQuery; selecti
           <ActiveFilters />
         </View>
       </View>
+      <TextSearchLink searchText={searchText} />
       <ImportBanner />
       {isQueryEmpty(query) && <ContinueReading />}
       <ResultSummary query={query} />
