@@ -1,15 +1,16 @@
 import type { OpenedStory } from '@tuckleaf/core/reading';
-import { List, StickyNote, Type } from 'lucide-react-native';
+import { List, Search, StickyNote, Type } from 'lucide-react-native';
 
-import { IconButton } from '../../components/IconButton';
 import type { ReaderTarget } from '../../navigation/types';
 import { FurtherAheadNotice } from '../account/FurtherAheadNotice';
 import { AnnotationEditorProvider } from '../annotations/AnnotationEditorProvider';
+import { StorySearch } from '../search/story/StorySearch';
 import { Footer } from './bars/Footer';
 import { LoadFailureNotice } from './bars/LoadFailureNotice';
 import { NewVersionNotice } from './bars/NewVersionNotice';
 import { PageOverlay } from './bars/PageOverlay';
 import { TopBar } from './bars/TopBar';
+import { TopBarActions } from './bars/TopBarActions';
 import { DisplaySheet } from './display/DisplaySheet';
 import { useKeepAwake } from './display/useKeepAwake';
 import { ContentsSheet } from './sheets/ContentsSheet';
@@ -36,6 +37,15 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
   const { content, isReadOnly, openSheet, focusText } = controller;
   useKeepAwake();
 
+  const actions = [
+    { label: 'Search', icon: Search, priority: 3, onPress: () => openSheet('search') },
+    { label: 'Contents', icon: List, priority: 6, onPress: () => openSheet('contents') },
+    ...(isReadOnly
+      ? []
+      : [{ label: 'Notes', icon: StickyNote, priority: 4, onPress: () => openSheet('notes') }]),
+    { label: 'Display', icon: Type, priority: 5, onPress: () => openSheet('display') },
+  ];
+
   const notices = (
     <>
       {!isReadOnly && <NewVersionNotice onReopen={onOpenCurrentVersion} />}
@@ -47,13 +57,11 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
   return (
     <ReaderContext value={controller}>
       <AnnotationEditorProvider version={content} onClosed={focusText}>
-        <TopBar>
-          <IconButton label="Contents" icon={List} onPress={() => openSheet('contents')} />
-          {!isReadOnly && (
-            <IconButton label="Notes" icon={StickyNote} onPress={() => openSheet('notes')} />
-          )}
-          <IconButton label="Display" icon={Type} onPress={() => openSheet('display')} />
-        </TopBar>
+        <StorySearch>
+          <TopBar>
+            <TopBarActions actions={actions} />
+          </TopBar>
+        </StorySearch>
         <PageOverlay notices={notices}>
           <StoryText />
         </PageOverlay>

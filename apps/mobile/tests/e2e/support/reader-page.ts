@@ -37,9 +37,17 @@ export class ReaderPage {
       await this.getButton(/page controls$/).click();
   }
 
-  async openSheet(name: 'Contents' | 'Notes' | 'Display') {
-    if (!(await this.getButton(name).isVisible())) await this.getButton(/show controls$/).click();
+  /** Presses an action of the top bar, through the More menu if it has no button of its own. */
+  async pressAction(name: string) {
+    const runningTitle = this.getButton(/show controls$/);
+    if (await runningTitle.isVisible()) await runningTitle.click();
+    await expect(this.getButton('Contents')).toBeVisible();
+    if (!(await this.getButton(name).isVisible())) await this.getButton('More').click();
     await this.getButton(name).click();
+  }
+
+  async openSheet(name: string) {
+    await this.pressAction(name);
     return this.app.page.getByRole('dialog', { name });
   }
 
