@@ -36,10 +36,20 @@ describeContract('progress', (server) => {
     expect(await pullPosition()).toEqual([0, 0]);
   });
 
-  it('ignores a later, further position from a device that has not seen the override', async () => {
+  it.each([
+    ['before the override', 15],
+    ['before the latest reading elsewhere', 25],
+    ['by a clock that is ahead', FUTURE_TIME],
+  ])('ignores a further position that was stamped %s', async (_description, updatedAt) => {
+    await tablet.push(createProgress(0, 0.5, 30, 20));
+    await phone.push(createProgress(5, 0.6, updatedAt));
+    expect(await pullPosition()).toEqual([0, 0.5]);
+  });
+
+  it('takes a further position that was reached offline after the override', async () => {
     await tablet.push(createProgress(0, 0, 20, 20));
-    await phone.push(createProgress(5, 0.6, 30));
-    expect(await pullPosition()).toEqual([0, 0]);
+    await phone.push(createProgress(9, 0, 30));
+    expect(await pullPosition()).toEqual([9, 0]);
   });
 
   it('advances for a device that has seen the override', async () => {

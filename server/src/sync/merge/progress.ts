@@ -6,11 +6,12 @@ type Progress = RecordOf<'progress'>;
 type Position = Progress['position'];
 
 function selectFurthest(merger: FieldMerger, stored: Position, incoming: Position): Position {
+  const accepted = merger.acceptField('position', incoming);
   const difference =
     incoming.value.chapterIndex - stored.value.chapterIndex ||
     incoming.value.offsetRatio - stored.value.offsetRatio;
   if (difference === 0) return merger.mergeField('position', stored, incoming);
-  return difference > 0 ? merger.acceptField('position', incoming) : stored;
+  return difference > 0 ? accepted : stored;
 }
 
 function knowsCurrentOverride(merger: FieldMerger, stored: Progress, change: Progress): boolean {
@@ -20,7 +21,17 @@ function knowsCurrentOverride(merger: FieldMerger, stored: Progress, change: Pro
   return isOwnOverride || change.overriddenAt === stored.overriddenAt;
 }
 
-/** The latest override wins. Among the clients that know it, the furthest position wins. */
+/** A repeated timestamp, or one from the future, does not show when a position was reached. */
+function isLatestReading(merger: FieldMerger, stored: Progress, { position }: Progress): boolean {
+  const latestKnownAt = Math.max(
+    stored.position.updatedAt,
+    stored.overriddenAt,
+    merger.getPreviousTimestamp('position'),
+  );
+  return position.updatedAt > latestKnownAt && position.updatedAt <= merger.now;
+}
+
+/** The latest override discards the positions before it. Of those after it, the furthest wins. */
 export function mergeProgress(
   records: RecordSet,
   merger: FieldMerger,
@@ -39,7 +50,10 @@ export function mergeProgress(
       { ...change, position, overriddenAt },
       merger.getState({ authorId: merger.clientId }),
     );
-  } else if (knowsCurrentOverride(merger, stored, change)) {
+  } else if (
+    knowsCurrentOverride(merger, stored, change) ||
+    isLatestReading(merger, stored, change)
+  ) {
     const position = selectFurthest(merger, stored.position, change.position);
     records.saveRecord({ ...stored, position }, merger.getState());
   }
