@@ -1,7 +1,7 @@
 import { ZodError } from 'zod';
 
 import { createValidationError, HttpError } from '../src/errors';
-import { MAX_BODY_BYTES, MAX_PUSH_BODY_BYTES } from '../src/limits';
+import { DEFAULT_RECORD_LIMIT, MAX_BODY_BYTES, MAX_PUSH_BODY_BYTES } from '../src/limits';
 import { FakeAuth } from './fake/fake-auth';
 import { FAKE_ROUTES, type FakeReply } from './fake/fake-routes';
 import { createSignInControls, type FetchFunction, type ServerControls } from './server-controls';
@@ -24,8 +24,11 @@ function toErrorReply(error: unknown): FakeReply {
 }
 
 /** The whole API in memory, without rate limits. It runs in Node and in a browser. */
-export function createFakeServer({ getTime = () => Date.now() } = {}): ServerControls {
-  const auth = new FakeAuth(getTime);
+export function createFakeServer({
+  getTime = () => Date.now(),
+  recordLimit = DEFAULT_RECORD_LIMIT,
+} = {}): ServerControls {
+  const auth = new FakeAuth(getTime, recordLimit);
 
   async function routeRequest(...[url, init = {}]: Parameters<FetchFunction>): Promise<FakeReply> {
     const { pathname, searchParams } = new URL(url);

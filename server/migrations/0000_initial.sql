@@ -5,6 +5,7 @@ CREATE TABLE "account" (
 	"clock" bigint DEFAULT 0 NOT NULL,
 	"synced_story_count" integer DEFAULT 0 NOT NULL,
 	"suspended_story_count" integer DEFAULT 0 NOT NULL,
+	"record_count" integer DEFAULT 0 NOT NULL,
 	"created_at" bigint NOT NULL,
 	CONSTRAINT "account_email_unique" UNIQUE("email")
 );

@@ -10,7 +10,7 @@ import { billingRoutes } from './billing/routes';
 import type { AppContext } from './context';
 import { createValidationError } from './errors';
 import { healthRoutes } from './health/routes';
-import { MAX_BODY_BYTES, RATE_LIMITS, type RateLimits } from './limits';
+import { DEFAULT_RECORD_LIMIT, MAX_BODY_BYTES, RATE_LIMITS, type RateLimits } from './limits';
 import { createLoggerOptions, type LogOptions } from './logging';
 import { authenticationPlugin } from './plugins/authentication';
 import { browserLibraryPlugin } from './plugins/browser-library';
@@ -33,6 +33,7 @@ export interface AppDependencies extends Pick<
   tokenSecret: string;
   log: LogOptions;
   rateLimits?: RateLimits;
+  recordLimit?: number;
   allowedOrigins?: (string | RegExp)[];
   trustedProxies?: string[];
   webDirectory?: string;
@@ -60,7 +61,15 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   const { database, mailer, storeClients, getTime, rateLimits = RATE_LIMITS } = dependencies;
   const secrets = await createSecrets(dependencies.tokenSecret);
   const rateLimiter = createRateLimiter(database, secrets, rateLimits, getTime);
-  const context: AppContext = { database, mailer, storeClients, secrets, rateLimiter, getTime };
+  const context: AppContext = {
+    database,
+    mailer,
+    storeClients,
+    secrets,
+    rateLimiter,
+    recordLimit: dependencies.recordLimit ?? DEFAULT_RECORD_LIMIT,
+    getTime,
+  };
 
   const app = fastify({
     logger: createLoggerOptions(dependencies.log),

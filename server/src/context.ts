@@ -11,6 +11,8 @@ export interface AppContext {
   storeClients: StoreClients;
   secrets: Secrets;
   rateLimiter: RateLimiter;
+  /** The most records, tombstones included, that one account may hold. */
+  recordLimit: number;
   /** Returns milliseconds since the Unix epoch. */
   getTime: () => number;
 }

@@ -3,6 +3,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const FREE_STORY_LIMIT = 100;
+export const DEFAULT_RECORD_LIMIT = 1_000_000;
 export const MAX_BATCH_SIZE = 500;
 export const MAX_PAGE_SIZE = 500;
 export const MAX_PUSH_BODY_BYTES = 2 * 1024 * 1024;

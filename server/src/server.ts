@@ -14,6 +14,7 @@ try {
       getTime: Date.now,
       tokenSecret: config.TOKEN_SECRET,
       log: { level: config.LOG_LEVEL },
+      recordLimit: config.ACCOUNT_RECORD_LIMIT,
       allowedOrigins: config.ALLOWED_ORIGINS,
       trustedProxies: config.TRUSTED_PROXIES,
       webDirectory: config.WEB_DIRECTORY,

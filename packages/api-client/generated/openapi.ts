@@ -676,7 +676,7 @@ export interface components {
       index: number;
       storyId: string | null;
       /** @enum {string} */
-      reason: 'limit_reached' | 'story_deleted' | 'story_changed' | 'incomplete';
+      reason: 'limit_reached' | 'account_full' | 'story_deleted' | 'story_changed' | 'incomplete';
     };
     PushResult: {
       records: components['schemas']['SyncRecord'][];

@@ -13,10 +13,18 @@ export class FakeAccount {
   readonly userId = createUuid();
   readonly receipts = new Set<string>();
   private tier: Tier = 'free';
-  private counters: SyncCounters = { clock: 0, syncedStoryCount: 0, suspendedStoryCount: 0 };
+  private counters: SyncCounters = {
+    clock: 0,
+    syncedStoryCount: 0,
+    suspendedStoryCount: 0,
+    recordCount: 0,
+  };
   private readonly records = new Map<string, StoredRecord>();
 
-  constructor(readonly email: string) {}
+  constructor(
+    readonly email: string,
+    private readonly recordLimit: number,
+  ) {}
 
   getDetails(): AccountDetails {
     return toAccountDetails({ userId: this.userId, email: this.email, ...this.getSyncAccount() });
@@ -32,7 +40,13 @@ export class FakeAccount {
   }
 
   pushChanges(request: PushRequest, now: number): PushResult {
-    const { plan, result } = planPush(this.getSyncAccount(), this.listRecords(), request, now);
+    const { plan, result } = planPush(
+      this.getSyncAccount(),
+      this.listRecords(),
+      request,
+      now,
+      this.recordLimit,
+    );
     this.executeWritePlan(plan);
     return result;
   }
@@ -60,6 +74,6 @@ export class FakeAccount {
       if (purgedStoryIds.includes(getStoryId(record) ?? '')) this.records.delete(key);
     }
     for (const stored of writes) this.records.set(getKey(stored.record), stored);
-    this.counters = counters;
+    this.counters = { ...counters, recordCount: this.records.size };
   }
 }

@@ -26,7 +26,10 @@ export class FakeAuth {
   private sessions: Session[] = [];
   private nextCode = 100_001;
 
-  constructor(private readonly getTime: () => number) {}
+  constructor(
+    private readonly getTime: () => number,
+    private readonly recordLimit: number,
+  ) {}
 
   sendCode(email: string): void {
     this.sentCodes.set(email, String(this.nextCode++));
@@ -41,7 +44,7 @@ export class FakeAuth {
     if (!isUsable || code !== this.sentCodes.get(email))
       throw new HttpError('invalid_code', 'code is invalid');
     this.pendingCodes.delete(email);
-    const account = this.accounts.get(email) ?? new FakeAccount(email);
+    const account = this.accounts.get(email) ?? new FakeAccount(email, this.recordLimit);
     this.accounts.set(email, account);
     const session = { account, refreshToken: createUuid() };
     this.sessions.push(session);

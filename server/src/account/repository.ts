@@ -12,16 +12,16 @@ export interface Account extends SyncAccount {
 }
 
 function selectAccounts(database: Queryable, now: number | Placeholder) {
-  const { userId, email, clock, syncedStoryCount, suspendedStoryCount, grantedTier } = account;
+  const { userId, email, clock, syncedStoryCount, suspendedStoryCount, recordCount } = account;
   const isSubscribed = exists(
     database
       .select()
       .from(subscription)
       .where(and(eq(subscription.userId, userId), gt(subscription.entitledUntil, now))),
   );
-  const tier = sql<Tier>`CASE WHEN ${isSubscribed} THEN 'unlimited' ELSE ${grantedTier} END`;
+  const tier = sql<Tier>`CASE WHEN ${isSubscribed} THEN 'unlimited' ELSE ${account.grantedTier} END`;
   return database
-    .select({ userId, email, tier, clock, syncedStoryCount, suspendedStoryCount })
+    .select({ userId, email, tier, clock, syncedStoryCount, suspendedStoryCount, recordCount })
     .from(account);
 }
 

@@ -21,6 +21,7 @@ export const account = pgTable('account', {
   clock: defineTimestamp('clock').notNull().default(0),
   syncedStoryCount: integer('synced_story_count').notNull().default(0),
   suspendedStoryCount: integer('suspended_story_count').notNull().default(0),
+  recordCount: integer('record_count').notNull().default(0),
   createdAt: defineTimestamp('created_at').notNull(),
 });
 

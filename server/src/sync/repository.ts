@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { equalsAny, type Queryable } from '../database/connection';
 import { account, syncRecord } from '../database/schema';
@@ -69,19 +69,35 @@ async function upsertRecords(
       merge_state = excluded.merge_state`);
 }
 
+/** Returns the number of deleted records. */
+async function deleteChildren(
+  database: Queryable,
+  userId: string,
+  storyIds: string[],
+): Promise<number> {
+  if (storyIds.length === 0) return 0;
+  const { rowCount } = await database
+    .delete(syncRecord)
+    .where(
+      and(
+        eq(syncRecord.userId, userId),
+        equalsAny(syncRecord.storyId, storyIds),
+        ne(syncRecord.type, 'story'),
+      ),
+    );
+  return rowCount ?? 0;
+}
+
 export async function executeWritePlan(
   transaction: Queryable,
   userId: string,
-  plan: WritePlan,
+  { purgedStoryIds, writes, counters }: WritePlan,
 ): Promise<void> {
-  if (plan.writes.length === 0) return;
-  if (plan.purgedStoryIds.length > 0) {
-    await transaction
-      .delete(syncRecord)
-      .where(
-        and(eq(syncRecord.userId, userId), equalsAny(syncRecord.storyId, plan.purgedStoryIds)),
-      );
-  }
-  await upsertRecords(transaction, userId, plan.writes);
-  await transaction.update(account).set(plan.counters).where(eq(account.userId, userId));
+  if (writes.length === 0) return;
+  const deletedCount = await deleteChildren(transaction, userId, purgedStoryIds);
+  await upsertRecords(transaction, userId, writes);
+  await transaction
+    .update(account)
+    .set({ ...counters, recordCount: counters.recordCount - deletedCount })
+    .where(eq(account.userId, userId));
 }

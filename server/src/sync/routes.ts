@@ -22,11 +22,7 @@ import { pushChanges } from './service';
 /** Records were validated when they were pushed, so replies skip a second validation. */
 const compileRecordSerializer = () => (body: unknown) => JSON.stringify(body);
 
-export const syncRoutes: FastifyPluginCallbackZod<AppContext> = (
-  app,
-  { database, getTime },
-  done,
-) => {
+export const syncRoutes: FastifyPluginCallbackZod<AppContext> = (app, context, done) => {
   app.get(
     '/sync',
     {
@@ -38,7 +34,8 @@ export const syncRoutes: FastifyPluginCallbackZod<AppContext> = (
         response: { 200: PullPageSchema, ...describeErrors(400, 401, 429) },
       },
     },
-    (request) => readPage(createPageSource(database, request.account.userId), request.query),
+    (request) =>
+      readPage(createPageSource(context.database, request.account.userId), request.query),
   );
 
   app.post(
@@ -62,7 +59,7 @@ export const syncRoutes: FastifyPluginCallbackZod<AppContext> = (
       },
     },
     async (request, reply) => {
-      const result = await pushChanges(database, request.account.userId, request.body, getTime());
+      const result = await pushChanges(context, request.account.userId, request.body);
       const { statusCode, body } = createPushReply(result);
       return reply.code(statusCode).send(body);
     },
@@ -81,7 +78,7 @@ export const syncRoutes: FastifyPluginCallbackZod<AppContext> = (
     },
     async (request, reply) => {
       const deletion = createStoryDeletion(request.params.id, request.query);
-      assertStoryDeleted(await pushChanges(database, request.account.userId, deletion, getTime()));
+      assertStoryDeleted(await pushChanges(context, request.account.userId, deletion));
       return reply.code(204).send();
     },
   );

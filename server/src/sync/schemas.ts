@@ -18,7 +18,13 @@ const RejectionSchema = z
   .object({
     index: z.int().describe('The index in `changes`.'),
     storyId: IdSchema.nullable(),
-    reason: z.enum(['limit_reached', 'story_deleted', 'story_changed', 'incomplete']),
+    reason: z.enum([
+      'limit_reached',
+      'account_full',
+      'story_deleted',
+      'story_changed',
+      'incomplete',
+    ]),
   })
   .meta({ id: 'Rejection' });
 

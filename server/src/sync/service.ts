@@ -1,4 +1,5 @@
 import { lockAccount, type Account } from '../account/repository';
+import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
 import { getPushSelection, planPush } from './merge/plan-push';
 import { isStoryLimitStale, planNewGeneration, planStoryLimit } from './merge/plan-stories';
@@ -10,15 +11,15 @@ import type { PushRequest, PushResult } from './schemas';
  * limit, and commits records in `changedAt` order, so a pull never skips one.
  */
 export function pushChanges(
-  database: Database,
+  { database, getTime, recordLimit }: AppContext,
   userId: string,
   request: PushRequest,
-  now: number,
 ): Promise<PushResult> {
+  const now = getTime();
   return database.transaction(async (transaction) => {
     const account = await lockAccount(transaction, userId, now);
     const storedRecords = await listRecords(transaction, userId, getPushSelection(request.changes));
-    const { plan, result } = planPush(account, storedRecords, request, now);
+    const { plan, result } = planPush(account, storedRecords, request, now, recordLimit);
     await executeWritePlan(transaction, userId, plan);
     return result;
   });

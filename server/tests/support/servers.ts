@@ -22,9 +22,10 @@ export function setUpRealServer(getOptions = () => ({})) {
 }
 
 /** Runs one suite against the in-memory fake and against the real server. */
-export function describeContract(name, defineTests) {
-  describe(`${name} (fake)`, () => defineTests(setUpServer(() => createFakeServer({ getTime }))));
-  describe(`${name} (real)`, () => defineTests(setUpRealServer()));
+export function describeContract(name, defineTests, options = {}) {
+  describe(`${name} (fake)`, () =>
+    defineTests(setUpServer(() => createFakeServer({ getTime, ...options }))));
+  describe(`${name} (real)`, () => defineTests(setUpRealServer(() => options)));
 }
 
 /** Returns every row of every table, by table name. */

@@ -65,7 +65,7 @@ function updateNote(
   merger: FieldMerger,
   stored: Note,
   change: NoteChange,
-): undefined {
+): 'account_full' | undefined {
   const note = {
     ...stored,
     storyId: change.storyId,
@@ -75,15 +75,16 @@ function updateNote(
   const body = acceptNewBody(merger, change);
   if (!change.body || !body || body.value === stored.body.value) {
     records.saveRecord(note, merger.getState());
-    return;
+    return undefined;
   }
 
   const revision = getRevision(body.value);
   const isConcurrent = !knowsStoredText(merger, stored, change.baseRevision, change.body.updatedAt);
+  if (isConcurrent && records.isFull) return 'account_full';
   if (isConcurrent && !isLaterEdit(body, stored.body)) {
     records.saveRecord(note, merger.getState({ pastRevisions: addPastRevision(merger, revision) }));
     saveConflictCopy(records, note, body);
-    return;
+    return undefined;
   }
   records.saveRecord(
     { ...note, body, revision, isConflictCopy: change.isConflictCopy ?? stored.isConflictCopy },
@@ -93,6 +94,7 @@ function updateNote(
     }),
   );
   if (isConcurrent) saveConflictCopy(records, note, stored.body);
+  return undefined;
 }
 
 function createNote(
@@ -135,7 +137,7 @@ export function mergeNote(
   records: RecordSet,
   merger: FieldMerger,
   change: NoteChange,
-): 'incomplete' | undefined {
+): 'incomplete' | 'account_full' | undefined {
   const stored = records.findRecord('note', change.id);
   if (!stored) return createNote(records, merger, change, 0);
   if (stored.type === 'note') return updateNote(records, merger, stored, change);

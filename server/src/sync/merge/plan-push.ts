@@ -82,6 +82,10 @@ function mergeChange(
   clientId: string,
   change: SyncChange,
 ): Rejection['reason'] | undefined {
+  if (records.isFull && !records.findByKey(getKey(change))) {
+    // A deletion is never refused, and this one has nothing to delete.
+    return change.type === 'tombstone' ? undefined : 'account_full';
+  }
   const merger = new FieldMerger(records.getMergeState(change), clientId, records.now);
   switch (change.type) {
     case 'story':
@@ -126,8 +130,9 @@ export function planPush(
   storedRecords: StoredRecord[],
   { clientId, changes }: PushRequest,
   currentTime: number,
+  recordLimit: number,
 ): { plan: WritePlan; result: PushResult } {
-  const records = new RecordSet(account, storedRecords, currentTime);
+  const records = new RecordSet(account, storedRecords, currentTime, recordLimit);
   const replyKeys = new Set(changes.map(getKey));
   const rejections: Rejection[] = [];
   const storyRejections = new Map<string | null, Rejection['reason']>();

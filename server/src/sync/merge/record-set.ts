@@ -18,6 +18,8 @@ export interface SyncCounters {
   clock: number;
   syncedStoryCount: number;
   suspendedStoryCount: number;
+  /** Includes tombstones. */
+  recordCount: number;
 }
 
 export interface SyncAccount extends SyncCounters {
@@ -26,7 +28,7 @@ export interface SyncAccount extends SyncCounters {
 
 /** What a store must do, atomically and in this order. */
 export interface WritePlan {
-  /** Delete every record of these stories. */
+  /** Delete the children of these stories, and subtract their number from `recordCount`. */
   purgedStoryIds: string[];
   writes: StoredRecord[];
   counters: SyncCounters;
@@ -42,12 +44,21 @@ export class RecordSet {
   private readonly writes = new Map<string, StoredRecord>();
   private readonly purgedStoryIds: string[] = [];
 
-  constructor(account: SyncAccount, storedRecords: StoredRecord[], currentTime: number) {
-    const { tier, clock, syncedStoryCount, suspendedStoryCount } = account;
+  constructor(
+    account: SyncAccount,
+    storedRecords: StoredRecord[],
+    currentTime: number,
+    private readonly recordLimit = Infinity,
+  ) {
+    const { tier, clock, syncedStoryCount, suspendedStoryCount, recordCount } = account;
     this.tier = tier;
-    this.counters = { clock, syncedStoryCount, suspendedStoryCount };
+    this.counters = { clock, syncedStoryCount, suspendedStoryCount, recordCount };
     this.now = Math.max(currentTime, clock + 1);
     this.records = new Map(storedRecords.map((stored) => [getKey(stored.record), stored]));
+  }
+
+  get isFull(): boolean {
+    return this.counters.recordCount >= this.recordLimit;
   }
 
   findByKey(key: string): SyncRecord | undefined {
@@ -76,6 +87,8 @@ export class RecordSet {
       const previousJson = JSON.stringify([previous.record, previous.mergeState]);
       if (previousJson === JSON.stringify([record, mergeState])) return;
       this.countStory(previous.record, -1);
+    } else {
+      this.counters.recordCount += 1;
     }
     this.countStory(record, 1);
     this.counters.clock = Math.max(this.now, this.counters.clock + 1);
