@@ -54,7 +54,8 @@ export async function recordEdits(
   if (createdStoryIds.length > 0) await includeNewStories(transaction, createdStoryIds);
 
   await advanceEditClock(transaction);
-  // An excluded story receives changes until the server has removed it, so its edits still merge.
+  // An excluded story receives changes until the server has removed it. Its edits are never sent,
+  // and are queued only so that those changes do not replace them.
   await transaction.execute(
     `WITH edit AS MATERIALIZED (
        SELECT value ->> 'recordType' AS record_type, value ->> 'recordId' AS record_id,
@@ -69,8 +70,8 @@ export async function recordEdits(
              = (edit.record_type, edit.record_id, field.value)
        ), saved_at, latest_timestamp),
        CASE WHEN (SELECT sync_enabled FROM story WHERE story.id = edit.story_id)
-         OR EXISTS (SELECT 1 FROM sync_removal JOIN sync_story USING (story_id)
-           WHERE story_id = edit.story_id)
+         OR EXISTS (SELECT 1 FROM sync_removal
+           WHERE story_id = edit.story_id AND kind = 'exclusion')
          OR EXISTS (SELECT 1 FROM sync_tag WHERE sync_tag.id = edit.record_id)
        THEN 'queued' END
      FROM (SELECT ? AS saved_at), edit_clock, edit, json_each(edit.fields) AS field`,

@@ -1,4 +1,4 @@
-import type { ApiClient } from '@tuckleaf/api-client';
+import { isApiError, type ApiClient } from '@tuckleaf/api-client';
 import pLimit from 'p-limit';
 
 import type { RecordContext } from '../context';
@@ -6,11 +6,16 @@ import { saveAccountDetails } from './account';
 import { findSyncAccount } from './account-repository';
 import { listRemovals } from './inclusion-repository';
 import { pullChanges } from './incoming/pull';
-import { queueRefusedFields } from './outbox-repository';
+import { countUploadedStories, queueRefusedFields, queueStoryRecords } from './outbox-repository';
 import { pushNextBatch } from './outgoing/push';
 import { sendDeletions, sendExclusions } from './outgoing/removals';
 import { dequeueAnchoring, listUnanchoredStoryIds } from './record-repository';
-import { createSyncRun, RECORDS_PER_REQUEST, type SyncRun } from './sync-run';
+import { createSyncRun, type SyncRun } from './sync-run';
+
+/** Keeps the transaction of each request short. */
+const RECORDS_PER_REQUEST = 200;
+/** For the run after a timeout, which a request of the same size would only repeat. */
+const RECORDS_PER_SLOW_REQUEST = 20;
 
 export interface SyncEngineOptions {
   api: ApiClient;
@@ -22,7 +27,7 @@ export interface SyncEngineOptions {
 
 /** Calls run one at a time, and make no request without an account. Retries are the caller's. */
 export interface SyncEngine {
-  /** Refreshes the tier, sends the outbox and pulls every change. */
+  /** Sends the outbox, pulls every change and refreshes the tier. */
   synchronize: () => Promise<void>;
   /** Sends the outbox, and pulls only if a reply shows that another device has written. */
   flushOutbox: () => Promise<void>;
@@ -33,15 +38,15 @@ async function sendNextRequest(run: SyncRun): Promise<boolean> {
   const { account, deletions, exclusions } = await run.runTransaction(
     async (transaction, account) => ({
       account,
-      deletions: await listRemovals(transaction, 'deletion', RECORDS_PER_REQUEST),
-      exclusions: await listRemovals(transaction, 'exclusion', RECORDS_PER_REQUEST),
+      deletions: await listRemovals(transaction, 'deletion', run.recordsPerRequest),
+      exclusions: await listRemovals(transaction, 'exclusion', run.recordsPerRequest),
     }),
   );
   if (account.isOfferPending) return false;
 
   if (deletions.length > 0) await sendDeletions(run, deletions);
   else if (exclusions.length > 0) await sendExclusions(run, exclusions, account.cursor);
-  else return pushNextBatch(run, 'all');
+  else return pushNextBatch(run);
   return true;
 }
 
@@ -60,6 +65,7 @@ export function createSyncEngine(
 ): SyncEngine {
   const { database } = context;
   const runExclusive = pLimit(1);
+  let recordsPerRequest = RECORDS_PER_REQUEST;
 
   async function anchorQueuedStories(): Promise<void> {
     if (!anchorRecords) return;
@@ -72,17 +78,36 @@ export function createSyncEngine(
     }
   }
 
+  /** A server that was restored from a backup lacks the stories that were included since. */
+  async function uploadMissingStories(run: SyncRun, serverStoryCount: number): Promise<void> {
+    const isStoryMissing = async () => (await countUploadedStories(database)) > serverStoryCount;
+    if (!(await isStoryMissing())) return;
+    // Another device may have removed one since the pull.
+    await pullChanges(run);
+    // Each story that the server creates gets a new generation, which queues its other records.
+    if (await isStoryMissing()) await run.runTransaction(queueStoryRecords);
+    await exchangeChanges(run);
+  }
+
+  async function runFullSync(run: SyncRun): Promise<void> {
+    await run.runTransaction(queueRefusedFields);
+    await exchangeChanges(run);
+    const details = await api.getAccount();
+    await saveAccountDetails(context, details);
+    await uploadMissingStories(run, details.syncedStoryCount);
+  }
+
   async function runSync(isFullSync: boolean): Promise<void> {
     const account = await findSyncAccount(database);
     if (!account) return;
-    const run = createSyncRun(context, api, account);
+    const run = createSyncRun(context, api, account, recordsPerRequest);
+    run.isBehind = isFullSync;
     try {
-      if (isFullSync) {
-        await saveAccountDetails(context, await api.getAccount());
-        await run.runTransaction(queueRefusedFields);
-        run.isBehind = true;
-      }
-      await exchangeChanges(run);
+      await (isFullSync ? runFullSync(run) : exchangeChanges(run));
+      recordsPerRequest = RECORDS_PER_REQUEST;
+    } catch (error) {
+      if (isApiError(error, 'offline')) recordsPerRequest = RECORDS_PER_SLOW_REQUEST;
+      throw error;
     } finally {
       if (run.isLimitReached) onLimitReached?.();
       await anchorQueuedStories();

@@ -90,15 +90,16 @@ export function listRemovals(
   );
 }
 
-export function insertExclusions(
+export async function insertExclusions(
   transaction: Transaction,
   storyIds: readonly string[],
 ): Promise<void> {
-  return transaction.execute(
+  await transaction.execute(
     `INSERT OR IGNORE INTO sync_removal
      SELECT value, 'exclusion', latest_timestamp FROM edit_clock, json_each(?)`,
     [JSON.stringify(storyIds)],
   );
+  transaction.markChanged('sync');
 }
 
 export async function deleteRemovals(

@@ -15,8 +15,9 @@ import {
   insertExclusions,
   listInclusionStates,
   listLocalOnlyStoryIds,
+  listSyncedStoryIds,
 } from './inclusion-repository';
-import { dequeueStories, queueStories } from './outbox-repository';
+import { queueStories } from './outbox-repository';
 
 export interface InclusionResult {
   includedCount: number;
@@ -41,11 +42,13 @@ async function writeInclusions(
   transaction: Transaction,
   storyIds: readonly string[],
 ): Promise<InclusionResult> {
-  const { storyLimit } = await requireSyncAccount(transaction);
+  const account = await requireSyncAccount(transaction);
+  // Choosing a story answers the offer, which would otherwise hold it back.
+  await saveSyncAccount(transaction, { ...account, isOfferPending: false });
   const { syncedStoryCount } = await getSyncCounts(transaction);
   const states = await listInclusionStates(transaction, storyIds);
   const candidateIds = listIds(states.filter((state) => state.isInLibrary && !state.isSynced));
-  const freeSlotCount = Math.max(0, (storyLimit ?? Infinity) - syncedStoryCount);
+  const freeSlotCount = Math.max(0, (account.storyLimit ?? Infinity) - syncedStoryCount);
   const includedIds = candidateIds.slice(0, freeSlotCount);
 
   await updateStoryState(transaction, includedIds, { syncEnabled: true });
@@ -66,19 +69,16 @@ export function includeStories(
   return database.runTransaction((transaction) => writeInclusions(transaction, storyIds));
 }
 
-/** Makes the stories local-only at once, and queues the removal of their server records. */
+/** Makes the stories local-only at once: only the removal of their server records is still sent. */
 export function excludeStories(
   { database }: RecordContext,
   storyIds: readonly string[],
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const states = await listInclusionStates(transaction, storyIds);
-    const synced = states.filter((state) => state.isSynced);
-    const neverUploaded = synced.filter((state) => state.generation === null);
-    await updateStoryState(transaction, listIds(synced), { syncEnabled: false });
+    const syncedIds = await listSyncedStoryIds(transaction, storyIds);
+    await updateStoryState(transaction, syncedIds, { syncEnabled: false });
     await advanceEditClock(transaction);
-    await insertExclusions(transaction, listIds(synced));
-    await dequeueStories(transaction, listIds(neverUploaded));
+    await insertExclusions(transaction, syncedIds);
   });
 }
 

@@ -8,3 +8,4 @@ export {
 export * from './engine';
 export * from './inclusion';
 export { listSyncedStoryIds } from './inclusion-repository';
+export { countRefusedRecords } from './outbox-repository';

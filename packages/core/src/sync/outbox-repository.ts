@@ -20,24 +20,20 @@ export interface FieldState extends FieldTimestamp {
   outboxState: OutboxState;
 }
 
-/** `excluded` selects the records of the stories whose exclusion has not been sent yet. */
-export type OutboxScope = 'all' | 'excluded';
-
-/** Lists queued records, apart from those of a story whose deletion can still be undone. */
+/** Lists queued records, apart from those of a story that is being deleted or excluded. */
 export function listQueuedRecords(
   reader: SqlReader,
-  query: { types: readonly RecordType[]; scope: OutboxScope; limit: number },
+  query: { types: readonly RecordType[]; limit: number },
 ): Promise<RecordKey[]> {
   return reader.query(
     `SELECT DISTINCT record_type AS type, record_id AS id, story_id AS storyId
      FROM field_timestamp INDEXED BY outbox
      WHERE outbox_state = 'queued' AND record_type IN (SELECT value FROM json_each(?))
        AND (SELECT deleted_at FROM story WHERE story.id = story_id) IS NULL
-       AND (? = 'all' OR story_id IN (SELECT story_id FROM sync_removal))
        AND NOT EXISTS (SELECT 1 FROM sync_removal
-         WHERE sync_removal.story_id = field_timestamp.story_id AND kind = 'deletion')
+         WHERE sync_removal.story_id = field_timestamp.story_id)
      LIMIT ?`,
-    [JSON.stringify(query.types), query.scope, query.limit],
+    [JSON.stringify(query.types), query.limit],
   );
 }
 
@@ -86,6 +82,34 @@ export async function settleFields(
     [outboxState, serializeFields(sentFields)],
   );
   transaction.markChanged('sync');
+}
+
+/** Returns the number of records that the server has refused, and that wait in the outbox. */
+export async function countRefusedRecords(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ recordCount: number }>(
+    `SELECT count(DISTINCT record_type || record_id) AS recordCount
+     FROM field_timestamp INDEXED BY outbox WHERE outbox_state = 'refused'`,
+  );
+  return row?.recordCount ?? 0;
+}
+
+/** Returns the number of synced stories whose inclusion the server has accepted. */
+export async function countUploadedStories(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ storyCount: number }>(
+    `SELECT (SELECT count(*) FROM story WHERE sync_enabled = 1) - count(*) AS storyCount
+     FROM field_timestamp INDEXED BY outbox
+     WHERE outbox_state IS NOT NULL AND record_type = 'story' AND field = 'isDeleted'`,
+  );
+  return row?.storyCount ?? 0;
+}
+
+/** Queues the `story` record of every synced story, without its other records. */
+export function queueStoryRecords(transaction: Transaction): Promise<void> {
+  return transaction.execute(
+    `UPDATE field_timestamp SET outbox_state = 'queued'
+     WHERE record_type = 'story' AND field = 'isDeleted'
+       AND record_id IN (SELECT id FROM story WHERE sync_enabled = 1)`,
+  );
 }
 
 export function queueRefusedFields(transaction: Transaction): Promise<void> {

@@ -5,9 +5,6 @@ import type { Transaction } from '../database/database';
 import { requireSyncAccount } from './account';
 import type { SyncAccount } from './account-repository';
 
-/** Keeps a request within its timeout on a slow network, and its transaction short. */
-export const RECORDS_PER_REQUEST = 200;
-
 export interface DeviceIdentity {
   deviceId: string;
   /**
@@ -21,6 +18,7 @@ export interface DeviceIdentity {
 export interface SyncRun {
   api: SyncApi;
   device: DeviceIdentity;
+  recordsPerRequest: number;
   /** Rejects with `signed_out` once that sign-in has ended, so a late reply writes nothing. */
   runTransaction<Result>(
     work: (transaction: Transaction, account: SyncAccount) => Promise<Result>,
@@ -36,10 +34,12 @@ export function createSyncRun(
   { database, deviceId }: RecordContext,
   api: ApiClient,
   { userId, clientId }: SyncAccount,
+  recordsPerRequest: number,
 ): SyncRun {
   return {
     api: api.getSyncApi({ userId, clientId }),
     device: { deviceId, syncedDeviceId: `${deviceId}/${clientId}` },
+    recordsPerRequest,
     runTransaction: (work) =>
       database.runTransaction(async (transaction) => {
         const account = await requireSyncAccount(transaction);

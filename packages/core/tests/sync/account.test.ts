@@ -2,12 +2,18 @@ import { createFakeServer } from '@tuckleaf/api-client/dev/fake-server';
 import { expect, test } from 'vitest';
 
 import { setStoryStatus } from '../../src/library';
-import { getSyncCounts, unlinkAccount } from '../../src/sync';
+import {
+  getSyncCounts,
+  includeStories,
+  setIncludesNewImports,
+  unlinkAccount,
+} from '../../src/sync';
 import { readExportText, restoreJson } from '../support/backups';
-import { createTestContext } from '../support/context';
+import { createTestContext, saveTestStory } from '../support/context';
 import { importChapters } from '../support/reading';
 import {
   connectDevice,
+  createSignedInDevice,
   createSyncedPair,
   getSentText,
   getStory,
@@ -46,6 +52,17 @@ test('signing in uploads nothing until the offer is answered', async () => {
   expect(getSentText(device)).not.toContain('changes');
 });
 
+test('a story that is included while the offer is unanswered is uploaded', async () => {
+  const device = connectDevice(await createTestContext(), createFakeServer());
+  const storyId = await saveTestStory(device);
+  await device.signIn();
+
+  await includeStories(device, [storyId]);
+  await device.flushOutbox();
+
+  expect(await device.api.getAccount()).toMatchObject({ syncedStoryCount: 1 });
+});
+
 test('two imports of one work become one story, and default values overwrite nothing', async () => {
   const { server, first, storyId } = await createSyncedPair({ fileCount: 1 });
   await setStoryStatus(first, [storyId], 'Paused');
@@ -70,6 +87,44 @@ test('an old backup restored on a new device does not overwrite later edits', as
   await synchronizeInOrder(first, device);
 
   expect(await getStory(device, storyId)).toMatchObject({ status: 'Finished' });
+});
+
+test('a restore uploads no local-only story, even if new imports are included', async () => {
+  const server = createFakeServer();
+  const exportText = await readExportText(await createDeviceWithCopy(server));
+  const device = await createSignedInDevice(server);
+  await setIncludesNewImports(device, true);
+
+  await restoreJson(device, exportText);
+  await device.synchronize();
+
+  expect(getSentText(device)).not.toContain('changes');
+});
+
+test('a restore while signed in keeps the later text of a note on every device', async () => {
+  const { first, second, storyId } = await createSyncedPair();
+  const noteId = await saveStoryNote(first, storyId, 'backed up');
+  const exportText = await readExportText(first);
+  await saveStoryNote(first, storyId, 'later', noteId);
+  await first.synchronize();
+
+  await restoreJson(second, exportText);
+  await synchronizeInOrder(second, first);
+
+  expect(await listNoteBodies(first, storyId)).toEqual(['backed up', 'later']);
+  expect(await listNoteBodies(second, storyId)).toEqual(['backed up', 'later']);
+});
+
+test('a story that is restored before its deletion is sent stays on the device', async () => {
+  const { first, storyId } = await createSyncedPair();
+  await saveStoryNote(first, storyId, 'backed up');
+  const exportText = await readExportText(first);
+  await purgeStories(first, [storyId]);
+
+  await restoreJson(first, exportText);
+  await first.synchronize();
+
+  expect(await listNoteBodies(first, storyId)).toEqual(['backed up']);
 });
 
 test('signing out keeps every record, also of a story without a file', async () => {
@@ -117,6 +172,21 @@ test('the outbox is never sent to another account', async () => {
   await first.synchronize();
 
   expect(getSentText(first)).not.toContain('for the first account');
+});
+
+test('a story that is included on another server takes its synced notes there', async () => {
+  const { first, second, storyId } = await createSyncedPair();
+  await saveStoryNote(first, storyId, 'from the old server');
+  await synchronizeInOrder(first, second);
+  const newServer = { ...createFakeServer(), url: 'https://own.tuckleaf.test' };
+  const moved = connectDevice(second, newServer);
+  await signInAndDecline(moved);
+  const newDevice = await createSignedInDevice(newServer);
+
+  await includeStories(moved, [storyId]);
+  await synchronizeInOrder(moved, newDevice);
+
+  expect(await listNoteBodies(newDevice, storyId)).toEqual(['from the old server']);
 });
 
 test('a reply that arrives after a change of account writes nothing', async () => {

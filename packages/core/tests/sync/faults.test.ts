@@ -12,6 +12,7 @@ import { importChapters } from '../support/reading';
 import {
   connectDevice,
   createSignedInDevice,
+  createSyncedPair,
   EMAIL,
   highlightPassage,
   listNoteBodies,
@@ -101,3 +102,18 @@ test.each(FAULT_KINDS)(
   },
   240_000,
 );
+
+test('a story that a restored server lacks is uploaded again with its records', async () => {
+  const { first, storyId } = await createSyncedPair();
+  await saveStoryNote(first, storyId, 'after the backup');
+  await first.synchronize();
+  const { server, tokenStore } = await copyServer({
+    pushBodies: [],
+    session: await first.api.getSession(),
+  });
+  const newDevice = await createSignedInDevice(server);
+
+  await synchronizeInOrder(connectDevice(first, server, tokenStore), newDevice);
+
+  expect(await listNoteBodies(newDevice, storyId)).toEqual(['after the backup']);
+});

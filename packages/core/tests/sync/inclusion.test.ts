@@ -2,10 +2,10 @@ import { createFakeServer } from '@tuckleaf/api-client/dev/fake-server';
 import { deriveStoryId, EMPTY_METADATA } from '@tuckleaf/domain';
 import { expect, test } from 'vitest';
 
-import { deleteStories, undoStoryDeletion } from '../../src/deletion';
+import { deleteStories, purgeStoryRecords, undoStoryDeletion } from '../../src/deletion';
 import { saveStoryMetadata } from '../../src/stories';
 import { excludeStories, includeStories, setIncludesNewImports } from '../../src/sync';
-import { saveTestStory } from '../support/context';
+import { createTestContext, saveTestStory } from '../support/context';
 import { importChapters } from '../support/reading';
 import {
   createSignedInDevice,
@@ -41,6 +41,20 @@ test('a deletion that is undone in time reaches no other device', async () => {
   await synchronizeInOrder(first, second);
 
   expect(await listNoteBodies(second, storyId)).toEqual(['unsent']);
+});
+
+test('deleting a local-only story spares the records that another device has just uploaded', async () => {
+  const { first, second } = await createSyncedPair();
+  const storyId = await saveTestStory(first, { sourceWorkId: '2' });
+  await saveTestStory(second, { sourceWorkId: '2' });
+  await includeStories(second, [storyId]);
+  await deleteStories(first, [storyId]);
+  await synchronizeInOrder(second, first);
+
+  await purgeStoryRecords(first, [storyId]);
+  await synchronizeInOrder(first, second);
+
+  expect(await getStory(second, storyId)).toMatchObject({ syncEnabled: true });
 });
 
 test('a story deleted elsewhere is removed where it has no file', async () => {
@@ -111,6 +125,18 @@ test('switching a story off, on and off again keeps both texts of a conflict', a
   expect(await listNoteBodies(first, storyId)).toEqual(['from first', 'from second']);
 });
 
+test('an excluded story sends none of its unsent or later edits', async () => {
+  const { first, storyId } = await createSyncedPair();
+  await saveStoryNote(first, storyId, 'secret before');
+  await excludeStories(first, [storyId]);
+  await saveStoryNote(first, storyId, 'secret after');
+
+  await synchronizeInOrder(first, first);
+
+  expect(getSentText(first)).not.toContain('secret');
+  expect(await listNoteBodies(first, storyId)).toEqual(['secret after', 'secret before']);
+});
+
 test('a story that is included and excluded while offline is never uploaded', async () => {
   const device = await createSignedInDevice(createFakeServer());
   const storyId = await saveTestStory(device, { title: 'Private title' });
@@ -168,6 +194,18 @@ test('a story that got its work id late becomes the synced story of that work', 
   await synchronizeInOrder(device, first);
 
   expect(await listNoteBodies(first, storyId)).toEqual(['kept']);
+});
+
+test('every table that refers to a story follows a change of its id', async () => {
+  const { database } = await createTestContext();
+
+  const references = await database.query(
+    `SELECT name, on_update AS action FROM sqlite_schema, pragma_foreign_key_list(name)
+     WHERE type = 'table' AND "table" = 'story' AND "to" = 'id'`,
+  );
+
+  expect(references).toContainEqual({ name: 'note', action: 'CASCADE' });
+  expect(references.filter(({ action }) => action !== 'CASCADE')).toEqual([]);
 });
 
 test('one work that is on the server under two ids does not stop a new device', async () => {

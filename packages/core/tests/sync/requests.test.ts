@@ -4,15 +4,17 @@ import { expect, test } from 'vitest';
 import { generateStories } from '../../dev/generate-library';
 import { seedLibrary } from '../../dev/seed-library';
 import { listHighlights } from '../../src/annotations';
+import { setUserRating } from '../../src/library';
 import { addPersonalTag } from '../../src/personal-tags';
 import { openStory } from '../../src/reading';
-import { getSyncCounts, includeStories } from '../../src/sync';
+import { countRefusedRecords, excludeStories, getSyncCounts, includeStories } from '../../src/sync';
 import { saveTestStory } from '../support/context';
 import { importChapters } from '../support/reading';
 import {
   createSignedInDevice,
   createSyncedPair,
   getSentText,
+  getStory,
   highlightPassage,
   listNoteBodies,
   readToChapter,
@@ -65,6 +67,54 @@ test('a change that fails validation stays unsent, and does not block the others
 
   expect(await listNoteBodies(second, storyId)).toEqual(['valid']);
   expect(await getSyncCounts(first.database)).toMatchObject({ unsentCount: 2 });
+});
+
+/** A device whose account is full, with a refused note on `storyId`. */
+async function createFullAccount() {
+  const server = createFakeServer({ recordLimit: 3 });
+  const device = await createSignedInDevice(server);
+  const storyId = await saveTestStory(device);
+  const otherId = await saveTestStory(device, { sourceWorkId: '2' });
+  await saveStoryNote(device, otherId, 'stored');
+  await includeStories(device, [storyId, otherId]);
+  await device.synchronize();
+  await saveStoryNote(device, storyId, 'refused');
+  return { device, otherDevice: await createSignedInDevice(server), storyId, otherId };
+}
+
+test('a record that a full account refuses stays on the device, and blocks no edit', async () => {
+  const { device, otherDevice, storyId } = await createFullAccount();
+  await setUserRating(device, storyId, 4);
+
+  await synchronizeInOrder(device, otherDevice);
+
+  expect(await listNoteBodies(device, storyId)).toEqual(['refused']);
+  expect(await countRefusedRecords(device.database)).toBe(1);
+  expect(await getStory(otherDevice, storyId)).toMatchObject({ userRating: 4 });
+});
+
+test('a refused record is sent once the account has room', async () => {
+  const { device, otherDevice, storyId, otherId } = await createFullAccount();
+  await device.synchronize();
+
+  await excludeStories(device, [otherId]);
+  await synchronizeInOrder(device, otherDevice);
+
+  expect(await listNoteBodies(otherDevice, storyId)).toEqual(['refused']);
+});
+
+test('a batch that times out is sent again in smaller requests', async () => {
+  const { server, first, second, storyId } = await createSyncedPair();
+  for (let index = 0; index < 30; index += 1) await saveStoryNote(first, storyId, `note ${index}`);
+  first.network.fetch = (url, init) =>
+    JSON.parse(init.body ?? '{}').changes?.length > 25
+      ? Promise.reject(new Error('The request timed out'))
+      : server.fetch(url, init);
+  await expect(first.synchronize()).rejects.toMatchObject({ code: 'offline' });
+
+  await synchronizeInOrder(first, second);
+
+  expect(await listNoteBodies(second, storyId)).toHaveLength(30);
 });
 
 /** Returns the number of statements of a first sync on the pushing and on the pulling device. */

@@ -4,13 +4,14 @@ import type { Transaction } from '../../database/database';
 import { observeTimestamp } from '../../edits';
 import { loadFieldIndex } from '../field-index';
 import { saveReceivedTimestamps } from '../outbox-repository';
-import { applyHighlights, applyNotes } from './annotations';
+import type { DeviceIdentity } from '../sync-run';
+import { applyHighlights } from './highlights';
+import { applyNotes } from './notes';
 import { applyPersonalTags } from './personal-tags';
 import { applyProgress, applySessions } from './reading';
 import { createReceivedBatch, getRecordKey } from './received-batch';
 import { applyStories } from './stories';
 import { reconcileStories } from './story-lifecycle';
-import type { DeviceIdentity } from '../sync-run';
 
 /**
  * Writes a pulled page or a push's reply, in a number of statements that does not depend on the
@@ -30,7 +31,7 @@ export async function applyRecords(
   await applyStories(transaction, batch, plan);
   await applyPersonalTags(transaction, batch);
   await applyHighlights(transaction, batch);
-  await applyNotes(transaction, batch);
+  await applyNotes(transaction, batch, plan);
   await applyProgress(transaction, batch, device);
   await applySessions(transaction, batch);
 

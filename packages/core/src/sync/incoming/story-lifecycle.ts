@@ -2,6 +2,7 @@ import type { RecordOf, SyncRecord } from '@tuckleaf/api-client';
 
 import type { Transaction } from '../../database/database';
 import { removeStories } from '../../deletion/deletion-repository';
+import { updateStoryState } from '../../stories';
 import { indexById, listIds } from '../field-index';
 import {
   listInclusionStates,
@@ -22,6 +23,8 @@ export interface StoryPlan {
   localOnlyIds: Set<string | null>;
   /** The received stories that sync from now on. */
   syncedIds: Set<string>;
+  /** Excluded here, and about to be removed from the server. */
+  excludedIds: Set<string>;
   storyIdsByWorkId: Map<string, string>;
 }
 
@@ -35,6 +38,10 @@ async function applyStoryTombstones(
   await makeLocalOnly(transaction, listIds(tombstones));
   await removeGenerations(transaction, listIds(tombstones));
   if (removableIds.length > 0) await removeStories(transaction, removableIds);
+}
+
+function isLocalOnly(state: InclusionState): boolean {
+  return !state.isSynced && state.removalKind === null;
 }
 
 /** Whether this device may hold records of `story` that the server lacks. */
@@ -56,23 +63,31 @@ export async function reconcileStories(
     ignoredIds: new Set(),
     localOnlyIds: new Set(),
     syncedIds: new Set(),
+    excludedIds: new Set(),
     storyIdsByWorkId: await assignWorkIds(transaction, stories),
   };
   const storiesById = indexById(stories);
   const storyIds = new Set(records.flatMap((record) => getRecordKey(record).storyId ?? []));
   const uploadIds: string[] = [];
+  const newlySyncedIds: string[] = [];
 
   for (const state of await listInclusionStates(transaction, [...storyIds])) {
     const story = storiesById.get(state.id);
+    if (state.removalKind === 'exclusion') plan.excludedIds.add(state.id);
     if (state.removalKind === 'deletion' || (!story && !state.isInLibrary)) {
       plan.ignoredIds.add(state.id);
     } else if (story && !story.isSuspended) {
       if (state.removalKind === null) plan.syncedIds.add(state.id);
       if (needsUpload(state, story)) uploadIds.push(state.id);
-    } else if (!state.isSynced && state.removalKind === null) {
+      if (state.isInLibrary && isLocalOnly(state)) newlySyncedIds.push(state.id);
+    } else if (isLocalOnly(state)) {
       plan.localOnlyIds.add(state.id);
     }
   }
   await queueStories(transaction, uploadIds);
+  // A deletion that was confirmed for a local-only story must not reach the account's records.
+  if (newlySyncedIds.length > 0) {
+    await updateStoryState(transaction, newlySyncedIds, { deletedAt: null });
+  }
   return plan;
 }

@@ -7,10 +7,9 @@ import {
   listQueuedRecords,
   settleFields,
   type FieldTimestamp,
-  type OutboxScope,
   type RecordKey,
 } from '../outbox-repository';
-import { RECORDS_PER_REQUEST, type DeviceIdentity } from '../sync-run';
+import type { DeviceIdentity, SyncRun } from '../sync-run';
 import { markTagsSynced } from '../tag-repository';
 import { BUILDER_LOADERS } from './change-builders';
 
@@ -23,11 +22,11 @@ export interface OutboxEntry {
 }
 
 /** Stories go before their records. Edits of tags go last, after the links that they affect. */
-async function listNextRecords(reader: SqlReader, scope: OutboxScope): Promise<RecordKey[]> {
+async function listNextRecords(reader: SqlReader, maxCount: number): Promise<RecordKey[]> {
   const keys: RecordKey[] = [];
   for (const types of [['story'], CHILD_TYPES, ['personalTag']] as const) {
-    const limit = RECORDS_PER_REQUEST - keys.length;
-    keys.push(...(await listQueuedRecords(reader, { types, scope, limit })));
+    const limit = maxCount - keys.length;
+    keys.push(...(await listQueuedRecords(reader, { types, limit })));
   }
   return keys;
 }
@@ -68,13 +67,13 @@ function getRequiredTagId(change: SyncChange): string | undefined {
 /** Returns the changes of the next push, with the tags that they refer to; `[]` if there is none. */
 export async function readNextBatch(
   transaction: Transaction,
-  device: DeviceIdentity,
-  scope: OutboxScope,
+  run: SyncRun,
 ): Promise<OutboxEntry[]> {
-  const keys = await listNextRecords(transaction, scope);
+  const { device, recordsPerRequest } = run;
+  const keys = await listNextRecords(transaction, recordsPerRequest);
   if (keys.length === 0) return [];
   const queuedEntries = await buildEntries(transaction, device, keys);
-  if (queuedEntries.length === 0) return readNextBatch(transaction, device, scope);
+  if (queuedEntries.length === 0) return readNextBatch(transaction, run);
 
   const tagIds = new Set(queuedEntries.flatMap(({ change }) => getRequiredTagId(change) ?? []));
   const tagKeys = [...tagIds].map((id): RecordKey => ({ type: 'personalTag', id, storyId: null }));

@@ -5,7 +5,7 @@ import { saveSyncAccount, type SyncAccount } from '../account-repository';
 import { applyRecords } from '../incoming/apply-records';
 import { listSyncedStoryIds } from '../inclusion-repository';
 import { makeLocalOnly } from '../local-only';
-import { queueStories, settleFields, type OutboxScope } from '../outbox-repository';
+import { queueStories, settleFields } from '../outbox-repository';
 import type { SyncRun } from '../sync-run';
 import { readNextBatch, type OutboxEntry } from './outbox-batch';
 
@@ -27,7 +27,9 @@ async function settleEntries(
   // A story is sent in full once in a run. What is still incomplete then waits for the next one.
   const refusedIndexes = rejections
     .filter(
-      ({ reason, storyId }) => reason === 'incomplete' && run.requeuedStoryIds.has(storyId ?? ''),
+      ({ reason, storyId }) =>
+        reason === 'account_full' ||
+        (reason === 'incomplete' && run.requeuedStoryIds.has(storyId ?? '')),
     )
     .map((rejection) => rejection.index);
   const settledIndexes = [...entries.keys()].filter((index) => !refusedIndexes.includes(index));
@@ -65,10 +67,8 @@ export async function applyPushResult(
 }
 
 /** Sends one batch of the outbox. Returns `false` if there was nothing to send. */
-export async function pushNextBatch(run: SyncRun, scope: OutboxScope): Promise<boolean> {
-  const entries = await run.runTransaction((transaction) =>
-    readNextBatch(transaction, run.device, scope),
-  );
+export async function pushNextBatch(run: SyncRun): Promise<boolean> {
+  const entries = await run.runTransaction((transaction) => readNextBatch(transaction, run));
   if (entries.length === 0) return false;
 
   try {

@@ -1,10 +1,16 @@
 import type { ChangeOf } from '@tuckleaf/api-client';
 
 import { listIds } from '../field-index';
-import { deleteRemovals, type Removal, type RemovalKind } from '../inclusion-repository';
+import {
+  deleteRemovals,
+  removeGenerations,
+  type Removal,
+  type RemovalKind,
+} from '../inclusion-repository';
 import { pullChanges } from '../incoming/pull';
+import { makeLocalOnly } from '../local-only';
 import type { SyncRun } from '../sync-run';
-import { applyPushResult, pushNextBatch } from './push';
+import { applyPushResult } from './push';
 
 /** Returns whether the server accepted every removal. */
 async function pushTombstones(
@@ -26,6 +32,10 @@ async function pushTombstones(
   const removedIds = listIds(removals).filter((id) => !refusedIds.has(id));
   await run.runTransaction(async (transaction, account) => {
     await deleteRemovals(transaction, kind, removedIds);
+    if (kind === 'exclusion') {
+      await makeLocalOnly(transaction, removedIds);
+      await removeGenerations(transaction, removedIds);
+    }
     await applyPushResult(transaction, run, account, result);
   });
   return refusedIds.size === 0;
@@ -41,15 +51,11 @@ export async function sendDeletions(run: SyncRun, deletions: readonly Removal[])
   await run.runTransaction((transaction) => deleteRemovals(transaction, 'deletion', [deletion.id]));
 }
 
-/**
- * Takes the next step towards removing excluded stories. Their edits are merged first, and the
- * server refuses a removal until this device has pulled everything that it would destroy.
- */
+/** The server refuses an exclusion until this device has pulled everything that it would destroy. */
 export async function sendExclusions(
   run: SyncRun,
   exclusions: readonly Removal[],
   cursor: number,
 ): Promise<void> {
-  if (await pushNextBatch(run, 'excluded')) return;
   if (!(await pushTombstones(run, 'exclusion', exclusions, cursor))) await pullChanges(run);
 }

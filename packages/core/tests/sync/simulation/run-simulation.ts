@@ -10,6 +10,8 @@ import { applyRandomEdit, createTextLedger } from './edits';
 import { createUnreliableNetwork } from './network';
 
 const STEP_COUNT = 120;
+const MAX_STEP_DURATION_MS = 30_000;
+const START_TIME = Date.UTC(2027, 0, 1);
 const YEAR_MS = 365 * 24 * 60 * 60 * 1_000;
 const CLOCK_OFFSETS_MS = [-3 * YEAR_MS, -90_000, 0, 90_000, 3 * YEAR_MS];
 
@@ -32,8 +34,12 @@ async function readSyncedState(device, allStoryIds) {
   };
 }
 
-/** Runs three devices through random edits and network faults, and then lets them settle. */
-export async function runSimulation(server, seed) {
+/**
+ * Runs three devices through random edits and network faults, and then lets them settle. It sets
+ * `clock.time`, which the server reads, so that a run does not depend on the machine's speed.
+ */
+export async function runSimulation(server, clock, seed) {
+  clock.time = START_TIME;
   const random = createSeededRandom(seed);
   const network = createUnreliableNetwork(server, random);
   const ledger = createTextLedger();
@@ -42,7 +48,7 @@ export async function runSimulation(server, seed) {
     const offsetMs = random.pickItem(CLOCK_OFFSETS_MS);
     const context = await createTestContext({
       deviceId,
-      clock: { now: () => Date.now() + offsetMs },
+      clock: { now: () => clock.time + offsetMs },
     });
     const device = connectDevice(context, server);
     await device.signIn(`seed-${seed}@example.com`);
@@ -73,6 +79,7 @@ export async function runSimulation(server, seed) {
   }
 
   for (let step = 0; step < STEP_COUNT; step += 1) {
+    clock.time += random.nextInteger(0, MAX_STEP_DURATION_MS);
     const device = random.pickItem(devices);
     const choice = random.nextFloat();
     if (choice < 0.52) {
