@@ -1,4 +1,4 @@
-import { createTimeSlicer, type PreparedSection } from '@tuckleaf/domain';
+import { createTimeSlicer, type PreparedSection, type TimeSlicer } from '@tuckleaf/domain';
 
 import { translateErrors } from './errors';
 import type { Outline } from './outline';
@@ -14,7 +14,7 @@ export interface EpubImage {
 
 export interface StoredEpub {
   /** Returns the same text and segments that import gave for the section. */
-  prepareSection(sectionIndex: number): Promise<PreparedSection>;
+  prepareSection(sectionIndex: number, slicer?: TimeSlicer): Promise<PreparedSection>;
   /** `path` is a `data-image` value or the cover's path. Returns `null` if it is not an image. */
   readImage(path: string): Promise<EpubImage | null>;
 }
@@ -25,16 +25,14 @@ export async function openStoredEpub(bytes: Uint8Array, outline: Outline): Promi
   const reader = new SectionReader(new DocumentStore(zip));
 
   return {
-    async prepareSection(sectionIndex) {
+    async prepareSection(sectionIndex, slicer = createTimeSlicer()) {
       const source = outline.sections[sectionIndex];
       if (!source) {
         throw new RangeError(
           `sectionIndex ${sectionIndex} is outside 0..${outline.sections.length - 1}`,
         );
       }
-      const { text, segments } = await translateErrors(() =>
-        reader.readSection(source, createTimeSlicer()),
-      );
+      const { text, segments } = await translateErrors(() => reader.readSection(source, slicer));
       return { text, segments };
     },
 

@@ -1,4 +1,4 @@
-import type { PreparedSection, Section } from '@tuckleaf/domain';
+import type { PreparedSection, Section, TimeSlicer } from '@tuckleaf/domain';
 import { getSection } from '@tuckleaf/domain/reading';
 import { openStoredEpub, type Outline, type StoredEpub } from '@tuckleaf/epub';
 
@@ -15,7 +15,7 @@ export interface StoryContent {
   /** Returns a section for display, and keeps it in the cache. */
   loadSection(sectionIndex: number): Promise<PreparedSection>;
   /** Bypasses the cache, so reading every chapter evicts nothing. */
-  readChapterText(chapterIndex: number): Promise<string>;
+  readChapterText(chapterIndex: number, slicer?: TimeSlicer): Promise<string>;
   readImage: StoredEpub['readImage'];
 }
 
@@ -57,11 +57,11 @@ export async function openContent(context: CoreContext, versionId: string): Prom
       return section;
     },
 
-    async readChapterText(chapterIndex) {
+    async readChapterText(chapterIndex, slicer) {
       const sectionIndex = sections.findIndex((section) => section.chapterIndex === chapterIndex);
       if (sectionIndex < 0)
         throw new RangeError(`versionId ${versionId} has no chapterIndex ${chapterIndex}`);
-      return (await (await getEpub()).prepareSection(sectionIndex)).text;
+      return (await (await getEpub()).prepareSection(sectionIndex, slicer)).text;
     },
 
     readImage: async (path) => (await getEpub()).readImage(path),

@@ -49,9 +49,10 @@ export async function searchChapters(
   { versionId, searchText, chapterIndexes }: ChapterSearch,
   { maxHitCount = MAX_STORY_HIT_COUNT, signal, onHits }: SearchOptions = {},
 ): Promise<StoryHits> {
-  const { sections, readChapterText } = await openContent(context, versionId);
+  const content = await openContent(context, versionId);
+  const { sections } = content;
   const slicer = createTimeSlicer();
-  let hits: TextHit[] = [];
+  const hits: TextHit[] = [];
 
   for (const chapterIndex of chapterIndexes) {
     await slicer.yieldIfExpired();
@@ -59,19 +60,17 @@ export async function searchChapters(
     const remainingCount = maxHitCount - hits.length;
     if (remainingCount === 0) return { hits, isTruncated: true };
 
-    const text = await readChapterText(chapterIndex);
+    const text = await content.readChapterText(chapterIndex, slicer);
     const matches = await findMatches(text, searchText, { maxCount: remainingCount + 1, slicer });
     if (matches.length === 0) continue;
 
     const section = getSection(sections, getSectionIndex(sections, chapterIndex));
-    hits = hits.concat(
-      matches.slice(0, remainingCount).map((match) => ({
-        range: { chapterIndex, ...match },
-        section,
-        snippet: extractSnippet(text, match),
-      })),
-    );
-    onHits?.(hits);
+    for (const match of matches.slice(0, remainingCount)) {
+      const snippet = extractSnippet(text, match);
+      hits.push({ range: { chapterIndex, ...match }, section, snippet });
+      if (slicer.isExpired()) await slicer.yieldIfExpired();
+    }
+    onHits?.([...hits]);
     if (matches.length > remainingCount) return { hits, isTruncated: true };
   }
   return { hits, isTruncated: false };

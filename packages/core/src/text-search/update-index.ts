@@ -38,7 +38,7 @@ async function indexVersion(
       batchLength = 0;
     }
     await slicer.yieldIfExpired();
-    const { text } = await foldText(await content.readChapterText(chapterIndex), slicer);
+    const { text } = await foldText(await content.readChapterText(chapterIndex, slicer), slicer);
     if (signal?.aborted) return;
     batch.push({ textHash, foldedText: text });
     batchLength += text.length;
