@@ -15,7 +15,7 @@ export default defineConfig({
       workbox: {
         globPatterns: ['index.html', 'assets/*.{js,css,wasm,png}', 'assets/*-latin-[0-9]*.woff2'],
         globIgnores: ['assets/sqlite3-*.js'],
-        navigateFallbackDenylist: [API_PATHS],
+        navigateFallbackDenylist: [API_PATHS, /^\/licences\.txt$/],
         ignoreURLParametersMatching: [/^opfs-disable$/],
         clientsClaim: true,
       },
@@ -23,7 +23,11 @@ export default defineConfig({
   ],
   optimizeDeps: { include: ['comlink'], exclude: ['@sqlite.org/sqlite-wasm'] },
   worker: { format: 'es' },
-  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 800 },
+  build: {
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 800,
+    license: { fileName: 'licences.txt' },
+  },
   clearScreen: false,
   server: { port: 5180, proxy: { [API_PATHS.source]: `http://${SERVER_HOST}:${SERVER_PORT}` } },
 });

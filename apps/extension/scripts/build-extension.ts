@@ -60,12 +60,6 @@ export async function buildExtension({
       path.join(commonDirectory, fileName),
     );
   }
-  for (const font of ['geist', 'geist-mono', 'literata', 'space-grotesk']) {
-    await copyFile(
-      resolveModule(`@fontsource/${font}/LICENSE`),
-      path.join(commonDirectory, `licences/${font}.txt`),
-    );
-  }
 
   for (const [browserName, manifest] of Object.entries(MANIFESTS)) {
     const browserDirectory = path.join(outputDirectory, browserName);

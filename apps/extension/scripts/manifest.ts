@@ -41,7 +41,7 @@ export const MANIFESTS = {
     browser_specific_settings: {
       gecko: {
         id: '{b7c1f0a4-52de-4e8b-9a63-1d4f7c20e9b5}',
-        strict_min_version: '140.0',
+        strict_min_version: '142.0',
         data_collection_permissions: {
           required: [
             'authenticationInfo',

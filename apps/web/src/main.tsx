@@ -1,5 +1,5 @@
 import './configure-zod';
-import '@tuckleaf/web-ui/base.css';
+import '@tuckleaf/web-ui/styles';
 import './global.css';
 
 import { showToast } from '@tuckleaf/state/toast-store';

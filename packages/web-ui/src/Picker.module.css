@@ -25,9 +25,10 @@
     outline-offset: 2px;
   }
 
+  /* Three columns at most, so that the six statuses always fill their rows. */
   .chips {
-    display: flex;
-    flex-wrap: wrap;
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(clamp(30%, 6.75rem, 100%), 1fr));
     gap: var(--space-sm);
     margin-top: var(--space-sm);
     isolation: isolate;
@@ -36,7 +37,7 @@
   .chip {
     gap: 6px;
     min-height: 36px;
-    padding: var(--space-xs) var(--space-md);
+    padding: var(--space-xs) var(--space-sm);
     border: 1px solid var(--color-border);
     background: var(--color-surface);
     font: var(--text-label);

@@ -1,10 +1,3 @@
-@import '@fontsource/geist/400.css';
-@import '@fontsource/geist/500.css';
-@import '@fontsource/geist/600.css';
-@import '@fontsource/geist-mono/400.css';
-@import '@fontsource/literata/400.css';
-@import '@fontsource/space-grotesk/600.css';
-
 /* Any rule of an app is outside these layers, so it overrides them whatever its specificity. */
 @layer base, components;
 
@@ -113,7 +106,7 @@
   .stack {
     display: grid;
     grid-template-columns: minmax(0, 1fr);
-    align-content: start;
+    grid-auto-rows: max-content;
     gap: var(--space-md);
   }
 

@@ -10,7 +10,7 @@ export async function getOverview(context: BackgroundContext): Promise<Overview>
   const { isPaused = false, pendingSignIn } = await loadSettings(database);
   const session = await database.get('session', CURRENT);
   const { account, entries } = await loadOutbox(database);
-  const refusedStoryCount = entries.filter((entry) => entry.isRefused).length;
+  const refusedStoryCount = entries.filter((entry) => entry.refusalReason).length;
   const isAwaitingCode =
     pendingSignIn && Date.now() - pendingSignIn.requestedAt < PENDING_SIGN_IN_TIMEOUT_MS;
   return {

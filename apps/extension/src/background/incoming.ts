@@ -31,7 +31,8 @@ function applyRecord(entry: StoryEntry, record: SyncRecord): void {
     const progress = getCurrentProgress(entry);
     if (isIncludedAgain && progress) queueChange(entry, progress);
     entry.story = record;
-    entry.isRefused &&= record.isSuspended;
+    if (entry.refusalReason === 'limit_reached' && !record.isSuspended)
+      entry.refusalReason = undefined;
     if (entry.stopReason === 'removed') entry.stopReason = undefined;
   } else if (record.type === 'tombstone') {
     const includedAt = findStoryChange(entry)?.isDeleted?.updatedAt ?? 0;
@@ -39,7 +40,7 @@ function applyRecord(entry: StoryEntry, record: SyncRecord): void {
     entry.progress = undefined;
     if (includedAt > record.updatedAt) return;
     entry.outbox = [];
-    entry.isRefused = false;
+    entry.refusalReason = undefined;
     entry.stopReason ??= 'removed';
   }
 }
@@ -63,7 +64,7 @@ function settleChanges(
   batch: OutboxChange[],
   reason: Rejection['reason'] | undefined,
 ): void {
-  if (reason === 'limit_reached') entry.isRefused = true;
+  if (reason === 'limit_reached' || reason === 'account_full') entry.refusalReason = reason;
   else if (reason === 'incomplete' && !findStoryChange(entry)?.isDeleted) queueWholeStory(entry);
   else removeChanges(entry, batch);
 }

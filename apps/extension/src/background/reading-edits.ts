@@ -37,7 +37,7 @@ function includeStory(
 /** Adds the work at the user's request, which also ends whatever kept it from being tracked. */
 export function trackWork(entry: StoryEntry, account: Account, metadata: WorkMetadata): void {
   entry.stopReason = undefined;
-  entry.isRefused = false;
+  entry.refusalReason = undefined;
   includeStory(entry, account, metadata, issueTimestamp(account));
 }
 
@@ -45,7 +45,7 @@ export function trackWork(entry: StoryEntry, account: Account, metadata: WorkMet
 function recordOpening(entry: StoryEntry, account: Account, openedAt: Timestamp): void {
   if (entry.visitedAt !== undefined && entry.visitedAt >= openedAt) return;
   entry.visitedAt = openedAt;
-  entry.isRefused = false;
+  entry.refusalReason = undefined;
   queueStoryFields(entry, {
     lastOpenedAt: { value: Date.now(), updatedAt: issueTimestamp(account) },
   });

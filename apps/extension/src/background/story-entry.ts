@@ -2,7 +2,7 @@ import type { ChangeOf, RecordOf } from '@tuckleaf/api-client';
 import type { CalendarDate, Timestamp } from '@tuckleaf/domain';
 import { isFurther } from '@tuckleaf/domain/reading';
 
-import type { StopReason, WorkState } from '../messages/replies';
+import type { RefusalReason, StopReason, WorkState } from '../messages/replies';
 
 export type OutboxChange = ChangeOf<'story' | 'progress' | 'session'>;
 
@@ -15,8 +15,8 @@ export interface StoryEntry {
   /** At most one change for each record. */
   outbox: OutboxChange[];
   stopReason?: StopReason;
-  /** The free limit refused `outbox`. It is tried again on the next visit, or on request. */
-  isRefused?: boolean;
+  /** The server refused `outbox`. It is tried again on the next visit, or on request. */
+  refusalReason?: RefusalReason;
   /** The timestamp of this client's latest status edit, which the server may have clamped. */
   statusEditedAt?: Timestamp;
   /** When the latest recorded visit to the work's pages began. */
@@ -90,6 +90,6 @@ export function toWorkState(entry: StoryEntry): WorkState {
         }
       : null,
     stopReason: entry.stopReason ?? null,
-    isOverLimit: Boolean(entry.isRefused || entry.story?.isSuspended),
+    refusalReason: entry.story?.isSuspended ? 'limit_reached' : (entry.refusalReason ?? null),
   };
 }

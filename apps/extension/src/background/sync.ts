@@ -15,7 +15,7 @@ export interface Synchronizer {
 
 async function loadNextBatch(database: Database) {
   const { account, entries } = await loadOutbox(database);
-  const batch = takeBatch(entries.flatMap((entry) => (entry.isRefused ? [] : entry.outbox)));
+  const batch = takeBatch(entries.flatMap((entry) => (entry.refusalReason ? [] : entry.outbox)));
   return account && batch.length > 0 ? { account, batch } : null;
 }
 

@@ -1,11 +1,11 @@
-import { FREE_LIMIT_MESSAGE } from '@tuckleaf/domain/account';
 import { LIGHT_PALETTE } from '@tuckleaf/theme';
 
+import { REFUSAL_MESSAGES } from '../messages/refusals';
 import type { ReadingResult } from '../messages/replies';
 
-function getBadge({ isAccepted, story, isOverLimit }: ReadingResult) {
+function getBadge({ isAccepted, story, refusalReason }: ReadingResult) {
   if (!isAccepted || !story) return { text: '', title: 'Tuckleaf' };
-  if (isOverLimit) return { text: '!', title: `Tuckleaf: ${FREE_LIMIT_MESSAGE}` };
+  if (refusalReason) return { text: '!', title: `Tuckleaf: ${REFUSAL_MESSAGES[refusalReason]}` };
   return { text: '✓', title: 'Tuckleaf is keeping your place' };
 }
 

@@ -16,12 +16,15 @@ export interface Overview {
   hasSyncFailed: boolean;
   /** The stories whose changes the next sync will send. */
   queuedStoryCount: number;
-  /** The stories whose changes the free limit keeps in this browser. */
+  /** The stories whose changes stay in this browser until the account has room. */
   refusedStoryCount: number;
 }
 
 /** `stopped`: by "Stop tracking". `removed`: another device took the story out of the account. */
 export type StopReason = 'stopped' | 'removed';
+
+/** Why the server has no room for a story's changes. */
+export type RefusalReason = 'limit_reached' | 'account_full';
 
 export interface StoryState {
   status: ReadingStatus;
@@ -32,7 +35,7 @@ export interface StoryState {
 export interface WorkState {
   story: StoryState | null;
   stopReason: StopReason | null;
-  isOverLimit: boolean;
+  refusalReason: RefusalReason | null;
 }
 
 export interface OpenedWork extends WorkState {

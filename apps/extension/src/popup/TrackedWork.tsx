@@ -1,6 +1,6 @@
-import { FREE_LIMIT_MESSAGE } from '@tuckleaf/domain/account';
 import { Button, Notice, RatingPicker, StatusPicker } from '@tuckleaf/web-ui';
 
+import { REFUSAL_MESSAGES } from '../messages/refusals';
 import type { StoryState, WorkPageDescription, WorkState } from '../messages/replies';
 import { ContinueButton } from './ContinueButton';
 import { useCommand } from './queries';
@@ -35,8 +35,12 @@ export function TrackedWork({ page, state, story, isPaused }: TrackedWorkProps) 
           Its place and notes stay in your library.
         </Notice>
       )}
-      {!state.stopReason && state.isOverLimit && (
-        <Notice tone="warning" title={FREE_LIMIT_MESSAGE} action={renderTrackButton('Retry')}>
+      {!state.stopReason && state.refusalReason && (
+        <Notice
+          tone="warning"
+          title={REFUSAL_MESSAGES[state.refusalReason]}
+          action={renderTrackButton('Retry')}
+        >
           This one stays in this browser until you take another out of sync.
         </Notice>
       )}

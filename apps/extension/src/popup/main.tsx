@@ -1,4 +1,4 @@
-import '@tuckleaf/web-ui/base.css';
+import '@tuckleaf/web-ui/styles';
 import './popup.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';

@@ -1,9 +1,9 @@
-/* A browser sizes the popup to its content, up to a height of 600 pixels. */
+/* A browser sizes the popup to its content, up to 800 by 600 pixels. */
 #root {
   display: flex;
   flex-direction: column;
-  width: 380px;
-  min-height: 320px;
+  width: min(23.75rem, 800px);
+  min-height: min(20rem, 600px);
   max-height: 600px;
 }
 

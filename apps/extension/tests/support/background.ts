@@ -20,9 +20,9 @@ export const WORK = {
 };
 
 /** Runs the background script's request handler, signed in to the in-memory server. */
-export async function startBackground() {
+export async function startBackground(serverOptions = {}) {
   globalThis.indexedDB = new IDBFactory();
-  const server = createFakeServer();
+  const server = createFakeServer(serverOptions);
   const database = await openDatabase();
   const browser = { isOnline: true, isAlarmSet: false, beforeReply: async () => {} };
 

@@ -111,7 +111,7 @@ test('a story that the free limit refuses blocks no other', async () => {
   await readTo(0, 0.5);
   await readTo(1, 0.5, { metadata: { ...WORK, ...works[0] } });
   await synchronize();
-  expect(await readTo(0, 0.6)).toMatchObject({ isOverLimit: true });
+  expect(await readTo(0, 0.6)).toMatchObject({ refusalReason: 'limit_reached' });
   expect(await otherDevice.getPosition(works[0])).toMatchObject({ chapterIndex: 1 });
 });
 
@@ -124,6 +124,17 @@ test('a refused story is sent on the first visit after an upgrade', async () => 
   await readTo(0, 0, { openedAt: 2 });
   await synchronize();
   expect(await otherDevice.getPosition(WORK)).toMatchObject({ chapterIndex: 1 });
+});
+
+test('changes that a full account refuses stay in the outbox', async () => {
+  const { readTo, synchronize, otherDevice } = await startBackground({ recordLimit: 1 });
+  await otherDevice.addStories(WORK);
+  await readTo(1, 0.5);
+  await synchronize();
+  expect(await readTo(0, 0)).toMatchObject({
+    refusalReason: 'account_full',
+    story: { position: { chapterIndex: 1 } },
+  });
 });
 
 test('a change that the server finds invalid does not block the outbox', async () => {

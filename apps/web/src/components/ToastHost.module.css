@@ -22,5 +22,6 @@
 
 .toast > p {
   flex: 1 1 8rem;
+  padding: var(--space-xs) var(--space-md) var(--space-xs) 0;
   overflow-wrap: anywhere;
 }

@@ -1,10 +1,10 @@
 import { useSearchIndexing } from '@tuckleaf/state/library/useSearchIndexing';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { clsx } from 'clsx';
 
 import { PageHeading } from '../components/PageHeading';
 import { SkipLink } from '../components/SkipLink';
 import { useMediaQuery } from '../components/useMediaQuery';
-import { useSyncCounts } from '../features/account/useAccount';
 import { EmptyLibrary } from '../features/library/EmptyLibrary';
 import { FilterButton } from '../features/library/filter/FilterButton';
 import { FilterPanel } from '../features/library/filter/FilterPanel';

@@ -42,7 +42,10 @@ export function SettingsPage() {
       </Section>
       <p className="text-small text-muted">
         Tuckleaf is unofficial. It is not affiliated with or endorsed by the Archive of Our Own or
-        the Organization for Transformative Works.
+        the Organization for Transformative Works.{' '}
+        <a href="/licences.txt" target="_blank" rel="noreferrer">
+          Licences
+        </a>
       </p>
     </div>
   );

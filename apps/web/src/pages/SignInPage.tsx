@@ -1,5 +1,6 @@
 import type { SyncAccount } from '@tuckleaf/core/sync';
 import { NOT_ARCHIVE_LOGIN_MESSAGE } from '@tuckleaf/domain/account';
+import { COVER_BACKGROUNDS } from '@tuckleaf/theme';
 import { SignInForm, StoryCover, Wordmark } from '@tuckleaf/web-ui';
 import { useState } from 'react';
 
@@ -11,11 +12,7 @@ import styles from './SignInPage.module.css';
 /** A phone's browser often reloads the page while the user fetches the code. */
 const PENDING_EMAIL_KEY = 'pendingEmail';
 
-const FEATURE_COVERS = [
-  { title: 'Every ship and tag', fandoms: ['Harbour Street'] },
-  { title: 'Your place in each story', fandoms: ['Starfall Chronicles'] },
-  { title: 'The lines you loved', fandoms: ['The Glass Court'] },
-];
+const COVER_TITLES = ['Every ship and tag', 'Your place in each story', 'The lines you loved'];
 
 export function SignInPage({ expiredAccount }: { expiredAccount: SyncAccount | null }) {
   const { api, signIn } = useAccountService();
@@ -60,8 +57,12 @@ export function SignInPage({ expiredAccount }: { expiredAccount: SyncAccount | n
         <p className="text-small text-muted">{NOT_ARCHIVE_LOGIN_MESSAGE}</p>
       </div>
       <div className={styles.artwork}>
-        {FEATURE_COVERS.map((cover) => (
-          <StoryCover key={cover.title} story={cover} />
+        {COVER_TITLES.map((title, index) => (
+          <StoryCover
+            key={title}
+            story={{ title, fandoms: [] }}
+            backgroundColor={COVER_BACKGROUNDS[index]}
+          />
         ))}
       </div>
     </main>

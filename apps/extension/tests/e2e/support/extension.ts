@@ -2,7 +2,7 @@ import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 export { expectAccessible } from '../../../../web/tests/e2e/support/accessibility';
 
-/** Drives the loaded extension. */
+/** Drives the loaded extension by keyboard, because a click in a background tab takes seconds. */
 export class Extension {
   constructor(
     private readonly context: BrowserContext,
@@ -22,9 +22,9 @@ export class Extension {
   async requestCode(serverUrl: string, email: string) {
     const popup = await this.openPopup();
     await popup.getByLabel('Server address').fill(serverUrl);
-    await popup.getByRole('button', { name: 'Use this server' }).click();
+    await popup.getByRole('button', { name: 'Use this server' }).press('Enter');
     await popup.getByLabel('Email').fill(email);
-    await popup.getByRole('button', { name: 'Send code' }).click();
+    await popup.getByRole('button', { name: 'Send code' }).press('Enter');
     await expect(popup.getByLabel('Code')).toBeVisible();
     return popup;
   }
@@ -32,7 +32,7 @@ export class Extension {
   async signIn(server, email: string) {
     const popup = await this.requestCode(server.url, email);
     await popup.getByLabel('Code').fill(server.getSignInCode(email));
-    await popup.getByRole('button', { name: 'Sign in' }).click();
+    await popup.getByRole('button', { name: 'Sign in' }).press('Enter');
     await expect(popup.getByText('Synced', { exact: true })).toBeVisible();
     await popup.close();
   }
@@ -80,7 +80,7 @@ export class Extension {
   /** Tracks the active tab's work at the position on screen, and returns the open popup. */
   async trackWork() {
     const popup = await this.openPopup();
-    await popup.getByRole('button', { name: 'Track this work' }).click();
+    await popup.getByRole('button', { name: 'Track this work' }).press('Enter');
     await expect(popup.getByRole('progressbar')).toBeVisible();
     return popup;
   }

@@ -1,9 +1,10 @@
 import { getDisplayedStatus, SYNC_STATUS_LABELS } from '@tuckleaf/state/sync/sync-text';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { Badge } from '@tuckleaf/web-ui';
 import { Check, Clock, CloudOff, RefreshCw, TriangleAlert } from 'lucide-react';
 
 import chipStyles from '../../components/Chip.module.css';
-import { useSyncCounts, useSyncState } from './useAccount';
+import { useSyncState } from './useAccount';
 
 const STATUS_APPEARANCES = {
   idle: { icon: Check, tone: 'muted' },

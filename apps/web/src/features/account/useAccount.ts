@@ -1,6 +1,5 @@
-import { getSyncCounts, type SyncAccount, type SyncCounts } from '@tuckleaf/core/sync';
+import type { SyncAccount } from '@tuckleaf/core/sync';
 import type { SyncStatus } from '@tuckleaf/state/sync/useSyncScheduler';
-import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
@@ -27,12 +26,4 @@ export function useAccountState(): AccountState {
 /** For the pages behind sign-in. */
 export function useSyncState(): SyncState {
   return useRequiredContext(SyncContext, 'SyncContext');
-}
-
-export function useSyncCounts(): SyncCounts | undefined {
-  return useLocalQuery({
-    queryKey: ['syncCounts'],
-    topics: ['sync', 'stories'],
-    queryFn: ({ database }) => getSyncCounts(database),
-  }).data;
 }

@@ -1,8 +1,7 @@
 import { formatCount } from '@tuckleaf/domain/format';
 import { NOTE_DRAFTS_PREFERENCE } from '@tuckleaf/state/annotations/useNoteDrafts';
 import { usePreference } from '@tuckleaf/state/usePreference';
-
-import { useSyncCounts } from './useAccount';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 
 /** Describes what only this browser has, as `2 unsent changes and 1 unsaved note`, or else `''`. */
 export function useUnsentWork(): string {

@@ -9,7 +9,7 @@ import {
 } from '@tuckleaf/state/annotations/useNoteDrafts';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Button, TextArea } from '@tuckleaf/web-ui';
-import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 
 import { useDiscardDraft } from './useDiscardDraft';
@@ -30,7 +30,7 @@ export function NoteEditor({ saved, renderClosed }: NoteEditorProps) {
   const draft = storedDraft ?? { ...saved, baseBody: saved.body };
   const [isOpen, setIsOpen] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const containerRef = useRef<HTMLDivElement>(null);
+  const [container, setContainer] = useState<HTMLDivElement | null>(null);
 
   function switchMode(shouldOpen: boolean) {
     flushSync(() => {
@@ -38,7 +38,7 @@ export function NoteEditor({ saved, renderClosed }: NoteEditorProps) {
       setErrorMessage(undefined);
       if (!shouldOpen) removeDraft(saved);
     });
-    containerRef.current?.querySelector<HTMLElement>('textarea, button')?.focus();
+    container?.querySelector<HTMLElement>('textarea, button')?.focus();
   }
 
   const write = useLocalMutation((core, input: NoteDraft) => writeNote(core, input), {
@@ -70,10 +70,10 @@ export function NoteEditor({ saved, renderClosed }: NoteEditorProps) {
   }
 
   if (!isOpen && !storedDraft) {
-    return renderClosed && <div ref={containerRef}>{renderClosed(() => switchMode(true))}</div>;
+    return renderClosed && <div ref={setContainer}>{renderClosed(() => switchMode(true))}</div>;
   }
   return (
-    <div ref={containerRef} className="stack">
+    <div ref={setContainer} className="stack">
       <TextArea
         label={describeNoteTarget(saved.target)}
         rows={5}

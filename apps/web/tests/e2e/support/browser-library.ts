@@ -88,9 +88,8 @@ export class BrowserLibrary {
 
   /** Sends the unsent edits and pulls every change. */
   async syncNow() {
-    const pullReply = this.page.waitForResponse((response) => response.url().includes('/sync?'));
-    await this.syncButton.click();
-    await pullReply;
+    // Every full sync makes this request. It omits the pull if its push finds nothing new.
+    await Promise.all([this.page.waitForResponse('**/account'), this.syncButton.click()]);
     await this.waitUntilSynced();
   }
 
