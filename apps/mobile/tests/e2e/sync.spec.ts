@@ -95,26 +95,41 @@ test('a purchase unlocks the 101st story, and Stats on another device', async ({
   await second.app.expectAccessible();
 });
 
-test('the Reader offers a further position without moving the page', async ({
-  app,
-  page,
-  server,
-}) => {
+/** Leaves the Reader in the second chapter, after another device has reached the fourth. */
+async function openReaderBehindRemote(app, server) {
   const account = new AccountPage(app, server);
   await account.signIn();
   await account.returnToLibrary();
   const reader = await openSecondChapter(app);
+  await expect.poll(() => reader.getProgress()).toMatchObject({ chapterIndex: 1 });
   await account.waitUntilSynced();
   const [{ id: storyId }] = await app.queryDatabase('SELECT id FROM story');
 
-  await (await connectRemoteDevice(server, EMAIL)).pushPosition(storyId, 3);
+  const remote = await connectRemoteDevice(server, EMAIL);
+  await remote.pushPosition(storyId, 3);
   await app.returnToForeground();
+  await expect(account.getText('Further ahead on another device')).toBeVisible();
+  return { reader, remote };
+}
 
-  await expect(page.getByText('Further ahead on another device')).toBeVisible();
+test('the Reader offers a further position without moving the page', async ({ app, server }) => {
+  const { reader } = await openReaderBehindRemote(app, server);
   await reader.expectVisibleText(SECOND_CHAPTER.opening);
   await app.expectAccessible();
+
   await reader.getButton('Go there').click();
+
   await expect.poll(() => reader.getProgress()).toMatchObject({ chapterIndex: 3, textOffset: 0 });
+});
+
+test('Stay here replaces the further position for every device', async ({ app, server }) => {
+  const { reader, remote } = await openReaderBehindRemote(app, server);
+
+  await reader.getButton('Stay here').click();
+
+  await expect
+    .poll(() => remote.pullRecords('progress'))
+    .toMatchObject([{ position: { value: { chapterIndex: 1 } } }]);
 });
 
 test('every account screen and sheet is accessible', async ({ app, page, server }) => {

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { findStory } from '@tuckleaf/core/stories';
+import { includeStories } from '@tuckleaf/core/sync';
 
 import { renderAccount } from '../support/render-account';
 
@@ -23,6 +24,15 @@ test('an unreachable server shows Offline, and the sync is retried', async () =>
   app.fetch.mockImplementation(app.server.fetch);
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+});
+
+test('a change that a full account refuses is explained', async () => {
+  const app = await renderAccount({ isStorySynced: false, serverOptions: { recordLimit: 0 } });
+  await app.openAccount();
+
+  await act(() => includeStories(app.context, [app.storyId]));
+
+  expect(await screen.findByText(/didn't accept 1 change/)).toBeOnTheScreen();
 });
 
 test('an edit made offline is sent on reconnect', async () => {

@@ -74,7 +74,7 @@ test('a release without a server asks for an HTTPS address first', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/must start with https/);
 });
 
-test('a session that the server has ended shows as signed out, and resumes on sign-in', async () => {
+async function renderEndedSession() {
   const app = await renderAccount();
   await app.openAccount();
   app.fetch.mockImplementation(async () =>
@@ -82,6 +82,32 @@ test('a session that the server has ended shows as signed out, and resumes on si
   );
   await app.pressControl('Sync now');
   await screen.findByText(/to carry on syncing/);
+  return app;
+}
+
+test('after the server has ended the session, the app makes no request', async () => {
+  const app = await renderEndedSession();
+  app.fetch.mockClear();
+
+  await app.setSystem({ isOnline: false, isForeground: false });
+  await app.setSystem({ isOnline: true, isForeground: true });
+  await app.pressControl('Sign in');
+  await screen.findByLabelText('Email address');
+
+  expect(app.fetch).not.toHaveBeenCalled();
+});
+
+test('staying signed out ends the prompt to sign in again', async () => {
+  const app = await renderEndedSession();
+
+  await app.pressControl('Stay signed out');
+  await app.pressControl('Sign out');
+
+  expect(await screen.findByText(/An account is optional/)).toBeOnTheScreen();
+});
+
+test('a session that the server has ended resumes on sign-in', async () => {
+  const app = await renderEndedSession();
 
   app.fetch.mockImplementation(app.server.fetch);
   await app.pressControl('Sign in');

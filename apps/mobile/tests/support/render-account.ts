@@ -15,8 +15,9 @@ export async function renderAccount({
   isStorySynced = true,
   tier = 'free',
   ports = {},
+  serverOptions = {},
 } = {}) {
-  const server = createFakeServer();
+  const server = createFakeServer(serverOptions);
   const remote = await connectRemoteDevice(server, EMAIL);
   await server.setTier(EMAIL, tier);
   const fetch = jest.fn(server.fetch);

@@ -34,3 +34,7 @@ export function describeLastSync({ lastSyncAt }: SyncAccount, now: number): stri
 export function describeUnsentChanges(unsentCount: number): string {
   return `${formatCount(unsentCount, 'change')} saved on this device, not sent yet`;
 }
+
+export function describeRefusedChanges(refusedCount: number): string {
+  return `The server didn't accept ${formatCount(refusedCount, 'change')}. Your account may be full: turn sync off for a story to make room. Nothing on this device is lost.`;
+}

@@ -40,8 +40,13 @@ export function useSyncScheduler(
     queryKey,
     async queryFn() {
       const isFullSync = needsPull.current;
-      await (isFullSync ? engine?.synchronize() : engine?.flushOutbox());
-      if (isFullSync) needsPull.current = false;
+      needsPull.current = false;
+      try {
+        await (isFullSync ? engine?.synchronize() : engine?.flushOutbox());
+      } catch (error) {
+        if (isFullSync) needsPull.current = true;
+        throw error;
+      }
       return null;
     },
     enabled: false,

@@ -5,6 +5,7 @@ import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { LogOut, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
 
+import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { InlineError } from '../../components/InlineError';
@@ -14,7 +15,7 @@ import { useSyncCounts } from './useSyncCounts';
 
 /** Sign out and Delete account. The sheets stay mounted after either, so that they can close. */
 export function AccountActions({ connection: { api } }: { connection: Connection }) {
-  const { signedIn } = useAccount();
+  const { signedIn, expiredAccount } = useAccount();
   const unsentCount = useSyncCounts()?.unsentCount ?? 0;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -56,6 +57,9 @@ export function AccountActions({ connection: { api } }: { connection: Connection
             onPress={() => setOpenSheet('delete')}
           />
         </RowCard>
+      )}
+      {expiredAccount && (
+        <Button label="Stay signed out" variant="plain" onPress={() => setOpenSheet('signOut')} />
       )}
       <ConfirmSheet
         isOpen={openSheet === 'signOut'}

@@ -1,12 +1,14 @@
-import type { SyncAccount } from '@tuckleaf/core/sync';
+import { countRefusedRecords, type SyncAccount } from '@tuckleaf/core/sync';
 import {
   describeLastSync,
+  describeRefusedChanges,
   describeUnsentChanges,
   formatSyncedCount,
   getDisplayedStatus,
   SYNC_STATUS_LABELS,
 } from '@tuckleaf/state/sync/sync-text';
 import { useCore } from '@tuckleaf/state/useCore';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { Check, Clock, CloudOff, RefreshCw, TriangleAlert } from 'lucide-react-native';
 import { View } from 'react-native';
 
@@ -14,6 +16,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { InlineError } from '../../components/InlineError';
 import { ProgressBar } from '../../components/ProgressBar';
 import { layout } from '../../theme/layout';
 import { HeadlineFigure } from './HeadlineFigure';
@@ -33,6 +36,11 @@ export function SyncStatusCard({ account }: { account: SyncAccount }) {
   const { clock } = useCore();
   const { syncStatus, syncNow } = useAccount();
   const { syncedStoryCount = 0, unsentCount = 0 } = useSyncCounts() ?? {};
+  const { data: refusedCount = 0 } = useLocalQuery({
+    queryKey: ['refusedRecordCount'],
+    topics: ['sync'],
+    queryFn: (core) => countRefusedRecords(core.database),
+  });
   const { storyLimit } = account;
   const status = getDisplayedStatus(syncStatus, account, unsentCount);
 
@@ -54,6 +62,7 @@ export function SyncStatusCard({ account }: { account: SyncAccount }) {
           </AppText>
         )}
       </View>
+      {refusedCount > 0 && <InlineError message={describeRefusedChanges(refusedCount)} />}
       <Button
         label="Sync now"
         icon={RefreshCw}

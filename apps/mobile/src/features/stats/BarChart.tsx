@@ -51,7 +51,7 @@ export function BarChart({
           </View>
         ))}
       </View>
-      <View style={styles.axis}>
+      <View style={[styles.axis, isDense && styles.denseAxis]}>
         {isDense ? (
           <>
             <ChartLabel text={bars[0]?.axisLabel} />
@@ -76,5 +76,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACING.xs },
   bar: { borderRadius: 7 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  label: { textAlign: 'center' },
+  denseAxis: { paddingHorizontal: SPACING.sm / 2 },
+  // A label may use the gaps beside its bar, so that large text does not split a number.
+  label: { textAlign: 'center', marginHorizontal: -SPACING.sm / 2 },
 });

@@ -16,7 +16,7 @@ export function IncludeInSyncRow({ story }: { story: Pick<Story, 'id' | 'syncEna
       <SwitchRow
         label="Include in sync"
         description={
-          story.syncEnabled ? 'Your record is also in your account' : 'Only on this device'
+          story.syncEnabled ? 'Your record syncs with your account' : 'Only on this device'
         }
         icon={RefreshCw}
         value={story.syncEnabled}

@@ -35,7 +35,7 @@ export function SyncOffer({
       </AppText>
       <AppText tone="textMuted">
         Sync keeps story details, progress, notes and highlights, never your EPUB files. Stories
-        that are already in your account stay in sync.
+        that are already in your account stay in sync, with what you have added to them here.
       </AppText>
       <RowCard>
         {offeredCount > 0 && (
