@@ -1,6 +1,7 @@
 import { findAnchors, type Progress } from '@tuckleaf/domain';
 import { measureProgress, resolveTextOffset, type ChapterPosition } from '@tuckleaf/domain/reading';
 
+import type { LoadedVersion } from './loaded-version';
 import { getPositionAtRatio, mapPosition } from './map-position';
 import type { PositionOrigin } from './origin-repository';
 import { isTextMatch, type VersionTransition } from './version-transition';
@@ -15,11 +16,17 @@ const MAX_SUBSTITUTE_DISTANCE = 3000;
 /** A chapter with more than this after the old ending has been extended with unread text. */
 const MAX_ENDING_DISTANCE = 100;
 
-function keepOriginIfNear(origin: PositionOrigin | null, position: ChapterPosition) {
-  const isNearSubstitute =
-    position.chapterIndex === origin?.substitute.chapterIndex &&
-    Math.abs(position.textOffset - origin.substitute.textOffset) <= MAX_SUBSTITUTE_DISTANCE;
-  return isNearSubstitute ? origin : null;
+/** The distance crosses chapters, because a story that was taken down can keep many empty ones. */
+function keepOriginIfNear(
+  { chapters }: LoadedVersion,
+  origin: PositionOrigin | null,
+  position: ChapterPosition,
+): PositionOrigin | null {
+  if (!origin) return null;
+  const getStoryOffset = ({ chapterIndex, textOffset }: ChapterPosition) =>
+    chapters.slice(0, chapterIndex).reduce((sum, chapter) => sum + chapter.textLength, textOffset);
+  const distance = Math.abs(getStoryOffset(position) - getStoryOffset(origin.substitute));
+  return distance <= MAX_SUBSTITUTE_DISTANCE ? origin : null;
 }
 
 async function findOriginPosition(
@@ -75,11 +82,11 @@ export async function mapProgress(
     const nextChapter = next.chapters[chapterIndex];
     if (!nextChapter) return { progress, origin: null };
     const position = getPositionAtRatio(nextChapter, offsetRatio);
-    return moveTo(position, keepOriginIfNear(origin, position));
+    return moveTo(position, keepOriginIfNear(next, origin, position));
   }
 
   const position = { chapterIndex, textOffset: resolveTextOffset(progress, chapter.textLength) };
-  const validOrigin = keepOriginIfNear(origin, position);
+  const validOrigin = keepOriginIfNear(previous, origin, position);
   const originPosition = validOrigin && (await findOriginPosition(transition, validOrigin));
   if (originPosition) return moveTo(originPosition, null);
 

@@ -133,3 +133,14 @@ describe('after a version without the text of the position', () => {
     expect(await records.getProgress()).toMatchObject({ chapterIndex: 0, textOffset: 400 });
   });
 });
+
+test('a position returns after the reader has paged through the notices that replaced a story', async () => {
+  const { context, versionId, records } = await createVersionedStory([ONE, TWO, THREE]);
+  await records.savePosition(2, 900);
+  await importVersion(context, ['Taken down.', 'Taken down.', 'Taken down.']);
+  await records.savePosition(0, 0);
+
+  await restoreVersion(context, versionId);
+
+  expect(await records.getProgress()).toMatchObject({ chapterIndex: 2, textOffset: 900 });
+});
