@@ -74,6 +74,19 @@ it('reports a full disk, and does not count the run as a backup', async () => {
   expect(screen.queryByText(/^Last backup/, { includeHiddenElements: true })).toBeNull();
 });
 
+it('still saves the EPUBs when the records cannot be read', async () => {
+  const { device, pressButton } = await openSettings({
+    files: ['one-shot.epub'],
+    seed: ({ database }) => database.query('DROP TABLE name_replacement'),
+  });
+  const directory = device.answerDirectoryPicker('Backups');
+
+  await pressButton(/^Back up library/);
+
+  await screen.findByRole('heading', { name: 'Backup incomplete' });
+  expect(fs.readdirSync(directory)).toContainEqual(expect.stringMatching(/\.epub$/));
+});
+
 it('restores the backup that the user chooses among several', async () => {
   const { device, pressButton } = await openSettings();
   const target = { ...device.platform, directoryUri: device.answerDirectoryPicker('Backups') };

@@ -2,10 +2,12 @@ import type { CoreContext } from '../context';
 import {
   createProgressReporter,
   MAX_EXPORT_BYTES,
+  TaskCancelledError,
   type ExportedStory,
   type TaskOptions,
 } from '../export';
 import { isVersionFileIntact } from '../imports';
+import { FileError } from '../ports/files';
 import { findVersionByHash, getEpubFileName } from '../versions';
 import {
   createEpubCopier,
@@ -30,6 +32,11 @@ export interface BackupResult {
   isTooLargeToRestore: boolean;
 }
 
+/** The database failed while the records were read. `rescueLibrary` can still save the files. */
+export class UnreadableRecordsError extends Error {
+  override readonly name = 'UnreadableRecordsError';
+}
+
 interface VersionEpub extends EpubFile {
   title: string;
   isCurrent: boolean;
@@ -46,6 +53,19 @@ function listEpubFiles(story: ExportedStory): VersionEpub[] {
     title: story.title,
     isCurrent: version.isCurrent,
   }));
+}
+
+/** Writes the export to `RECORDS_PATH`, and lists the EPUBs that it names. */
+async function writeRecords(context: CoreContext, options: TaskOptions) {
+  const epubs: VersionEpub[] = [];
+  const onStory = (story: ExportedStory) => epubs.push(...listEpubFiles(story));
+  try {
+    const { storyCount } = await writeExportFile(context, RECORDS_PATH, { ...options, onStory });
+    return { storyCount, epubs };
+  } catch (error) {
+    if (error instanceof FileError || error instanceof TaskCancelledError) throw error;
+    throw new UnreadableRecordsError(`writeExport failed: ${String(error)}`, { cause: error });
+  }
 }
 
 async function backUpEpub(context: CoreContext, copier: EpubCopier, epub: VersionEpub) {
@@ -71,11 +91,7 @@ export function backUpLibrary(
 
   return runWithScratchDirectory(cacheFiles, BACKUP_DIRECTORY, async () => {
     const files = await removeTruncatedRecords(cacheFiles, target, await listTopLevelFiles(target));
-    const epubs: VersionEpub[] = [];
-    const { storyCount } = await writeExportFile(context, RECORDS_PATH, {
-      ...options,
-      onStory: (story) => epubs.push(...listEpubFiles(story)),
-    });
+    const { storyCount, epubs } = await writeRecords(context, options);
     const recordsSize = (await cacheFiles.getSize(RECORDS_PATH)) ?? 0;
 
     const copier = createEpubCopier(context, target, files);

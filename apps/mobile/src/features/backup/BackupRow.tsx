@@ -1,4 +1,4 @@
-import { backUpLibrary } from '@tuckleaf/core/backup';
+import { backUpLibrary, rescueLibrary, UnreadableRecordsError } from '@tuckleaf/core/backup';
 import { formatDate } from '@tuckleaf/domain/format';
 import { definePreference } from '@tuckleaf/state/preference-store';
 import { useCore } from '@tuckleaf/state/useCore';
@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { ActionSheet } from '../../components/ActionSheet';
 import { ListRow } from '../../components/ListRow';
 import { usePlatform } from '../../state/usePlatform';
-import { describeBackup } from './task-text';
+import { describeBackup, describeIncompleteBackup } from './task-text';
 import { TaskSheet } from './TaskSheet';
 import { getBackupTarget, useDirectoryChoice, type PickedDirectory } from './useDirectoryChoice';
 import { useTask } from './useTask';
@@ -35,9 +35,16 @@ export function BackupRow() {
 
   function startBackup(directory: PickedDirectory) {
     task.startTask(async (options) => {
-      const result = await backUpLibrary(core, getBackupTarget(platform, directory), options);
-      setLastBackup({ ...directory, finishedAt: core.clock.now() });
-      return describeBackup(result, directory.name);
+      const target = getBackupTarget(platform, directory);
+      try {
+        const result = await backUpLibrary(core, target, options);
+        setLastBackup({ ...directory, finishedAt: core.clock.now() });
+        return describeBackup(result, directory.name);
+      } catch (error) {
+        if (!(error instanceof UnreadableRecordsError)) throw error;
+        // A damaged database can still open, so the launch would never offer the rescue.
+        return describeIncompleteBackup(await rescueLibrary(core, target, options), directory.name);
+      }
     });
   }
 

@@ -139,6 +139,18 @@ export function describeRescue(result: RescueResult, directoryName: string): Tas
   };
 }
 
+export function describeIncompleteBackup(result: RescueResult, directoryName: string): TaskOutcome {
+  const { message, warnings = [] } = describeRescue(result, directoryName);
+  return {
+    title: 'Backup incomplete',
+    message,
+    warnings: [
+      "Your records couldn't be read, so the library's files were copied as they are. Keep your earlier backups.",
+      ...warnings,
+    ],
+  };
+}
+
 export function describeRecordsFile(fileName: string): { label: string; description?: string } {
   const details = parseRecordsFileName(fileName);
   if (!details) return { label: fileName };
