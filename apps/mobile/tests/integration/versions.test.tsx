@@ -36,7 +36,9 @@ async function renderVersions(options) {
 it('lists each version with its size and what it changed', async () => {
   await renderVersions();
 
-  expect(await screen.findByText(/^6 chapters · [\d,]+ words · \d+ KB$/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^6 chapters · [\d,]+ words · \d+ KB\sStory updated \d/),
+  ).toBeOnTheScreen();
   expect(screen.getByText(/^1 new chapter/)).toBeOnTheScreen();
   expect(screen.getByText('First import')).toBeOnTheScreen();
 });

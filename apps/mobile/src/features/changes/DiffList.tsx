@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { DiffBlock, DiffPart } from '@tuckleaf/domain/changes';
 import { formatCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, type AppTextProps } from '../../components/AppText';
@@ -16,6 +17,9 @@ const LEGEND: DiffPart[] = [
   { kind: 'same', text: ' are struck through. Curly and straight quotes count as the same.' },
 ];
 
+/** Separates a removed word from its replacement. */
+const THIN_SPACE = '\u2009';
+
 function DiffText({ parts, ...props }: AppTextProps & { parts: DiffPart[] }) {
   return (
     <AppText {...props}>
@@ -23,14 +27,16 @@ function DiffText({ parts, ...props }: AppTextProps & { parts: DiffPart[] }) {
         kind === 'same' ? (
           text
         ) : (
-          <AppText
-            key={index}
-            variant={props.variant}
-            tone={CHANGE_APPEARANCES[kind].tone}
-            style={styles[kind]}
-          >
-            {text}
-          </AppText>
+          <Fragment key={index}>
+            {kind === 'added' && parts[index - 1]?.kind === 'removed' && THIN_SPACE}
+            <AppText
+              variant={props.variant}
+              tone={CHANGE_APPEARANCES[kind].tone}
+              style={styles[kind]}
+            >
+              {text}
+            </AppText>
+          </Fragment>
         ),
       )}
     </AppText>

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { formatVersionSize } from '../versions/version-labels';
+import { formatVersionDetails, formatVersionSize } from '../versions/version-labels';
 
 interface VersionPickerProps {
   side: 'From' | 'To';
@@ -37,7 +37,7 @@ export function VersionPicker({ side, versions, selectedId, onSelect }: VersionP
         title={`Compare ${side.toLowerCase()}`}
         actions={versions.map((version) => ({
           label: formatOption(version),
-          description: formatVersionSize(version),
+          description: formatVersionDetails(version),
           isSelected: version.id === selectedId,
           onPress: () => onSelect(version.id),
         }))}

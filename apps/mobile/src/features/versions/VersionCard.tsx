@@ -15,7 +15,7 @@ import { RESTORE_MUTATION_KEY } from './RestoreVersionSheet';
 import {
   describeVersion,
   describeVersionChange,
-  formatVersionSize,
+  formatVersionDetails,
   formatVersionTitle,
 } from './version-labels';
 
@@ -55,9 +55,11 @@ export function VersionCard({
         <IconButton label={`More actions, ${labelContext}`} icon={Ellipsis} onPress={onOpenMenu} />
       </View>
       <AppText variant="small" tone="textMuted">
-        {formatVersionSize(version)}
+        {formatVersionDetails(version)}
       </AppText>
-      <AppText variant="small">{describeVersionChange(version)}</AppText>
+      <AppText variant="small" tone={version.change?.isMostTextGone ? 'warning' : 'text'}>
+        {describeVersionChange(version)}
+      </AppText>
       {version.isFileMissing && (
         <Badge label="File not on this device" icon={FileX} tone="warning" />
       )}

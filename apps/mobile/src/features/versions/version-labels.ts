@@ -1,6 +1,11 @@
 import { VersionError, type EpubVersion, type VersionErrorCode } from '@tuckleaf/core/versions';
 import { describeChange } from '@tuckleaf/domain/changes';
-import { formatCount, formatDate, formatFileSize } from '@tuckleaf/domain/format';
+import {
+  formatCalendarDate,
+  formatCount,
+  formatDate,
+  formatFileSize,
+} from '@tuckleaf/domain/format';
 
 const ERROR_MESSAGES: Record<VersionErrorCode, string> = {
   fileMissing: "This version's file is not on this device. Import it again first.",
@@ -20,9 +25,16 @@ export function formatVersionSize({ chapterCount, words, fileSize }: EpubVersion
   ].join(' · ');
 }
 
-/** Returns `imported 3 Jan 2027, with 12 chapters`, which tells apart two imports of one day. */
-export function describeVersion({ importedAt, chapterCount }: EpubVersion): string {
-  return `imported ${formatDate(importedAt)}, with ${formatCount(chapterCount, 'chapter')}`;
+/** Returns `imported 3 Jan 2027, with 900 words in 2 chapters`, to tell apart imports of one day. */
+export function describeVersion({ importedAt, words, chapterCount }: EpubVersion): string {
+  return `imported ${formatDate(importedAt)}, with ${formatCount(words, 'word')} in ${formatCount(chapterCount, 'chapter')}`;
+}
+
+/** Adds the archive's date to the size, because old downloads are often all imported on one day. */
+export function formatVersionDetails(version: EpubVersion): string {
+  const { sourceUpdatedAt } = version;
+  const dateLine = sourceUpdatedAt ? `\nStory updated ${formatCalendarDate(sourceUpdatedAt)}` : '';
+  return formatVersionSize(version) + dateLine;
 }
 
 export function describeVersionChange({ change }: EpubVersion): string {
