@@ -1,4 +1,4 @@
-import type { TextQuote } from '../annotations';
+import { CONTEXT_LENGTH, type TextQuote } from '../annotations';
 import { normalizeText, SENTENCE_END } from './normalized-text';
 
 /** A `TextQuote` after `normalizeText`. */
@@ -7,6 +7,8 @@ export interface AnchorPattern extends TextQuote {
   prefixSentenceLength: number;
   /** How much of `suffix` belongs to the sentence in which the quote ends. */
   suffixSentenceLength: number;
+  /** The sides on which that sentence continues beyond the stored context. */
+  isSentenceTruncated: { prefix: boolean; suffix: boolean };
   /** How many alphabetic letters identify a passage as well as one of these characters does. */
   characterWeight: number;
 }
@@ -30,15 +32,19 @@ export function createAnchorPattern(source: TextQuote): AnchorPattern {
   const { leading, trailing } = getEdgePunctuation(source.quote);
   const passage = prefix + quote + suffix;
   const cjkFraction = (passage.match(CJK_CHARACTERS)?.length ?? 0) / Math.max(passage.length, 1);
+  const prefixSentence = (source.prefix + leading).split(SENTENCE_END).at(-1) ?? '';
+  const suffixSentence = (trailing + source.suffix).split(SENTENCE_END)[0] ?? '';
 
   return {
     quote,
     prefix,
     suffix,
-    prefixSentenceLength: normalizeText((source.prefix + leading).split(SENTENCE_END).at(-1) ?? '')
-      .length,
-    suffixSentenceLength: normalizeText((trailing + source.suffix).split(SENTENCE_END)[0] ?? '')
-      .length,
+    prefixSentenceLength: normalizeText(prefixSentence).length,
+    suffixSentenceLength: normalizeText(suffixSentence).length,
+    isSentenceTruncated: {
+      prefix: prefixSentence.length >= CONTEXT_LENGTH,
+      suffix: suffixSentence.length >= CONTEXT_LENGTH,
+    },
     characterWeight: 1 + (CJK_WEIGHT - 1) * cjkFraction,
   };
 }

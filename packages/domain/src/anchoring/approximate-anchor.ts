@@ -2,10 +2,10 @@ import type { TextQuote, TextRange } from '../annotations';
 import { extractQuote } from '../reading/quotes';
 import { createAnchorPattern, type AnchorPattern } from './anchor-pattern';
 import { keepLikelyTexts, listCandidates, type Candidate } from './candidates';
-import type { AnchorQuery } from './exact-anchor';
+import { listOccurrences, type AnchorQuery } from './exact-anchor';
 import { getMaxScore, hasClearLead, isConvincing } from './match-confidence';
-import { getSourceOffset, type NormalizedText } from './normalized-text';
-import { matchPassage } from './passage-match';
+import { getSourceOffset, normalizeText, type NormalizedText } from './normalized-text';
+import { matchPassage, type PassageMatch } from './passage-match';
 import { listRenamedQuotes } from './replaced-names';
 import { getSourceRange } from './source-range';
 
@@ -13,8 +13,13 @@ import { getSourceRange } from './source-range';
 const MIN_LOCAL_AGREEMENT = 0.9;
 const MIN_LOCAL_SEED_FRACTION = 0.5;
 const MIN_SEED_FRACTION = 0.22;
+/** Two errors turn a short quote into many other words, such as "what" into "hand". */
+const MIN_COINCIDENCE_ERROR_RATE = 0.25;
+const MAX_RENAME_COUNT = 3;
 
-/** Returns the likeliest candidate, the best match, and the best match at another location. */
+type LocatedMatch = PassageMatch & { chapterIndex: number };
+
+/** Returns the likeliest candidate, and the matches with the best first. */
 function searchTexts(pattern: AnchorPattern, texts: readonly string[], minSeedFraction: number) {
   const candidates = listCandidates(pattern, texts, minSeedFraction);
   const locations = candidates.map(({ chapterIndex, offset }) => ({
@@ -23,15 +28,45 @@ function searchTexts(pattern: AnchorPattern, texts: readonly string[], minSeedFr
   }));
   // If the quote's old location is vacant, a weaker match elsewhere is a repetition and no move.
   const vacancyScore = Math.max(0, ...locations.map((location) => location.vacancyScore));
-  const [best, ...others] = locations
+  const matches = locations
     .flatMap(({ chapterIndex, match }) => (match ? { ...match, chapterIndex } : []))
+    .filter(({ score }) => score * pattern.characterWeight > vacancyScore)
     .sort((left, right) => right.score - left.score);
-  const rival = others.find(
-    ({ chapterIndex, start, end }) =>
-      chapterIndex !== best?.chapterIndex || start >= best.end || end <= best.start,
-  );
-  const isRepetition = (best?.score ?? 0) * pattern.characterWeight <= vacancyScore;
-  return { candidate: candidates[0], best: isRepetition ? undefined : best, rival };
+  return { candidate: candidates[0], matches };
+}
+
+/** Returns the range of the best of `matches`, if it is convincing and no other comes close. */
+function selectRange(
+  query: AnchorQuery,
+  pattern: AnchorPattern,
+  matches: readonly LocatedMatch[],
+  chapters: readonly NormalizedText[],
+): TextRange | null {
+  const isRepeated = (passage: string) =>
+    chapters.flatMap(({ text }) => listOccurrences(text, passage)).length > 1;
+
+  function getConvincingRange({ chapterIndex, ...match }: LocatedMatch): TextRange | null {
+    const chapter = chapters[chapterIndex];
+    if (!chapter) return null;
+    const { startOffset, endOffset } = getSourceRange(chapter, match, query);
+    const found = createAnchorPattern(extractQuote(chapter.source, startOffset, endOffset));
+    return isConvincing(pattern, match, found, isRepeated)
+      ? { chapterIndex, startOffset, endOffset }
+      : null;
+  }
+  const isContender = (match: LocatedMatch) =>
+    match.errors < pattern.quote.length * MIN_COINCIDENCE_ERROR_RATE ||
+    getConvincingRange(match) !== null;
+
+  const best = matches.find(isContender);
+  if (!best) return null;
+  const rival = matches
+    .filter(
+      ({ chapterIndex, start, end }) =>
+        chapterIndex !== best.chapterIndex || start >= best.end || end <= best.start,
+    )
+    .find(isContender);
+  return rival && !hasClearLead(pattern, best, rival) ? null : getConvincingRange(best);
 }
 
 /** Returns `original` with a replaced name, if that agrees better with the text at `candidate`. */
@@ -47,7 +82,10 @@ function findRenamedQuote(
   const sources = chapters.map(({ source }) => source);
   const renamedQuotes = listRenamedQuotes(
     original,
-    nearby.prefix + nearby.quote + nearby.suffix,
+    {
+      source: nearby.prefix + nearby.quote + nearby.suffix,
+      alignedText: chapter.text.slice(Math.max(offset - normalizeText(original.prefix).length, 0)),
+    },
     sources,
   );
   if (renamedQuotes.length === 0) return undefined;
@@ -66,6 +104,7 @@ function findRenamedQuote(
 export function findApproximateAnchor(
   query: AnchorQuery,
   chapters: readonly NormalizedText[],
+  renameCount = 0,
 ): TextRange | null {
   const pattern = createAnchorPattern(query);
   if (pattern.quote === '') return null;
@@ -76,21 +115,15 @@ export function findApproximateAnchor(
     texts.map((text, index) => (index === query.chapterIndex ? text : '')),
     MIN_LOCAL_SEED_FRACTION,
   );
-  const isSettled = (local.best?.score ?? 0) >= getMaxScore(pattern) * MIN_LOCAL_AGREEMENT;
-  const { candidate, best, rival } = isSettled
+  const isSettled = (local.matches[0]?.score ?? 0) >= getMaxScore(pattern) * MIN_LOCAL_AGREEMENT;
+  const { candidate, matches } = isSettled
     ? local
     : searchTexts(pattern, keepLikelyTexts(pattern, texts, query.chapterIndex), MIN_SEED_FRACTION);
 
-  const renamedQuote = !isSettled && candidate && findRenamedQuote(query, candidate, chapters);
+  const canRename = !isSettled && renameCount < MAX_RENAME_COUNT;
+  const renamedQuote = canRename && candidate && findRenamedQuote(query, candidate, chapters);
   const renamedAnchor =
-    renamedQuote && findApproximateAnchor({ ...query, ...renamedQuote }, chapters);
+    renamedQuote && findApproximateAnchor({ ...query, ...renamedQuote }, chapters, renameCount + 1);
   if (renamedAnchor) return renamedAnchor;
-
-  const chapter = best && chapters[best.chapterIndex];
-  if (!best || !chapter || (rival && !hasClearLead(pattern, best, rival))) return null;
-  const { startOffset, endOffset } = getSourceRange(chapter, best, query);
-  const found = createAnchorPattern(extractQuote(chapter.source, startOffset, endOffset));
-  return isConvincing(pattern, best, found)
-    ? { chapterIndex: best.chapterIndex, startOffset, endOffset }
-    : null;
+  return selectRange(query, pattern, matches, chapters);
 }

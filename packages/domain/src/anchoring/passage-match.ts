@@ -32,6 +32,8 @@ const MAX_QUOTE_ERROR_RATE = 0.5;
 const TYPO_ERROR_COUNT = 2;
 /** An error loses its own character and cancels another. */
 const ERROR_COST = 2;
+/** A quote's edge is certain if this many characters at it are unchanged. */
+const CERTAIN_EDGE_LENGTH = 8;
 
 function getScore(length: number, errors: number): number {
   return length - ERROR_COST * errors;
@@ -66,6 +68,11 @@ function countErrors(quote: string, passage: string): number {
   return Math.min(Math.max(quote.length, passage.length), ...errorCounts);
 }
 
+function isSimilar(quote: string, passage: string): boolean {
+  const maxErrors = quote.length * MAX_QUOTE_ERROR_RATE;
+  return passage.length > quote.length - maxErrors && countErrors(quote, passage) < maxErrors;
+}
+
 interface ContextEvidence {
   length: number;
   /** The errors of the context's best match nearby, and its distance from the quote's. */
@@ -98,6 +105,10 @@ function rateContext({
   return matches.sort((left, right) => right.score - left.score)[0] ?? mismatch;
 }
 
+function listEdges(...edges: (number | undefined)[]): number[] {
+  return [...new Set(edges.flatMap((edge) => edge ?? []))].filter((edge) => edge >= 0);
+}
+
 /** Compares `pattern` with the normalised `text` where the quote would start at about `offset`. */
 export function matchPassage(pattern: AnchorPattern, text: string, offset: number): LocationMatch {
   const { quote, prefix, suffix, prefixSentenceLength, suffixSentenceLength } = pattern;
@@ -117,6 +128,9 @@ export function matchPassage(pattern: AnchorPattern, text: string, offset: numbe
     const isQuoteMatch = start === quoteMatch?.start && end === quoteMatch.end;
     const errors = isQuoteMatch ? quoteMatch.errors : countErrors(quote, text.slice(start, end));
     if (errors > maxErrors) return [];
+    // If the context encloses the quote twice, either could be the highlighted one.
+    const gaps = [text.slice(before?.end ?? start, start), text.slice(end, after?.start ?? end)];
+    if (gaps.some((gap) => isSimilar(quote, gap))) return [];
 
     const prefixMatch = rateContext({
       length: prefix.length,
@@ -135,13 +149,19 @@ export function matchPassage(pattern: AnchorPattern, text: string, offset: numbe
   }
 
   // An edited first or last word matches only in part, so the context may show the edge better.
-  const listEdges = (...edges: (number | undefined)[]) => [
-    ...new Set(edges.flatMap((edge) => edge ?? [])),
-  ];
-  const [match] = listEdges(quoteMatch?.start, before?.end)
-    .flatMap((start) =>
-      listEdges(quoteMatch?.end, after?.start).flatMap((end) => rateRange(start, end)),
-    )
+  // An unchanged length is tried too where the rest of the quote's sentence can confirm it.
+  const contextStarts = [before?.end];
+  const contextEnds = [after?.start];
+  if (after && prefixSentenceLength > 0) contextStarts.push(after.start - quote.length);
+  if (before && suffixSentenceLength > 0) contextEnds.push(before.end + quote.length);
+  const matchedText = quoteMatch ? text.slice(quoteMatch.start, quoteMatch.end) : '';
+  const isLong = quote.length > CERTAIN_EDGE_LENGTH;
+  const isStartCertain = isLong && matchedText.startsWith(quote.slice(0, CERTAIN_EDGE_LENGTH));
+  const isEndCertain = isLong && matchedText.endsWith(quote.slice(-CERTAIN_EDGE_LENGTH));
+
+  const ends = listEdges(quoteMatch?.end, ...(isEndCertain ? [] : contextEnds));
+  const [match] = listEdges(quoteMatch?.start, ...(isStartCertain ? [] : contextStarts))
+    .flatMap((start) => ends.flatMap((end) => rateRange(start, end)))
     .sort((left, right) => right.score - left.score);
   const contextScore =
     before && after ? getScore(prefix.length + suffix.length, before.errors + after.errors) : 0;

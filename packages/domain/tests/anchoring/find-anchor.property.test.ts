@@ -5,7 +5,8 @@ import { findAnchor } from '../../src';
 import { createEditTrial, isMisplaced, isPlaced } from './support/edit-trial';
 import { createChineseProse, createEnglishProse } from './support/prose';
 
-const STORY_COUNT = Number(process.env.ANCHOR_STORY_COUNT ?? 30);
+const STORY_COUNT = Number(process.env.ANCHOR_STORY_COUNT ?? 150);
+const FIRST_SEED = Number(process.env.ANCHOR_FIRST_SEED ?? 1);
 
 function runTrial(seed) {
   const random = createSeededRandom(seed);
@@ -21,7 +22,9 @@ function runTrial(seed) {
 describe('after stories are edited as authors edit them', () => {
   let results;
   beforeAll(() => {
-    results = Array.from({ length: STORY_COUNT }, (_, index) => runTrial(index + 1)).flat();
+    results = Array.from({ length: STORY_COUNT }, (_, index) =>
+      runTrial(FIRST_SEED + index),
+    ).flat();
   }, STORY_COUNT * 2_000);
 
   test('at least 99% of the highlights whose passage survives land on it', () => {

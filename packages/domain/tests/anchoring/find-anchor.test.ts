@@ -48,6 +48,10 @@ describe('an unedited passage', () => {
     expectAnchor(surround('[I know.]'), surround(`${OTHER_OPENING}\n[I know.]`), 'I know.');
   });
 
+  test('is found by one side although a word beside its other side resembles it', () => {
+    expectAnchor(surround('["What?"]'), surround(`["What?"]\n${OTHER_OPENING} She took his hat.`));
+  });
+
   test('is told from an identical one by its previous offset', () => {
     const query = { chapterIndex: 0, prefix: 'la ', quote: 'di', suffix: ' da', startOffset: 12 };
 
@@ -74,9 +78,16 @@ test.each([
   ],
   ['changed Chinese punctuation', '他说,["我知道了."]然后走了.', '他说，[“我知道了。”]然后走了。'],
   ['a corrected Chinese character', '[他慢慢的走回家]。', '[他慢慢地走回家]。'],
+  ['a replaced Chinese name', '那天[魏婴]走了。魏婴没回头。', '那天[蓝湛]走了。蓝湛没回头。'],
   ['an emoji at its edge', '"[See you soon 🌊]"', '“[See you soon 🌊]”'],
 ])('a passage is found after %s', (_edit, original, edited) => {
   expectAnchor(surround(original), surround(edited));
+});
+
+test('an edited passage is found many chapters away', () => {
+  const edited = SENTENCE.replace('recieve', 'receive');
+
+  expectAnchor(surround(`[${SENTENCE}]`), ...Array(9).fill(OTHER_OPENING), `[${edited}]`);
 });
 
 test('a quote of several paragraphs is found after an edit in its middle', () => {
@@ -104,6 +115,20 @@ describe('a highlight is orphaned', () => {
     expectAnchor(surround('[I know.]'), surroundElsewhere('I know.'));
   });
 
+  test('when its line was deleted and a typo at the end of the line before resembles it', () => {
+    expectAnchor(surround('It was teh winter.\n["Yes."]'), surround('It was the winter.'));
+  });
+
+  test('when the only context that agrees is a line that the story repeats', () => {
+    const refrain = 'Nobody said anything for a while.';
+
+    expectAnchor(
+      surround(`["Yes."]\n${refrain}`),
+      surroundElsewhere(`"Yes."\n${refrain}`),
+      refrain,
+    );
+  });
+
   test('when its line was replaced by another', () => {
     expectAnchor(surround('["I know."]'), surround('"Go away."'));
   });
@@ -118,6 +143,10 @@ describe('a highlight is orphaned', () => {
 
   test('when the passage occurs twice with the same context', () => {
     expectAnchor(surround('[I know.]'), `${surround('I know.')}\n${surround('I know.')}`);
+  });
+
+  test('when its context now encloses the line twice', () => {
+    expectAnchor(surround('["No."]'), surround('"No."\n"No."'));
   });
 
   test('when the story has no chapters', () => {
