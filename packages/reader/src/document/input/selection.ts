@@ -34,6 +34,16 @@ export function getVisibleBounds(target: Range | Element): VerticalBounds {
   return { top: clampToArea(top), bottom: clampToArea(bottom) };
 }
 
+/** Avoids `Segments.containing`: at a high surrogate, WebKit includes the preceding grapheme. */
+function widenToGraphemes(text: string, start: number, end: number): [number, number] {
+  let graphemeStart = 0;
+  for (const { index } of new Intl.Segmenter().segment(text)) {
+    if (index >= end) return [graphemeStart, index];
+    if (index <= start) graphemeStart = index;
+  }
+  return [graphemeStart, text.length];
+}
+
 /** Returns the selected text of `view` without outer whitespace, widened to whole graphemes. */
 function findSelectedText(view: SegmentView, domRange: Range): SectionRange | null {
   let start = Infinity;
@@ -54,14 +64,15 @@ function findSelectedText(view: SegmentView, domRange: Range): SectionRange | nu
 
   const selectedText = view.text.slice(start, end);
   if (selectedText.trim() === '') return null;
-  const graphemes = new Intl.Segmenter().segment(view.text);
-  const first = graphemes.containing(end - selectedText.trimStart().length);
-  const last = graphemes.containing(start + selectedText.trimEnd().length - 1);
-  if (!first || !last) return null;
+  const [graphemeStart, graphemeEnd] = widenToGraphemes(
+    view.text,
+    end - selectedText.trimStart().length,
+    start + selectedText.trimEnd().length,
+  );
   return {
     sectionIndex: view.sectionIndex,
-    startOffset: view.startOffset + first.index,
-    endOffset: view.startOffset + last.index + last.segment.length,
+    startOffset: view.startOffset + graphemeStart,
+    endOffset: view.startOffset + graphemeEnd,
   };
 }
 
