@@ -6,9 +6,12 @@ import { forwardTouches } from './forward-touches';
 
 const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
 
+/** It precedes the document's content security policy, which therefore does not block it. */
+const BRIDGE_SCRIPT = '<script>window.ReactNativeWebView = parent</script>';
+
 /** Points the document's fonts at blobs, which load while the browser is offline. */
 async function createOfflineHtml(): Promise<string> {
-  let { html } = readerDocument;
+  let html = readerDocument.html.replace('font-src file:', 'font-src blob:');
   await Promise.all(
     readerDocument.fonts.map(async ({ url, base64 }) => {
       const response = await fetch(`data:font/woff2;base64,${base64}`);
@@ -21,7 +24,7 @@ async function createOfflineHtml(): Promise<string> {
 
 /** Displays the phone's reader document in an iframe. */
 export async function createIframeReaderHost(): Promise<ReaderHost> {
-  const html = await createOfflineHtml();
+  const html = (await createOfflineHtml()).replace('<head>', `<head>${BRIDGE_SCRIPT}`);
 
   function ReaderFrame({ ref, onMessage }: ReaderWebViewProps) {
     const frameRef = useRef<HTMLIFrameElement>(null);

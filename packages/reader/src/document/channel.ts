@@ -3,12 +3,12 @@ import type { ReaderEvent, SegmentQuery } from '../events';
 
 declare global {
   interface Window {
-    ReactNativeWebView?: { postMessage(message: string): void };
+    ReactNativeWebView: { postMessage(message: string): void };
   }
 }
 
 export function postEvent(event: ReaderEvent): void {
-  (window.ReactNativeWebView ?? window.parent).postMessage(JSON.stringify(event));
+  window.ReactNativeWebView.postMessage(JSON.stringify(event));
 }
 
 export function reportFailure(error: unknown): void {
@@ -55,10 +55,20 @@ export function requestImageUri(path: string): Promise<string | null> {
 
 export type Instruction = Exclude<ReaderCommand, { requestId: number }>;
 
+/** The app and the document are built together, so the fields of a command are not validated. */
+function parseCommand(message: string): ReaderCommand | null {
+  try {
+    return JSON.parse(message) as ReaderCommand | null;
+  } catch {
+    return null;
+  }
+}
+
 /** Resolves pending requests with the app's replies, and passes every other command on. */
 export function listenToApp(handleInstruction: (instruction: Instruction) => void): void {
   function handleMessage(event: MessageEvent<string>) {
-    const command = JSON.parse(event.data) as ReaderCommand;
+    const command = parseCommand(event.data);
+    if (!command) return;
     switch (command.type) {
       case 'provideSegment':
         return segmentRequests.resolve(command.requestId, command.segment);

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'none'; script-src 'SCRIPT_HASH'; style-src 'unsafe-inline'; img-src data:; font-src file: blob:; form-action 'none'; base-uri 'none'"
+      content="default-src 'none'; script-src 'SCRIPT_HASH'; style-src 'unsafe-inline'; img-src data:; font-src file:; form-action 'none'; base-uri 'none'"
     />
     <meta
       name="viewport"
