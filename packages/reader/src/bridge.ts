@@ -20,6 +20,8 @@ export interface ReaderImage {
 export interface ReaderListeners {
   onLocationChange: (location: ReaderLocation) => void;
   onSelectionChange: (selection: ReaderSelection | null) => void;
+  /** The user tried to turn forward from the story's last page. */
+  onTurnPastEnd: () => void;
   onCenterPress: () => void;
   onHighlightPress: (highlightId: string, bounds: VerticalBounds) => void;
   /** A link is about to move the reader away from `origin`. */
@@ -39,6 +41,7 @@ export interface ReaderConnection {
 export interface ReaderBridge {
   /** Starts to load the section at the position, so that this overlaps the document's startup. */
   preloadContent(): void;
+  /** Sends `command` unless it equals the previous one of its type. */
   setState(command: StateCommand): void;
   /** Sends `command`, or queues it until a document is ready. */
   sendAction(command: ActionCommand): void;
@@ -54,7 +57,7 @@ export function createReaderBridge(
   initialPosition: TextPosition,
 ): ReaderBridge {
   const provider = createContentProvider(content);
-  const stateCommands = new Map<StateCommand['type'], StateCommand>();
+  const stateMessages = new Map<StateCommand['type'], string>();
   const queuedActions: ActionCommand[] = [];
   let postMessage: ReaderConnection['postMessage'] | null = null;
   let position = initialPosition;
@@ -66,7 +69,7 @@ export function createReaderBridge(
 
   function openDocument(connection: ReaderConnection) {
     postMessage = connection.postMessage;
-    stateCommands.forEach(sendCommand);
+    for (const message of stateMessages.values()) postMessage(message);
     sendCommand({ type: 'open', story: describeStory(content), position });
     queuedActions.splice(0).forEach(sendCommand);
   }
@@ -105,6 +108,8 @@ export function createReaderBridge(
         return listeners.onLocationChange(event.location);
       case 'selectionChanged':
         return listeners.onSelectionChange(event.selection);
+      case 'turnedPastEnd':
+        return listeners.onTurnPastEnd();
       case 'centerPressed':
         return listeners.onCenterPress();
       case 'highlightPressed':
@@ -128,8 +133,10 @@ export function createReaderBridge(
       provider.loadSegment(position).catch(() => null);
     },
     setState(command) {
-      stateCommands.set(command.type, command);
-      sendCommand(command);
+      const message = JSON.stringify(command);
+      if (message === stateMessages.get(command.type)) return;
+      stateMessages.set(command.type, message);
+      postMessage?.(message);
     },
     sendAction(command) {
       if (postMessage) sendCommand(command);

@@ -48,6 +48,7 @@ const eventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('imageRequested'), requestId: indexSchema, path: z.string() }),
   z.object({ type: z.literal('locationChanged'), location: locationSchema }),
   z.object({ type: z.literal('selectionChanged'), selection: selectionSchema.nullable() }),
+  z.object({ type: z.literal('turnedPastEnd') }),
   z.object({ type: z.literal('centerPressed') }),
   z.object({ type: z.literal('highlightPressed'), highlightId: z.string(), bounds: boundsSchema }),
   z.object({ type: z.literal('linkPressed'), sectionIndex: indexSchema, href: z.string() }),

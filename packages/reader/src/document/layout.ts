@@ -21,6 +21,8 @@ export interface LayoutOptions {
   isRightToLeft: boolean;
   isMotionReduced: () => boolean;
   onMove: (viewport: Viewport, cause: MoveCause) => void;
+  /** A turn found nothing more in `direction`. */
+  onBlockedTurn: (direction: TurnDirection) => void;
 }
 
 /** One way to arrange segments on the screen. Its asynchronous methods must not overlap. */

@@ -1,5 +1,5 @@
 import type { Presentation, StoryDescription } from '../commands';
-import type { SegmentAddress, TextPosition } from '../positions';
+import type { SectionRange, SegmentAddress, TextPosition } from '../positions';
 import { postEvent } from './channel';
 import {
   findPointAtElement,
@@ -38,6 +38,10 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
     isRightToLeft: story.direction === 'rtl',
     isMotionReduced: () => getPresentation().isMotionReduced,
     onMove: reportLocation,
+    onBlockedTurn(direction) {
+      const isAtEnd = viewport && isAtOrAfter(viewport.end, story.endPosition);
+      if (direction === 'forward' && isAtEnd) postEvent({ type: 'turnedPastEnd' });
+    },
   };
   let mode = getEffectiveMode(getPresentation());
   let layout = LAYOUT_FACTORIES[mode](layoutOptions);
@@ -83,9 +87,13 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
       else await goToLinkTarget({ sectionIndex: position.sectionIndex, segmentIndex: 0 }, null);
     },
 
-    async reveal(position: TextPosition) {
-      const point = await findCharacter(position);
-      if (!viewport || !isPointVisible(point, viewport)) await layout.goTo(point, 'reveal');
+    /** A range may continue on the next page, but scrolling can display all of it. */
+    async revealRange({ sectionIndex, startOffset, endOffset }: SectionRange) {
+      const first = await findCharacter({ sectionIndex, textOffset: startOffset });
+      const last =
+        mode === 'paged' ? first : await findCharacter({ sectionIndex, textOffset: endOffset - 1 });
+      const isVisible = (point: Point) => viewport !== null && isPointVisible(point, viewport);
+      if (!isVisible(first) || !isVisible(last)) await layout.goTo(first, 'reveal');
     },
 
     /** Displays the current passage again after a change of styles, size or mode. */

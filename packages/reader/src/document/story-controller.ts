@@ -68,10 +68,8 @@ export function openStory(
         return enqueueLatest('jump', () => navigator.goTo(action.position));
       case 'goToLinkTarget':
         return enqueueLatest('jump', () => navigator.goToLinkTarget(action.address, action.anchor));
-      case 'revealRange': {
-        const { sectionIndex, startOffset: textOffset } = action.range;
-        return enqueueLatest('reveal', () => navigator.reveal({ sectionIndex, textOffset }));
-      }
+      case 'revealRange':
+        return enqueueLatest('reveal', () => navigator.revealRange(action.range));
       case 'turnPage':
         clearSelection();
         return turnPage(action.direction);

@@ -1,15 +1,7 @@
 import { listReadableFixtures } from '@tuckleaf/epub/dev/fixtures';
 
 import { expect, test } from './support/fixtures';
-import { createStory, generateProse, loadFixture } from './support/stories';
-
-function removeWhitespace(text: string) {
-  return text.replace(/\s/g, '');
-}
-
-function joinTexts(parts: { text: string }[]) {
-  return removeWhitespace(parts.map((part) => part.text).join(''));
-}
+import { createStory, generateProse, joinTexts, loadFixture } from './support/stories';
 
 for (const name of listReadableFixtures()) {
   test(`${name} displays its exact text, each word on one page`, async ({ reader, page }) => {

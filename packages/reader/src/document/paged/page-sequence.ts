@@ -1,4 +1,5 @@
 import {
+  compareLines,
   containsLine,
   fillPage,
   type LineAddress,
@@ -10,8 +11,8 @@ import {
 export interface PageSequence {
   /** Resolves with `null` beyond either end of the section. */
   getPage(index: number): Promise<Page | null>;
-  /** Searches only the pages that have been computed. */
-  findPageIndex(line: LineAddress): number | null;
+  /** Searches the pages that have been computed, and the next one if `line` is near it. */
+  findPageIndex(line: LineAddress): Promise<number | null>;
   /** Computes every page. `shouldContinue` is awaited before each new segment is measured. */
   computeAllPages(shouldContinue: () => Promise<boolean>): Promise<void>;
   getLastIndex(): number;
@@ -50,7 +51,12 @@ export function createPageSequence(geometry: SectionGeometry, originPage: Page):
       return pages.get(index) ?? null;
     },
 
-    findPageIndex: (line) => [...pages].find(([, page]) => containsLine(page, line))?.[0] ?? null,
+    async findPageIndex(line) {
+      const { lastLine } = last.page;
+      const isNear = line.segmentIndex <= lastLine.segmentIndex + 1;
+      if (isNear && compareLines(line, lastLine) > 0) await appendPage();
+      return [...pages].find(([, page]) => containsLine(page, line))?.[0] ?? null;
+    },
 
     async computeAllPages(shouldContinue) {
       let checkedSpan = -1;

@@ -31,7 +31,7 @@ interface ActiveTurn extends PreparedTurn {
 
 /** Runs the transition of a page turn, either by itself or following a swipe. */
 export function createPageTurner(
-  { isRightToLeft, isMotionReduced }: LayoutOptions,
+  { isRightToLeft, isMotionReduced, onBlockedTurn }: LayoutOptions,
   prepareTurn: (direction: TurnDirection) => Promise<PreparedTurn | null>,
 ) {
   const forwardSign = isRightToLeft ? 1 : -1;
@@ -84,6 +84,10 @@ export function createPageTurner(
     return distanceX * (direction === 'forward' ? forwardSign : -forwardSign);
   }
 
+  function getSwipeDirection({ translationX }: Swipe): TurnDirection {
+    return translationX * forwardSign > 0 ? 'forward' : 'backward';
+  }
+
   function getSwipeProgress(direction: TurnDirection, swipe: Swipe): number {
     const xRatio = swipe.x / window.innerWidth;
     const spineDistance = isRightToLeft ? 1 - xRatio : xRatio;
@@ -96,7 +100,7 @@ export function createPageTurner(
 
   async function moveSwipe(swipe: Swipe) {
     if (activeTurn?.state !== 'dragged' && swipe.translationX !== 0) {
-      await startTurn(swipe.translationX * forwardSign > 0 ? 'forward' : 'backward');
+      await startTurn(getSwipeDirection(swipe));
     }
     if (activeTurn?.state !== 'dragged') return;
     activeTurn.progress = getSwipeProgress(activeTurn.direction, swipe);
@@ -112,14 +116,18 @@ export function createPageTurner(
     async turnPage(direction: TurnDirection) {
       const turn = await startTurn(direction);
       if (turn) releaseTurn(turn, true);
+      else onBlockedTurn(direction);
     },
 
     async endSwipe(swipe: Swipe, isCancelled: boolean) {
       if (!isCancelled) await moveSwipe(swipe);
-      if (activeTurn?.state !== 'dragged') return;
+      const draggedTurn = activeTurn?.state === 'dragged' ? activeTurn : null;
+      const direction = draggedTurn?.direction ?? getSwipeDirection(swipe);
       const projectedX = swipe.translationX + swipe.velocityX * PROJECTION_SECONDS;
-      const isFarEnough = getDistanceAlong(activeTurn.direction, projectedX) >= MIN_TURN_DISTANCE;
-      releaseTurn(activeTurn, isFarEnough && !isCancelled);
+      const isFarEnough = getDistanceAlong(direction, projectedX) >= MIN_TURN_DISTANCE;
+      const isCommitted = isFarEnough && !isCancelled;
+      if (draggedTurn) releaseTurn(draggedTurn, isCommitted);
+      else if (isCommitted) onBlockedTurn(direction);
     },
   };
 }

@@ -120,15 +120,18 @@ export function createPagedSection(firstView: SegmentView, signal: AbortSignal) 
     return loadPage(sequence, sequence.getLastIndex());
   }
 
-  /** Keeps the page breaks that the user has seen if they reach `line`, or else breaks at it. */
+  /** Keeps the existing page breaks if they reach `line`, or else breaks at it. */
   async function loadPageWithLine(line: LineAddress, step: 1 | -1): Promise<LoadedPage | null> {
-    const index = displayedSequence?.findPageIndex(line) ?? null;
-    return displayedSequence && index !== null
-      ? loadPage(displayedSequence, index)
+    const sequence = displayedSequence ?? sequenceFromStart;
+    const index = sequence && (await sequence.findPageIndex(line));
+    return sequence && index !== null
+      ? loadPage(sequence, index)
       : loadPage(await paginateFrom(line, step), 0);
   }
 
   async function loadPageAt(point: Point): Promise<LoadedPage | null> {
+    // The first words of the text stay on the page that they share with the heading.
+    if (point.textOffset === 0) await paginateFromStart();
     const { lines } = await measureSegment(point.segmentIndex);
     const view = await loadView(getAddress(point));
     mountView(view);

@@ -109,7 +109,7 @@ export async function fillPage(
   };
 }
 
-function compareLines(a: LineAddress, b: LineAddress): number {
+export function compareLines(a: LineAddress, b: LineAddress): number {
   return a.segmentIndex - b.segmentIndex || a.lineIndex - b.lineIndex;
 }
 

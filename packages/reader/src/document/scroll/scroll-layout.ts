@@ -30,7 +30,7 @@ function findPointInColumn(clientY: number): Point | null {
 }
 
 /** Displays the whole story as one scrolling column, of which a few screens are mounted. */
-export function createScrollLayout({ sectionCount, onMove }: LayoutOptions): Layout {
+export function createScrollLayout({ sectionCount, onMove, onBlockedTurn }: LayoutOptions): Layout {
   const column = createSegmentColumn(sectionCount, scrollTo);
   const listeners = new AbortController();
   /** The state after the last scroll that this code caused or handled. */
@@ -127,10 +127,13 @@ export function createScrollLayout({ sectionCount, onMove }: LayoutOptions): Lay
     goTo,
     reflow: (anchor) => goTo(anchor, 'layout'),
     async turnPage(direction) {
-      const distance = textArea.clientHeight * TURN_RATIO;
-      scrollTo(textArea.scrollTop + (direction === 'forward' ? distance : -distance));
+      const { scrollTop, clientHeight } = textArea;
+      const distance = clientHeight * TURN_RATIO;
+      scrollTo(scrollTop + (direction === 'forward' ? distance : -distance));
+      const isBlocked = Math.abs(textArea.scrollTop - scrollTop) < 1;
       column.trim(RETAINED_SCREEN_COUNT);
       await finishMove(null, 'turn');
+      if (isBlocked) onBlockedTurn(direction);
     },
     dispose() {
       listeners.abort();

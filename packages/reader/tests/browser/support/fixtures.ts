@@ -9,6 +9,7 @@ import {
   type Presentation,
   type ReaderBridge,
   type ReaderLocation,
+  type StateCommand,
   type TextPosition,
 } from '../../../src';
 import { installPageTools } from './page-tools';
@@ -27,6 +28,7 @@ async function createReaderDriver(page: Page, documentUrl: string) {
     images: [],
     errors: [],
     centerPressCount: 0,
+    turnPastEndCount: 0,
   };
   let bridge: ReaderBridge;
   let presentation: Presentation;
@@ -39,6 +41,7 @@ async function createReaderDriver(page: Page, documentUrl: string) {
     onExternalLinkPress: (url) => received.externalUrls.push(url),
     onImagePress: (image) => received.images.push(image),
     onError: (error) => received.errors.push(error),
+    onTurnPastEnd: () => received.turnPastEndCount++,
     onCenterPress: () => received.centerPressCount++,
   };
   await page.addInitScript(installPageTools);
@@ -63,6 +66,8 @@ async function createReaderDriver(page: Page, documentUrl: string) {
 
   return {
     received,
+    postMessage,
+    setPresentation,
     waitForMove,
     getLocation: () => received.locations.at(-1),
     sendAction: (command) => bridge.sendAction(command),
@@ -72,13 +77,17 @@ async function createReaderDriver(page: Page, documentUrl: string) {
     /** Opens `story`, by default at the start of its first chapter. */
     async open(
       story: TestStory,
-      options: Partial<Presentation> & { position?: TextPosition } = {},
+      options: Partial<Presentation> & {
+        position?: TextPosition;
+        stateCommands?: StateCommand[];
+      } = {},
     ) {
-      const { position = story.getPosition(0), ...changes } = options;
+      const { position = story.getPosition(0), stateCommands = [], ...changes } = options;
       bridge?.disconnect();
       if (bridge) await page.goto('about:blank');
       bridge = createReaderBridge(story, position);
       setPresentation({ ...DEFAULT_PRESENTATION, ...changes });
+      stateCommands.forEach(bridge.setState);
       return waitForMove('open', () => page.goto(documentUrl));
     },
 

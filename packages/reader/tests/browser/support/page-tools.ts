@@ -44,11 +44,30 @@ export function installPageTools() {
       .trim();
   }
 
+  function sendCommand(command) {
+    window.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(command) }));
+  }
+
   function turnPage(direction: string) {
     const location = waitForLocation('turn');
-    const data = JSON.stringify({ type: 'turnPage', direction });
-    window.dispatchEvent(new MessageEvent('message', { data }));
+    sendCommand({ type: 'turnPage', direction });
     return location;
+  }
+
+  /** Commands run in order, so every earlier one has finished when this resolves. */
+  async function markRange(range, expectedText: string) {
+    for (const [markedRange, text] of [
+      [null, ''],
+      [range, expectedText],
+    ]) {
+      sendCommand({ type: 'setTransientMark', range: markedRange });
+      while (readMarkedText() !== text) await new Promise((resolve) => setTimeout(resolve));
+    }
+  }
+
+  function readMarkedText() {
+    const marks = document.querySelectorAll('main [data-transient]');
+    return Array.from(marks, (mark) => mark.textContent).join('');
   }
 
   /** Turns pages from `location` until the end of section `finalSectionIndex` in `direction`. */
@@ -89,6 +108,14 @@ export function installPageTools() {
   }).observe(document, { childList: true, subtree: true });
 
   Object.assign(window, {
-    tools: { getVisibleText, turnPage, readPages, selectText, segmentTexts },
+    tools: {
+      getVisibleText,
+      sendCommand,
+      turnPage,
+      markRange,
+      readPages,
+      selectText,
+      segmentTexts,
+    },
   });
 }

@@ -49,6 +49,11 @@ export function generateProse(wordCount: number) {
   return paragraphs.map((paragraph) => `<p>${paragraph}</p>`).join('');
 }
 
+/** Concatenates pages or sections without their whitespace, which a page break may hide. */
+export function joinTexts(parts: { text: string }[]) {
+  return parts.map((part) => part.text.replace(/\s/g, '')).join('');
+}
+
 export function createFootnoteStory() {
   const link = `<p>A claim.<a href="${buildWorkUrl('4242')}#note1">[1]</a></p>`;
   const note = '<p><a name="note1"></a>The footnote.</p>';

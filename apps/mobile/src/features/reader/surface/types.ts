@@ -13,7 +13,7 @@ import type { Ref } from 'react';
 
 export interface ReaderSurfaceHandle {
   goTo(position: TextPosition): void;
-  /** Moves only if the start of `range` is not visible. */
+  /** Moves only if the start of `range`, or in scroll mode any part of it, is not visible. */
   revealRange(range: SectionRange): void;
   /** In scroll mode, moves by one screen. */
   turnPage(direction: TurnDirection): void;
