@@ -3,6 +3,9 @@ import type { SqlConnection } from '../ports/sql-connection';
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 
+/** SQLite's default of 2 MB holds neither the stories nor the tag links of a large library. */
+const PAGE_CACHE_KIBIBYTES = 32 * 1024;
+
 /** The database was written by a later release, and has been left unchanged. */
 export class NewerSchemaError extends Error {
   override readonly name = 'NewerSchemaError';
@@ -13,6 +16,7 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
   const database = createDatabase(connection, clock);
   await database.query('PRAGMA foreign_keys = ON');
   await database.query('PRAGMA journal_mode = WAL');
+  await database.query(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
 
   const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
   const schemaVersion = row?.user_version ?? 0;

@@ -11,9 +11,28 @@ const KEY_SEEK_MAX_SHARE = 0.25;
 export interface MatchingStories {
   /** A subquery of their keys. */
   keyList: Sql;
+  /** Character N, counted from 1, is `1` if N is one of their keys. */
+  keyFlags: string;
   storyCount: number;
   /** Their share of the rows of `story`, from 0 to 1. */
   share: number;
+}
+
+function buildKeyFlags(keys: number[], highestKey: number): string {
+  const flags = new Array<string>(highestKey).fill('0');
+  for (const key of keys) flags[key - 1] = '1';
+  return flags.join('');
+}
+
+/** Tests `storyKey` in constant time, where `IN` would build and search a temporary index. */
+export function buildMembershipTest({ keyFlags }: MatchingStories, storyKey: Sql): Sql {
+  return sql`substr(CAST(${keyFlags} AS BLOB), ${storyKey}, 1) = CAST('1' AS BLOB)`;
+}
+
+interface MatchingStoriesRow {
+  keysJson: string;
+  highestKey: number | null;
+  share: number | null;
 }
 
 /** Evaluates `condition` once for the several statements that count its stories' values. */
@@ -21,23 +40,27 @@ export async function selectMatchingStories(
   reader: SqlReader,
   condition: Sql,
 ): Promise<MatchingStories> {
-  const [row] = await querySql<{ keysJson: string; storyCount: number; share: number | null }>(
+  const [row] = await querySql<MatchingStoriesRow>(
     reader,
-    sql`SELECT json_group_array(key) AS keysJson, count(*) AS storyCount,
+    sql`SELECT json_group_array(key) AS keysJson, max(key) AS highestKey,
         1.0 * count(*) / (SELECT count(*) FROM story) AS share
       FROM story WHERE ${condition}`,
   );
+  const keysJson = row?.keysJson ?? '[]';
+  const keys = JSON.parse(keysJson) as number[];
   return {
-    keyList: sql`(SELECT value FROM json_each(${row?.keysJson ?? '[]'}))`,
-    storyCount: row?.storyCount ?? 0,
+    keyList: sql`(SELECT value FROM json_each(${keysJson}))`,
+    keyFlags: buildKeyFlags(keys, row?.highestKey ?? 0),
+    storyCount: keys.length,
     share: row?.share ?? 0,
   };
 }
 
-/** The unary plus keeps SQLite from seeking each key. */
-function buildKeyCondition({ keyList, share }: MatchingStories): Sql {
-  if (share === 1) return sql`true`;
-  return share < KEY_SEEK_MAX_SHARE ? sql`story.key IN ${keyList}` : sql`+story.key IN ${keyList}`;
+function buildKeyCondition(matching: MatchingStories): Sql {
+  if (matching.share === 1) return sql`true`;
+  return matching.share < KEY_SEEK_MAX_SHARE
+    ? sql`story.key IN ${matching.keyList}`
+    : buildMembershipTest(matching, sql`story.key`);
 }
 
 export type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: number };

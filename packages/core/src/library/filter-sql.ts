@@ -62,7 +62,8 @@ function buildGroupCondition({ facet, value }: GroupKey): Sql {
   if (value !== null) return buildAnyValueCondition(facet, [value]);
   if (facet === 'status') return sql`false`;
   return facet === 'personalTag'
-    ? sql`NOT EXISTS (SELECT 1 FROM story_personal_tag WHERE story_id = story.id)`
+    ? sql`story.key NOT IN (SELECT tagged.key FROM story_personal_tag
+        CROSS JOIN story AS tagged ON tagged.id = story_id)`
     : sql`NOT EXISTS (SELECT 1 FROM story_tag WHERE story_key = story.key AND tag_kind = ${facet})`;
 }
 

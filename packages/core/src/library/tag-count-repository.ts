@@ -2,7 +2,7 @@ import type { FacetCount, TagFacet } from '@tuckleaf/domain/filters';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import type { MatchingStories } from './facet-repository';
+import { buildMembershipTest, type MatchingStories } from './facet-repository';
 import { buildValueList, querySql } from './fragment-sql';
 import { buildMatchExpression } from './search-syntax';
 
@@ -25,11 +25,12 @@ interface TagCountRequest {
   limit: number;
 }
 
-/** Counts a tag's links to the matching stories. The unary plus turns the seeks into one scan. */
-function buildLinkCount(storyCount: number): Sql {
-  return sql`iif(tag.link_count > ${storyCount * SEEK_COST},
+/** Counts a tag's links to the matching stories, by one seek for each story or by one scan. */
+function buildLinkCount(matching: MatchingStories): Sql {
+  const isMatching = buildMembershipTest(matching, sql`story_key`);
+  return sql`iif(tag.link_count > ${matching.storyCount * SEEK_COST},
     (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND story_key IN matching),
-    (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND +story_key IN matching))`;
+    (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND ${isMatching}))`;
 }
 
 /** Counts every tag of the matching stories, and adds the popular tags that none of them has. */
@@ -47,8 +48,8 @@ function buildCountsByStory(nameCondition: Sql): Sql {
  * the kind must exceed, and a tag cannot match more stories than it has links. That usually leaves
  * few tags to count. Where it leaves many, the kind is counted from the matching stories instead.
  */
-function buildCountsByThreshold(storyCount: number, nameCondition: Sql, limit: number): Sql {
-  const linkCount = buildLinkCount(storyCount);
+function buildCountsByThreshold(matching: MatchingStories, nameCondition: Sql, limit: number): Sql {
+  const linkCount = buildLinkCount(matching);
   const isCandidate = sql`${nameCondition} AND tag.id NOT IN (SELECT id FROM popular)`;
   return sql`WITH popular_counted AS MATERIALIZED (
         SELECT tag.*, ${linkCount} AS story_count FROM popular AS tag),
@@ -57,7 +58,7 @@ function buildCountsByThreshold(storyCount: number, nameCondition: Sql, limit: n
           ORDER BY story_count DESC LIMIT 1 OFFSET ${limit - 1}) AS threshold FROM facet),
       bound AS MATERIALIZED (
         SELECT *, (SELECT 1 FROM tag WHERE tag.kind = lowest.kind AND link_count > threshold
-          LIMIT 1 OFFSET ${storyCount}) IS NOT NULL AS has_many_candidates
+          LIMIT 1 OFFSET ${matching.storyCount}) IS NOT NULL AS has_many_candidates
         FROM lowest)
     SELECT * FROM popular_counted
     UNION ALL SELECT tag.*, ${linkCount}
@@ -71,14 +72,10 @@ function buildCountsByThreshold(storyCount: number, nameCondition: Sql, limit: n
       ) CROSS JOIN tag ON tag.id = tag_id WHERE ${isCandidate}`;
 }
 
-function buildCounts(
-  { share, storyCount }: MatchingStories,
-  nameCondition: Sql,
-  limit: number,
-): Sql {
-  if (share === 1) return sql`SELECT *, link_count AS story_count FROM popular`;
-  if (share < BY_STORY_MAX_SHARE) return buildCountsByStory(nameCondition);
-  return buildCountsByThreshold(storyCount, nameCondition, limit);
+function buildCounts(matching: MatchingStories, nameCondition: Sql, limit: number): Sql {
+  if (matching.share === 1) return sql`SELECT *, link_count AS story_count FROM popular`;
+  if (matching.share < BY_STORY_MAX_SHARE) return buildCountsByStory(nameCondition);
+  return buildCountsByThreshold(matching, nameCondition, limit);
 }
 
 /** Returns the most frequent tags of each facet among the matching stories, zero counts last. */
