@@ -12,10 +12,10 @@ import { sendDeletions, sendExclusions } from './outgoing/removals';
 import { dequeueAnchoring, listUnanchoredStoryIds } from './record-repository';
 import { createSyncRun, type SyncRun } from './sync-run';
 
-/** Keeps the transaction of each request short. */
-const RECORDS_PER_REQUEST = 200;
+/** A pull is larger: it is compressed, and the commit of each page rewrites much of the indexes. */
+const REQUEST_SIZES = { push: 200, pull: 500 };
 /** For the run after a timeout, which a request of the same size would only repeat. */
-const RECORDS_PER_SLOW_REQUEST = 20;
+const REDUCED_REQUEST_SIZES = { push: 20, pull: 50 };
 
 export interface SyncEngineOptions {
   api: ApiClient;
@@ -38,8 +38,8 @@ async function sendNextRequest(run: SyncRun): Promise<boolean> {
   const { account, deletions, exclusions } = await run.runTransaction(
     async (transaction, account) => ({
       account,
-      deletions: await listRemovals(transaction, 'deletion', run.recordsPerRequest),
-      exclusions: await listRemovals(transaction, 'exclusion', run.recordsPerRequest),
+      deletions: await listRemovals(transaction, 'deletion', run.requestSizes.push),
+      exclusions: await listRemovals(transaction, 'exclusion', run.requestSizes.push),
     }),
   );
   if (account.isOfferPending) return false;
@@ -65,7 +65,7 @@ export function createSyncEngine(
 ): SyncEngine {
   const { database } = context;
   const runExclusive = pLimit(1);
-  let recordsPerRequest = RECORDS_PER_REQUEST;
+  let requestSizes = REQUEST_SIZES;
 
   async function anchorQueuedStories(): Promise<void> {
     if (!anchorRecords) return;
@@ -100,13 +100,13 @@ export function createSyncEngine(
   async function runSync(isFullSync: boolean): Promise<void> {
     const account = await findSyncAccount(database);
     if (!account) return;
-    const run = createSyncRun(context, api, account, recordsPerRequest);
+    const run = createSyncRun(context, api, account, requestSizes);
     run.isBehind = isFullSync;
     try {
       await (isFullSync ? runFullSync(run) : exchangeChanges(run));
-      recordsPerRequest = RECORDS_PER_REQUEST;
+      requestSizes = REQUEST_SIZES;
     } catch (error) {
-      if (isApiError(error, 'offline')) recordsPerRequest = RECORDS_PER_SLOW_REQUEST;
+      if (isApiError(error, 'offline')) requestSizes = REDUCED_REQUEST_SIZES;
       throw error;
     } finally {
       if (run.isLimitReached) onLimitReached?.();

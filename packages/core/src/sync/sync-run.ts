@@ -18,7 +18,8 @@ export interface DeviceIdentity {
 export interface SyncRun {
   api: SyncApi;
   device: DeviceIdentity;
-  recordsPerRequest: number;
+  /** The most records in one request. */
+  requestSizes: { push: number; pull: number };
   /** Rejects with `signed_out` once that sign-in has ended, so a late reply writes nothing. */
   runTransaction<Result>(
     work: (transaction: Transaction, account: SyncAccount) => Promise<Result>,
@@ -34,12 +35,12 @@ export function createSyncRun(
   { database, deviceId }: RecordContext,
   api: ApiClient,
   { userId, clientId }: SyncAccount,
-  recordsPerRequest: number,
+  requestSizes: SyncRun['requestSizes'],
 ): SyncRun {
   return {
     api: api.getSyncApi({ userId, clientId }),
     device: { deviceId, syncedDeviceId: `${deviceId}/${clientId}` },
-    recordsPerRequest,
+    requestSizes,
     runTransaction: (work) =>
       database.runTransaction(async (transaction) => {
         const account = await requireSyncAccount(transaction);

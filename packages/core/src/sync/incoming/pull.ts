@@ -6,7 +6,7 @@ import { applyRecords } from './apply-records';
 export async function pullChanges(run: SyncRun): Promise<void> {
   let since = await run.runTransaction((_, account) => Promise.resolve(account.cursor));
   do {
-    const page = await run.api.pullChanges({ since, limit: run.recordsPerRequest });
+    const page = await run.api.pullChanges({ since, limit: run.requestSizes.pull });
     await run.runTransaction(async (transaction, account) => {
       await applyRecords(transaction, run.device, page);
       const lastSyncAt = page.hasMore ? account.lastSyncAt : transaction.startedAt;

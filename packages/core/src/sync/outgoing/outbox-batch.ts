@@ -69,8 +69,8 @@ export async function readNextBatch(
   transaction: Transaction,
   run: SyncRun,
 ): Promise<OutboxEntry[]> {
-  const { device, recordsPerRequest } = run;
-  const keys = await listNextRecords(transaction, recordsPerRequest);
+  const { device, requestSizes } = run;
+  const keys = await listNextRecords(transaction, requestSizes.push);
   if (keys.length === 0) return [];
   const queuedEntries = await buildEntries(transaction, device, keys);
   if (queuedEntries.length === 0) return readNextBatch(transaction, run);

@@ -16,7 +16,7 @@ import {
   renamePersonalTag,
 } from '../../../src/personal-tags';
 import { findProgress } from '../../../src/progress';
-import { excludeStories, includeStories } from '../../../src/sync';
+import { excludeStories, findSyncAccount, includeStories } from '../../../src/sync';
 import { highlightPassage, purgeStories, readToChapter, saveStoryNote } from '../../support/sync';
 
 const TAG_NAMES = ['comfort', 'angst', 'reread'];
@@ -31,8 +31,11 @@ const EDITS = {
     addPersonalTag(device, [story.id], random.pickItem(TAG_NAMES)),
   addNote: ({ device, story, ledger }) =>
     saveStoryNote(device, story.id, ledger.createText(story.id)),
-  includeStory: ({ device, story }) => includeStories(device, [story.id]),
   excludeStory: ({ device, story }) => excludeStories(device, [story.id]),
+
+  async includeStory({ device, story }) {
+    if (await findSyncAccount(device.database)) await includeStories(device, [story.id]);
+  },
 
   async editTag({ device, story, random }) {
     if (story.personalTagIds.length === 0) return;

@@ -2,10 +2,19 @@ import { createSeededRandom } from '@tuckleaf/domain/dev/seeded-random';
 
 import { listHighlights, listNotes } from '../../../src/annotations';
 import { listProgress } from '../../../src/progress';
-import { getSyncCounts, includeStories, listSyncedStoryIds } from '../../../src/sync';
+import {
+  answerSyncOffer,
+  findSyncAccount,
+  getSyncCounts,
+  includeStories,
+  linkAccount,
+  listSyncedStoryIds,
+  unlinkAccount,
+} from '../../../src/sync';
+import { readExportText, restoreJson } from '../../support/backups';
 import { createTestContext, saveTestStory } from '../../support/context';
 import { importChapters } from '../../support/reading';
-import { connectDevice, getStory, synchronizeInOrder } from '../../support/sync';
+import { connectDevice, DECLINED_OFFER, getStory, synchronizeInOrder } from '../../support/sync';
 import { applyRandomEdit, createTextLedger } from './edits';
 import { createUnreliableNetwork } from './network';
 
@@ -68,6 +77,20 @@ export async function runSimulation(server, clock, seed) {
     if (story) await applyRandomEdit({ device, story, random, ledger });
   }
 
+  async function editWhileSignedOut(device) {
+    const account = await findSyncAccount(device.database);
+    await unlinkAccount(device);
+    await editRandomStory(device);
+    await linkAccount(device, server.url, account);
+    await answerSyncOffer(device, DECLINED_OFFER);
+  }
+
+  const exportTexts = [];
+  async function restoreRandomExport(device) {
+    exportTexts.push(await readExportText(random.pickItem(devices)));
+    await restoreJson(device, random.pickItem(exportTexts));
+  }
+
   const offlineDevices = new Set();
   for (const device of devices) {
     device.network.fetch = async (url, init) => {
@@ -82,8 +105,12 @@ export async function runSimulation(server, clock, seed) {
     clock.time += random.nextInteger(0, MAX_STEP_DURATION_MS);
     const device = random.pickItem(devices);
     const choice = random.nextFloat();
-    if (choice < 0.52) {
+    if (choice < 0.48) {
       await editRandomStory(device);
+    } else if (choice < 0.5) {
+      await editWhileSignedOut(device);
+    } else if (choice < 0.52) {
+      await restoreRandomExport(device);
     } else if (choice < 0.88) {
       await random
         .pickItem([device.synchronize, device.flushOutbox])()
