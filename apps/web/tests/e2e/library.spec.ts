@@ -1,3 +1,4 @@
+import { suspendReplies } from '../../dev/suspend-replies';
 import { expect, test } from './support/fixtures';
 import {
   ALL_TITLES,
@@ -117,6 +118,25 @@ test('a second visit shows the library without a connection', async ({
 
   await expect(library.storyLinks).toHaveText([KETTLE.title]);
   await expect(library.syncButton).toHaveText('Offline');
+});
+
+test('a second visit shows rows before any request finishes', async ({ library, page, server }) => {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  suspendReplies(server.app.server);
+
+  await library.openPath('/');
+
+  await expect(library.storyLinks).toHaveText(ALL_TITLES);
+  await expect(library.syncButton).toHaveText('Syncing…');
+});
+
+test('the stored page keeps its content security policy', async ({ library, page }) => {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  const response = await library.page.reload();
+
+  expect(response.fromServiceWorker()).toBe(true);
+  expect(response.headers()['content-security-policy']).toContain("default-src 'self'");
 });
 
 test.describe('with 300 more stories', () => {

@@ -95,7 +95,12 @@ export function StoryList({ library }: { library: LibraryControls }) {
   }
 
   return (
-    <div ref={measureList} className={styles.list} style={{ height: virtualizer.getTotalSize() }}>
+    <div
+      ref={measureList}
+      aria-busy={result.isPlaceholderData}
+      className={styles.list}
+      style={{ height: virtualizer.getTotalSize() }}
+    >
       {virtualRows.map(({ index, start }) => (
         <div
           key={index}
