@@ -109,3 +109,12 @@ test('a swipe does not turn the page while text is selected', async ({ reader })
 
   expect(reader.getLocation().page.number).toBe(1);
 });
+
+test('a whole book in one file opens without laying out most of it', async ({ reader, page }) => {
+  const story = await createStory(generateProse(65_000));
+  await reader.open(story, { position: story.getPosition(0, 200_000) });
+
+  await reader.turnPage();
+
+  expect((await page.locator('main').textContent()).length).toBeLessThan(30_000);
+});
