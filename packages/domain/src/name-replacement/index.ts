@@ -1,1 +1,3 @@
 export * from './name-matches';
+export * from './placeholders';
+export * from './replacement-form';

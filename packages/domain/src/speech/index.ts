@@ -1,0 +1,3 @@
+export * from './sentences';
+export * from './spoken-text';
+export * from './voices';
