@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@exodus',
+  '@iternio',
   '@nodable',
   '(dom|html)[^/]*',
   'entities',

@@ -1,3 +1,4 @@
+import type { SpeechControls } from '../stand-ins/speech-synthesizer';
 import type { SystemLog } from '../stand-ins/system-actions';
 import type { SystemSettings } from '../../src/platform/system-settings';
 import type { DirectoryName } from './phone/shared-storage';
@@ -19,6 +20,7 @@ export interface DeviceControls {
   /** Runs `sql` on the app's database, between its transactions. */
   queryDatabase(sql: string): Promise<unknown[]>;
   systemLog: SystemLog;
+  speech: SpeechControls;
 }
 
 export const DEVICE_READY_MESSAGE = 'deviceReady';

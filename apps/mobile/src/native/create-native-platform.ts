@@ -15,6 +15,7 @@ import { createIncomingFiles } from './files/incoming-files';
 import { iosStorage } from './files/ios-storage';
 import { createNativeKeyValueStore } from './key-value-store';
 import { readerHost } from './reader-host';
+import { speechSynthesizer } from './speech/speech-synthesizer';
 import { openNativeSqlConnection } from './sql-connection';
 import { systemActions } from './system-actions';
 import { createNativeSystemState } from './system-state';
@@ -41,6 +42,7 @@ export function createNativePlatform(): AppPlatform {
     systemState: createNativeSystemState(),
     systemActions,
     readerHost,
+    speechSynthesizer,
     server: { defaultUrl: serverUrl, allowsLocalHttp: false, fetch },
     tokenStore,
     billing: unavailableBilling,

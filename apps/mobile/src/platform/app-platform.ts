@@ -16,6 +16,7 @@ import type {
   SystemState,
 } from './ports';
 import type { ReaderHost } from './reader-host';
+import type { SpeechSynthesizer } from './speech-synthesizer';
 
 /** Everything that the app needs from the device. Each entry point builds one. */
 export interface AppPlatform {
@@ -32,6 +33,7 @@ export interface AppPlatform {
   systemState: SystemState;
   systemActions: SystemActions;
   readerHost: ReaderHost;
+  speechSynthesizer: SpeechSynthesizer;
   server: ServerAccess;
   tokenStore: TokenStore;
   billing: Billing;

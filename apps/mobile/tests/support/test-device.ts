@@ -15,6 +15,7 @@ import { openSqliteConnection } from '@tuckleaf/core/dev/sqlite-connection';
 import { createFakeReaderHost } from '../../dev/reader-host/fake-reader-host';
 import { createFakeBilling } from '../../dev/stand-ins/billing';
 import { createIncomingFileQueue } from '../../dev/stand-ins/incoming-files';
+import { createFakeSpeechSynthesizer } from '../../dev/stand-ins/speech-synthesizer';
 import { createFakeSystemActions } from '../../dev/stand-ins/system-actions';
 import { observeSystemSettings, createSystemSettings } from '../../src/platform/system-settings';
 import type { AppPlatform } from '../../src/platform/app-platform';
@@ -47,6 +48,7 @@ export function createTestDevice(overrides: Partial<AppPlatform> = {}) {
   const { systemActions, systemLog } = createFakeSystemActions();
   const incomingFiles = createIncomingFileQueue();
   const readerHost = createFakeReaderHost();
+  const { speechSynthesizer, speech } = createFakeSpeechSynthesizer({ isTimed: false });
   const savedFiles: { name: string; mimeType: string; bytes: Buffer }[] = [];
   const documentPicker = {
     pickEpubFiles: jest.fn().mockResolvedValue([]),
@@ -77,6 +79,7 @@ export function createTestDevice(overrides: Partial<AppPlatform> = {}) {
     systemState: observeSystemSettings(settings),
     systemActions,
     readerHost,
+    speechSynthesizer,
     server: { defaultUrl: null, allowsLocalHttp: false, fetch: jest.fn() },
     tokenStore: createMemoryTokenStore(),
     billing: createFakeBilling(createMemoryKeyValueStore()),
@@ -104,6 +107,7 @@ export function createTestDevice(overrides: Partial<AppPlatform> = {}) {
     systemLog,
     incomingFiles,
     readerHost,
+    speech,
     documentPicker,
     savedFiles,
     writeSharedFile,

@@ -6,6 +6,7 @@ import { openCore } from '../../../src/features/startup/open-core';
 import type { AppPlatform } from '../../../src/platform/app-platform';
 import { createIframeReaderHost } from '../../reader-host/iframe-reader-host';
 import { createIncomingFileQueue } from '../../stand-ins/incoming-files';
+import { createFakeSpeechSynthesizer } from '../../stand-ins/speech-synthesizer';
 import { createFakeSystemActions } from '../../stand-ins/system-actions';
 import { observeSystemSettings } from '../../../src/platform/system-settings';
 import type { DeviceControls } from '../device-controls';
@@ -25,6 +26,7 @@ export async function createDevice(deviceName: string) {
   const sharedStorage = createSharedStorage(files, systemStorage);
   const { settings, overrideSettings } = createBrowserSystemSettings(systemStorage);
   const { systemActions, systemLog } = createFakeSystemActions();
+  const { speechSynthesizer, speech } = createFakeSpeechSynthesizer({ isTimed: true });
   const incomingFiles = createIncomingFileQueue();
 
   const platform: AppPlatform = {
@@ -41,6 +43,7 @@ export async function createDevice(deviceName: string) {
     systemState: observeSystemSettings(settings),
     systemActions,
     readerHost: await createIframeReaderHost(),
+    speechSynthesizer,
     ...createBrowserAccountPorts(systemStorage, () => settings.getState().isOnline),
   };
 
@@ -61,6 +64,7 @@ export async function createDevice(deviceName: string) {
     revokeAccess: (directory) => sharedStorage.revokeAccess(directory),
     queryDatabase: async (sql) => (await openCore(platform)).database.query(sql),
     systemLog,
+    speech,
   };
 
   return { platform, controls };

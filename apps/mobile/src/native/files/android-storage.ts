@@ -11,6 +11,8 @@ const isContentUri = (uri: string) => uri.startsWith('content://');
 export const androidStorage: ExternalStorage = {
   pickOptions: { mode: 'open', requestLongTermAccess: true },
 
+  keepPickedFile: (uri) => Promise.resolve(uri),
+
   async describePickedDirectory({ uri }) {
     return { uri, name: (await FileSystem.stat(uri)).filename };
   },

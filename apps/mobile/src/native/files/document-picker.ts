@@ -43,12 +43,14 @@ export function createDocumentPicker(storage: ExternalStorage): DocumentPicker {
     return runDialog<ExternalFile[]>([], async () => {
       const type = Platform.select(FILE_TYPES[format]);
       const files = await pick({ ...storage.pickOptions, type, allowMultiSelection });
-      return files.map(({ uri, name, size }) => ({
-        uri,
-        name: name ?? getLastSegment(uri),
-        size,
-        directoryUri: null,
-      }));
+      return Promise.all(
+        files.map(async ({ uri, name, size }) => ({
+          uri: await storage.keepPickedFile(uri),
+          name: name ?? getLastSegment(uri),
+          size,
+          directoryUri: null,
+        })),
+      );
     });
   }
 

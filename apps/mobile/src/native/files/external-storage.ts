@@ -8,6 +8,8 @@ export interface ExternalEntry extends StoredEntry {
 export interface ExternalStorage extends DirectoryWriter {
   /** The picker options that keep a picked file readable after a restart. */
   pickOptions: { mode: 'import' } | { mode: 'open'; requestLongTermAccess: true };
+  /** Returns a URI at which a picked file stays readable while it waits in the import queue. */
+  keepPickedFile(uri: string): Promise<string>;
   describePickedDirectory(picked: {
     uri: string;
     bookmark: string;

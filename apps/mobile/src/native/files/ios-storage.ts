@@ -4,6 +4,7 @@ import {
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import { FileError, type ExternalFile } from '@tuckleaf/core';
+import { Util } from 'react-native-file-access';
 import { v4 as createUuid } from 'uuid';
 
 import { getCoordinatedFiles } from '../specs/NativeCoordinatedFiles';
@@ -13,6 +14,7 @@ import { getFileSize, listDirectory } from './local-files';
 
 /** A file that is only in iCloud can be listed as `.Name.epub.icloud`. */
 const ICLOUD_PLACEHOLDER = /^\.(.+)\.icloud$/;
+const INBOX_PATH = /^\/(Documents\/Inbox|tmp\/[^/]+-Inbox)\//;
 
 async function openDirectory(bookmark: string): Promise<string> {
   try {
@@ -26,9 +28,15 @@ async function resolvePath({ uri, directoryUri }: ExternalFile): Promise<string>
   return directoryUri === null ? decodeFileUri(uri) : (await openDirectory(directoryUri)) + uri;
 }
 
-/** iOS copies an opened file to the app's Inbox and never removes it, but it does purge `tmp`. */
+/**
+ * iOS puts its copy of an opened file in an inbox that it never empties, and that of a picked file
+ * in one that it empties after about a minute. The rest of `tmp` is kept while the app runs.
+ */
 async function moveOutOfInbox(path: string): Promise<string> {
-  if (!path.includes(`${DocumentDirectoryPath}/Inbox/`)) return path;
+  const containerPath = Util.dirname(DocumentDirectoryPath);
+  // `path` may have a `/private` prefix that `containerPath` lacks.
+  const [, containedPath = ''] = path.split(containerPath);
+  if (!INBOX_PATH.test(containedPath)) return path;
   const temporaryPath = `${TemporaryDirectoryPath}/${createUuid()}`;
   return moveFile(path, temporaryPath).then(
     () => temporaryPath,
@@ -43,6 +51,8 @@ async function moveOutOfInbox(path: string): Promise<string> {
 export const iosStorage: ExternalStorage = {
   // The system downloads the file if needed, and gives the app a copy in `tmp`.
   pickOptions: { mode: 'import' },
+
+  keepPickedFile: async (uri) => encodeFileUri(await moveOutOfInbox(decodeFileUri(uri))),
 
   describePickedDirectory: ({ uri, bookmark }) =>
     Promise.resolve({ uri: bookmark, name: getLastSegment(uri) }),

@@ -1,4 +1,4 @@
-import { createNativeError, fileAccess, picker } from '../../support/native-file-mocks';
+import { createNativeError, fileAccess, nativeFs, picker } from '../../support/native-file-mocks';
 
 import { androidStorage } from '../../../src/native/files/android-storage';
 import { createDocumentPicker } from '../../../src/native/files/document-picker';
@@ -22,6 +22,18 @@ test('asks iOS for copies of several EPUBs', async () => {
     type: ['org.idpf.epub-container'],
     allowMultiSelection: true,
   });
+});
+
+test('moves a picked file out of the inbox that iOS soon empties', async () => {
+  const uri = 'file:///private/var/app/tmp/app.tuckleaf-Inbox/A%20Story.epub';
+  picker.pick.mockResolvedValue([{ uri, name: null, size: 7 }]);
+  nativeFs.moveFile.mockResolvedValue(undefined);
+
+  const [file] = await iosPicker.pickEpubFiles();
+
+  const [sourcePath, destinationPath] = nativeFs.moveFile.mock.calls[0];
+  expect(sourcePath).toBe('/private/var/app/tmp/app.tuckleaf-Inbox/A Story.epub');
+  expect(file).toMatchObject({ name: 'A Story.epub', uri: `file://${destinationPath}` });
 });
 
 test('keeps a picked file that has neither metadata nor long-term access', async () => {

@@ -22,3 +22,10 @@ test('Info.plist registers exactly the bundled fonts', () => {
 
   expect(plist.match(/(?<=<string>fonts\/)[^<]+/g).sort()).toEqual(fontFiles.sort());
 });
+
+test.each([
+  ['android/app/src/main/AndroidManifest.xml', /<queries>[^]*action\.TTS_SERVICE[^]*<\/queries>/],
+  ['ios/Tuckleaf/Info.plist', /UIBackgroundModes<\/key>\s*<array>\s*<string>audio</],
+])('%s declares what reading aloud needs', (filePath, expectedPattern) => {
+  expect(readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8')).toMatch(expectedPattern);
+});

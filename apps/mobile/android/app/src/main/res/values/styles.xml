@@ -3,6 +3,8 @@
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/background</item>
         <item name="colorAccent">@color/accent</item>
+        <!-- Keeps the system's scrim behind the navigation buttons when the app restyles them. -->
+        <item name="enforceNavigationBarContrast">true</item>
     </style>
 
     <style name="BootTheme" parent="Theme.BootSplash">
