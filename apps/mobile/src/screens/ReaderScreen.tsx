@@ -4,10 +4,12 @@ import { Reader } from '../features/reader/Reader';
 import { ReaderFallback } from '../features/reader/ReaderFallback';
 import { ReaderFrame } from '../features/reader/ReaderFrame';
 import { useOpenedStory } from '../features/reader/useOpenedStory';
+import { useIndexingPause } from '../features/search/useTextIndexer';
 import type { ScreenProps } from '../navigation/types';
 
 export function ReaderScreen(props: ScreenProps<'Reader'>) {
   const [reopenCount, setReopenCount] = useState(0);
+  useIndexingPause();
   return (
     <ReaderFrame>
       <StoryLoader

@@ -1,22 +1,23 @@
 import type { OpenedStory } from '@tuckleaf/core/reading';
-import { List, Search, StickyNote, Type } from 'lucide-react-native';
 
 import type { ReaderTarget } from '../../navigation/types';
 import { FurtherAheadNotice } from '../account/FurtherAheadNotice';
 import { AnnotationEditorProvider } from '../annotations/AnnotationEditorProvider';
 import { StorySearch } from '../search/story/StorySearch';
-import { Footer } from './bars/Footer';
+import { BottomBar } from './bars/BottomBar';
 import { LoadFailureNotice } from './bars/LoadFailureNotice';
 import { NewVersionNotice } from './bars/NewVersionNotice';
 import { PageOverlay } from './bars/PageOverlay';
 import { TopBar } from './bars/TopBar';
-import { TopBarActions } from './bars/TopBarActions';
 import { DisplaySheet } from './display/DisplaySheet';
 import { useKeepAwake } from './display/useKeepAwake';
+import { NamesSheet } from './names/NamesSheet';
+import { ReadAloudProvider } from './read-aloud/ReadAloudProvider';
 import { ContentsSheet } from './sheets/ContentsSheet';
 import { NotesSheet } from './sheets/NotesSheet';
 import { ReaderContext } from './state/useReader';
 import { useReaderController } from './state/useReaderController';
+import { StoryEndSheet } from './story-end/StoryEndSheet';
 import { StoryText } from './StoryText';
 
 interface ReaderProps {
@@ -34,17 +35,8 @@ interface ReaderProps {
  */
 export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: ReaderProps) {
   const controller = useReaderController(opened, target);
-  const { content, isReadOnly, openSheet, focusText } = controller;
+  const { content, isReadOnly, focusText } = controller;
   useKeepAwake();
-
-  const actions = [
-    { label: 'Search', icon: Search, priority: 3, onPress: () => openSheet('search') },
-    { label: 'Contents', icon: List, priority: 6, onPress: () => openSheet('contents') },
-    ...(isReadOnly
-      ? []
-      : [{ label: 'Notes', icon: StickyNote, priority: 4, onPress: () => openSheet('notes') }]),
-    { label: 'Display', icon: Type, priority: 5, onPress: () => openSheet('display') },
-  ];
 
   const notices = (
     <>
@@ -57,18 +49,20 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
   return (
     <ReaderContext value={controller}>
       <AnnotationEditorProvider version={content} onClosed={focusText}>
-        <StorySearch>
-          <TopBar>
-            <TopBarActions actions={actions} />
-          </TopBar>
-        </StorySearch>
-        <PageOverlay notices={notices}>
-          <StoryText />
-        </PageOverlay>
-        <Footer />
+        <ReadAloudProvider>
+          <StorySearch>
+            <TopBar />
+          </StorySearch>
+          <PageOverlay notices={notices}>
+            <StoryText />
+          </PageOverlay>
+          <BottomBar />
+        </ReadAloudProvider>
         <ContentsSheet />
         <NotesSheet />
         <DisplaySheet />
+        <NamesSheet />
+        {!isReadOnly && <StoryEndSheet />}
       </AnnotationEditorProvider>
     </ReaderContext>
   );

@@ -8,6 +8,7 @@ import { useReducedMotion } from '../../theme/useReducedMotion';
 import { useAnnotationEditor } from '../annotations/useAnnotationEditor';
 import { useAnnotations } from '../annotations/useAnnotations';
 import { useDisplaySettings } from './display/useDisplaySettings';
+import { useNameReplacements } from './names/useNameReplacements';
 import { ExternalLinkSheet } from './sheets/ExternalLinkSheet';
 import { ImageSheet } from './sheets/ImageSheet';
 import { toSectionRange } from './state/initial-state';
@@ -56,6 +57,8 @@ export function StoryText() {
   const [linkUrl, setLinkUrl] = useState('');
   const [image, setImage] = useState<ReaderImage | null>(null);
   const mark = useReaderState((state) => state.mark);
+  const spokenRange = useReaderState((state) => state.spokenRange);
+  const { data: nameReplacements } = useNameReplacements();
   const storedHighlights = useAnnotations(content).data?.highlights;
   const highlights = useMemo(
     () => toDisplayedHighlights(content.sections, storedHighlights ?? []),
@@ -72,12 +75,14 @@ export function StoryText() {
         initialPosition={store.getInitialState().position}
         settings={settings}
         highlights={highlights}
-        transientMark={isMarkHighlighted ? null : mark}
+        transientMark={isMarkHighlighted ? null : (mark ?? spokenRange)}
+        nameReplacements={nameReplacements}
         insets={TEXT_INSETS}
         isMotionReduced={useReducedMotion()}
         isScreenReaderEnabled={useSystemState('isScreenReaderEnabled')}
         onLocationChange={handleLocationChange}
         onSelectionChange={(selection) => store.setState({ selection })}
+        onTurnPastEnd={() => openSheet('storyEnd')}
         onCenterPress={() =>
           store.setState(({ controls }) => ({ controls: controls === 'hidden' ? 'all' : 'hidden' }))
         }

@@ -1,10 +1,10 @@
 import { formatMinutes, formatNumber } from '@tuckleaf/domain/format';
 import { estimateTimeLeft, getSection } from '@tuckleaf/domain/reading';
 import { SPACING } from '@tuckleaf/theme';
-import { BookOpen, Undo2, type LucideIcon } from 'lucide-react-native';
+import { BookOpen, Star, Undo2, type LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, type AppTextProps } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../state/useSystemState';
@@ -14,9 +14,10 @@ import { useReader, useReaderState } from '../state/useReader';
 import { useBarHeights } from './useBarHeights';
 import { useControls } from './useControls';
 
-/** The page and the time left. After a jump, the way back replaces the page number. */
+/** The page and the time left. After a jump or at the story's end, a button replaces the page. */
 export function Footer() {
-  const { content, returnToOrigin, readFromHere } = useReader();
+  const { content, returnToOrigin, readFromHere, openSheet, isReadOnly } = useReader();
+  const isAtStoryEnd = useReaderState((state) => state.location?.isAtStoryEnd === true);
   const isPreviewing = useReaderState((state) => state.isPreviewing);
   const returnLabel = useReaderState(({ jumpOrigin, position }) => {
     if (!jumpOrigin) return null;
@@ -25,16 +26,20 @@ export function Footer() {
       ? 'Return to my place'
       : `Return to ${getShortSectionName(getSection(content.sections, sectionIndex))}`;
   });
+  const hasEndButton = isAtStoryEnd && !isReadOnly && !isPreviewing;
 
   return (
-    <View style={[layout.column, styles.footer, { height: useBarHeights().footerHeight }]}>
+    <View style={[layout.column, styles.footer]}>
       {returnLabel !== null && (
         <FooterButton label={returnLabel} icon={Undo2} onPress={returnToOrigin} />
       )}
       {isPreviewing ? (
         <FooterButton label="Read from here" icon={BookOpen} onPress={readFromHere} />
       ) : (
-        <PageSummary hasPageNumber={returnLabel === null} />
+        <PageSummary hasPageNumber={returnLabel === null && !hasEndButton} />
+      )}
+      {hasEndButton && (
+        <FooterButton label="What's next" icon={Star} onPress={() => openSheet('storyEnd')} />
       )}
     </View>
   );
@@ -64,12 +69,14 @@ function PageSummary({ hasPageNumber }: { hasPageNumber: boolean }) {
       onPress={() => setControls(isScrubberVisible ? 'hidden' : 'all')}
       style={[layout.row, styles.summary]}
     >
-      <AppText variant="mono" tone="textMuted" numberOfLines={2} style={layout.shrink}>
-        {pageText}
-      </AppText>
-      <AppText variant="mono" tone="textMuted" numberOfLines={2} style={styles.time}>
+      {pageText !== '' && (
+        <FooterText variant="mono" tone="textMuted" style={layout.shrink}>
+          {pageText}
+        </FooterText>
+      )}
+      <FooterText variant="mono" tone="textMuted" style={styles.time}>
         {timeText}
-      </AppText>
+      </FooterText>
     </Touchable>
   );
 }
@@ -86,20 +93,25 @@ function FooterButton({
   return (
     <Touchable label={label} onPress={() => onPress()} style={[layout.row, layout.shrink]}>
       <Icon icon={icon} size={16} tone="accent" />
-      <AppText variant="smallStrong" tone="accent" numberOfLines={2} style={layout.shrink}>
+      <FooterText variant="smallStrong" tone="accent" style={layout.shrink}>
         {label}
-      </AppText>
+      </FooterText>
     </Touchable>
   );
 }
 
+function FooterText(props: AppTextProps) {
+  return <AppText {...props} numberOfLines={useBarHeights().isSingleLine ? 1 : 2} />;
+}
+
 const styles = StyleSheet.create({
   footer: {
+    flex: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: 26,
   },
   summary: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
-  time: { flexShrink: 1, textAlign: 'right' },
+  time: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

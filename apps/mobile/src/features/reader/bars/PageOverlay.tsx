@@ -29,33 +29,25 @@ export function PageOverlay({ notices, children }: PageOverlayProps) {
     selection !== null && getToolbarEdge(selection.bounds, pageHeight) === 'top';
 
   return (
-    <>
-      <View
-        style={layout.fill}
-        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
-      >
-        {children}
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <View style={[layout.column, styles.overlay, styles.stack]}>
-            {isToolbarAtTop && <SelectionToolbar selection={selection} />}
-            {notices}
-            <View style={styles.center}>
-              {isLoading && (
-                <ActivityIndicator aria-label="Opening story" color={palette.textMuted} />
-              )}
-            </View>
-            {selection && !isToolbarAtTop && <SelectionToolbar selection={selection} />}
-            {isScrubberVisible && !selection && !isScreenReaderEnabled && <Scrubber />}
+    <View
+      style={layout.fill}
+      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+    >
+      {children}
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View style={[layout.column, styles.overlay, styles.stack]}>
+          {isToolbarAtTop && <SelectionToolbar selection={selection} />}
+          {notices}
+          <View style={styles.center}>
+            {isLoading && (
+              <ActivityIndicator aria-label="Opening story" color={palette.textMuted} />
+            )}
           </View>
+          {selection && !isToolbarAtTop && <SelectionToolbar selection={selection} />}
+          {isScrubberVisible && !selection && !isScreenReaderEnabled && <Scrubber />}
         </View>
       </View>
-      {/* It is always visible then, so it must not cover any text. */}
-      {isScreenReaderEnabled && (
-        <View style={[layout.column, styles.dock]}>
-          <Scrubber />
-        </View>
-      )}
-    </>
+    </View>
   );
 }
 
@@ -63,5 +55,4 @@ const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
   stack: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm, paddingHorizontal: SPACING.md },
   center: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
-  dock: { paddingHorizontal: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { formatMinutes } from '@tuckleaf/domain/format';
 import { estimateTimeLeft, getOffsetRatio, getSection } from '@tuckleaf/domain/reading';
 import type { TurnDirection } from '@tuckleaf/reader';
+import { SPACING } from '@tuckleaf/theme';
 import { ChevronFirst, ChevronLast, ChevronLeft, ChevronRight } from 'lucide-react-native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -20,8 +21,13 @@ const MOVES = {
   forward: { name: 'Next', sectionDelta: 1 },
 };
 
+interface ScrubberProps {
+  /** One row without a panel or captions, to fit inside a bar. */
+  isCompact?: boolean;
+}
+
 /** A slider through the current chapter, with a button for each way of turning pages. */
-export function Scrubber() {
+export function Scrubber({ isCompact = false }: ScrubberProps) {
   const { content, jumpTo, turnPage } = useReader();
   const { sections, outline } = content;
   const { setControls } = useControls();
@@ -65,24 +71,44 @@ export function Scrubber() {
     };
   }
 
+  const pageControls = (
+    <>
+      <IconButton icon={ChevronLeft} {...getPageButtonProps(leftDirection)} />
+      <StepSlider
+        label="Position in chapter"
+        step={percent}
+        maxStep={100}
+        accessibilityIncrement={5}
+        valueText={percentText}
+        isInverted={isRightToLeft}
+        onChange={(step) => setDrag({ position, percent: step })}
+        onRelease={(step) => jumpTo(getPositionAt(step))}
+      />
+      <IconButton icon={ChevronRight} {...getPageButtonProps(rightDirection)} />
+    </>
+  );
+  const leftChapterButton = (
+    <IconButton icon={ChevronFirst} {...getChapterButtonProps(leftDirection)} />
+  );
+  const rightChapterButton = (
+    <IconButton icon={ChevronLast} {...getChapterButtonProps(rightDirection)} />
+  );
+
+  if (isCompact) {
+    return (
+      <View style={styles.compactRow}>
+        {leftChapterButton}
+        {pageControls}
+        {rightChapterButton}
+      </View>
+    );
+  }
+
   return (
     <FloatingPanel style={isLandscape && layout.row}>
+      <View style={[layout.row, isLandscape && layout.fill]}>{pageControls}</View>
       <View style={[layout.row, isLandscape && layout.fill]}>
-        <IconButton icon={ChevronLeft} {...getPageButtonProps(leftDirection)} />
-        <StepSlider
-          label="Position in chapter"
-          step={percent}
-          maxStep={100}
-          accessibilityIncrement={5}
-          valueText={percentText}
-          isInverted={isRightToLeft}
-          onChange={(step) => setDrag({ position, percent: step })}
-          onRelease={(step) => jumpTo(getPositionAt(step))}
-        />
-        <IconButton icon={ChevronRight} {...getPageButtonProps(rightDirection)} />
-      </View>
-      <View style={[layout.row, isLandscape && layout.fill]}>
-        <IconButton icon={ChevronFirst} {...getChapterButtonProps(leftDirection)} />
+        {leftChapterButton}
         <View style={layout.fill}>
           <AppText variant="smallStrong" numberOfLines={1} style={styles.caption}>
             {isLargeText ? `${percent}%` : percentText}
@@ -91,10 +117,13 @@ export function Scrubber() {
             {`${formatMinutes(storyMinutes)} ${isLargeText ? 'in all' : 'left in story'}`}
           </AppText>
         </View>
-        <IconButton icon={ChevronLast} {...getChapterButtonProps(rightDirection)} />
+        {rightChapterButton}
       </View>
     </FloatingPanel>
   );
 }
 
-const styles = StyleSheet.create({ caption: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  caption: { textAlign: 'center' },
+  compactRow: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm },
+});

@@ -3,7 +3,6 @@ import { formatPercent } from '@tuckleaf/domain/format';
 import { getSection, measureProgress, toChapterPosition } from '@tuckleaf/domain/reading';
 import { SPACING } from '@tuckleaf/theme';
 import { ChevronLeft } from 'lucide-react-native';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -12,11 +11,13 @@ import { Touchable } from '../../../components/Touchable';
 import { layout } from '../../../theme/layout';
 import { abbreviateTitle, getSectionTitle } from '../section-text';
 import { useReader, useReaderState } from '../state/useReader';
+import { BarTitle } from './BarTitle';
+import { TopBarActions } from './TopBarActions';
 import { useBarHeights } from './useBarHeights';
 import { useControls } from './useControls';
 
-/** The chapter title and the buttons in `children`. With the controls hidden, only the title. */
-export function TopBar({ children }: { children: ReactNode }) {
+/** The chapter title and the Reader's actions. With the controls hidden, only the title. */
+export function TopBar() {
   const navigation = useNavigation();
   const { content, isReadOnly } = useReader();
   const { sections } = content;
@@ -51,14 +52,15 @@ export function TopBar({ children }: { children: ReactNode }) {
     <View style={[styles.bar, heightStyle]}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
       <View style={layout.fill}>
-        <AppText role="heading" aria-label={title} variant="bodyStrong" numberOfLines={1}>
+        <BarTitle
+          role="heading"
+          aria-label={title}
+          caption={isReadOnly ? `Read-only · ${percentText}` : percentText}
+        >
           {abbreviateTitle(title)}
-        </AppText>
-        <AppText variant="mono" tone="textMuted" numberOfLines={1}>
-          {isReadOnly ? `Read-only · ${percentText}` : percentText}
-        </AppText>
+        </BarTitle>
       </View>
-      {children}
+      <TopBarActions />
     </View>
   );
 }

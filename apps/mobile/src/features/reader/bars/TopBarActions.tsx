@@ -9,7 +9,8 @@ import { useSystemState } from '../../../state/useSystemState';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { useReaderSheet } from '../sheets/useReaderSheet';
 import { useReader } from '../state/useReader';
-import { partitionActions, type TopBarAction } from './top-bar-actions';
+import { partitionActions } from './top-bar-actions';
+import { useTopBarActions } from './useTopBarActions';
 
 /** At a text scale of 1, in points. */
 const MIN_TITLE_WIDTH = 100;
@@ -23,11 +24,11 @@ function useSlotCount(): number {
   return Math.max(Math.floor((barWidth - titleWidth) / MIN_TOUCH_SIZE) - 1, MIN_SLOT_COUNT);
 }
 
-/** As many of `actions` as fit in the top bar, and a menu of the others. */
-export function TopBarActions({ actions }: { actions: readonly TopBarAction[] }) {
+/** As many actions as fit in the top bar, and a menu of the others. */
+export function TopBarActions() {
   const { isOpen, onClose } = useReaderSheet('more');
   const { openSheet } = useReader();
-  const { barActions, menuActions } = partitionActions(actions, useSlotCount());
+  const { barActions, menuActions } = partitionActions(useTopBarActions(), useSlotCount());
   return (
     <>
       {barActions.map(({ label, icon, onPress }) => (

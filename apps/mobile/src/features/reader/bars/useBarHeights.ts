@@ -1,16 +1,35 @@
 import { SPACING } from '@tuckleaf/theme';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '../../../components/AppText';
 import { useSystemState } from '../../../state/useSystemState';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { TEXT_STYLES } from '../../../theme/typography';
 
-/** The heights depend only on the text scale, so nothing that a bar shows can reflow the page. */
-export function useBarHeights(): { topBarHeight: number; footerHeight: number } {
+/** A phone in landscape is below this height, and every phone in portrait is above it. */
+const MIN_TWO_LINE_WINDOW_HEIGHT = 500;
+
+interface BarHeights {
+  topBarHeight: number;
+  footerHeight: number;
+  /** Each bar has room for one line of text, not two. */
+  isSingleLine: boolean;
+}
+
+/** They depend only on the text scale and the window, so nothing in a bar can reflow the page. */
+export function useBarHeights(): BarHeights {
   const scale = Math.min(useSystemState('fontScale'), MAX_FONT_SCALE);
-  const titleHeight = (TEXT_STYLES.bodyStrong.lineHeight + TEXT_STYLES.mono.lineHeight) * scale;
+  const { width, height } = useWindowDimensions();
+  const isSingleLine = width > height && height < MIN_TWO_LINE_WINDOW_HEIGHT;
+  const { bodyStrong, mono, small } = TEXT_STYLES;
+  const getHeight = (firstLineHeight: number, secondLineHeight: number) =>
+    Math.ceil(
+      Math.max((firstLineHeight + (isSingleLine ? 0 : secondLineHeight)) * scale, MIN_TOUCH_SIZE),
+    );
+
   return {
-    topBarHeight: Math.ceil(Math.max(titleHeight, MIN_TOUCH_SIZE)) + SPACING.xs,
-    footerHeight: Math.ceil(Math.max(2 * TEXT_STYLES.small.lineHeight * scale, MIN_TOUCH_SIZE)),
+    topBarHeight: getHeight(bodyStrong.lineHeight, mono.lineHeight) + SPACING.xs,
+    footerHeight: getHeight(small.lineHeight, small.lineHeight),
+    isSingleLine,
   };
 }

@@ -42,6 +42,7 @@ export function createInitialState(
     jumpOrigin: hasWayBack ? startJump(null, resumePosition) : null,
     isPreviewing,
     mark: target?.type === 'passage' ? toSectionRange(content.sections, target.range) : null,
+    spokenRange: null,
     selection: null,
     controls: 'topBar',
     openSheetName: null,

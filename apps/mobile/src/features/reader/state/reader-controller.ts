@@ -89,6 +89,15 @@ export function createReaderController(
       goTo(jumpOrigin.position);
     },
 
+    /** Saves `position` as read without waiting for the document, which may be suspended. */
+    trackSpokenPosition(position: SectionPosition, hasReachedEnd: boolean) {
+      const { location } = getState();
+      if (!location) return;
+      const isAtStoryEnd = hasReachedEnd || location.isAtStoryEnd;
+      setState({ position, location: { ...location, position, isAtStoryEnd, cause: 'reveal' } });
+      trackLocation('reveal');
+    },
+
     /** Turns to `range` if it is not visible, as reading on and not as a jump. */
     revealRange: (range: TextRange) => surface?.revealRange(toSectionRange(sections, range)),
     turnPage: (direction: TurnDirection) => surface?.turnPage(direction),

@@ -24,6 +24,8 @@ export interface ReaderState {
   /** A passage is being shown, and nothing is saved until the user reads on from it or returns. */
   isPreviewing: boolean;
   mark: SectionRange | null;
+  /** The sentence being read aloud. It is painted while there is no `mark`. */
+  spokenRange: SectionRange | null;
   selection: ReaderSelection | null;
   controls: ControlsVisibility;
   openSheetName: string | null;
