@@ -1,14 +1,7 @@
-import { definePreference } from '@tuckleaf/state/preference-store';
+import { APPEARANCE_PREFERENCE } from '@tuckleaf/state/appearance';
 import { usePreference } from '@tuckleaf/state/usePreference';
 import { DARK_THEME, LIGHT_THEME, type ColorTheme } from '@tuckleaf/theme';
 import { useColorScheme } from 'react-native';
-import { z } from 'zod';
-
-export const APPEARANCE_PREFERENCE = definePreference(
-  'appearance',
-  z.enum(['system', 'light', 'dark']),
-  'system',
-);
 
 /** Returns the theme for the system's light or dark setting, or for the user's override. */
 export function useAppTheme(): ColorTheme {

@@ -1,16 +1,10 @@
+import { APPEARANCE_OPTIONS, APPEARANCE_PREFERENCE } from '@tuckleaf/state/appearance';
 import { usePreference } from '@tuckleaf/state/usePreference';
 
 import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { APPEARANCE_PREFERENCE } from '../../theme/useAppTheme';
 import { REDUCE_MOTION_PREFERENCE } from '../../theme/useReducedMotion';
-
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
 
 const REDUCE_MOTION_OPTIONS = [
   { value: 'system', label: 'System' },
