@@ -17,7 +17,7 @@ export function TextSearchScreen({ route }: ScreenProps<'TextSearch'>) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   return (
     <Screen>
-      <ScreenHeader title="Inside stories">
+      <ScreenHeader title="Text search">
         <IconButton label="Filter" icon={SlidersHorizontal} onPress={() => setIsFilterOpen(true)} />
       </ScreenHeader>
       <View style={layout.column}>

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { updateTextIndex } from '@tuckleaf/core/text-search';
 import { findCurrentVersion } from '@tuckleaf/core/versions';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../support/render-app';
 import { generateSearchableStories } from '../support/searchable-stories';
@@ -85,6 +86,19 @@ describe('in a story', () => {
 
     expect(screen.getByText('4 of 4')).toBeOnTheScreen();
     expect(device.readerHost.getLastCommand('goTo').position).toMatchObject({ sectionIndex: 4 });
+  });
+
+  it('speaks each hit to a screen reader', async () => {
+    const { fillField, pressButton } = await openStorySearch();
+    await fillField('Search this story', 'zebra');
+    await screen.findByText('4 matches');
+    await pressButton(/^The zebra sulked/);
+
+    await pressButton('Next match');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Match 4, Nobody missed the zebra., Chapter 4',
+    );
   });
 
   it('says when the text is not in the story', async () => {

@@ -1,4 +1,4 @@
-import { isFilterEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
+import { isFilterEmpty, type StoryFilter, type StoryQuery } from '@tuckleaf/domain/filters';
 import { parseSearchPhrase } from '@tuckleaf/domain/text-search';
 import { SearchX, TextSearch } from 'lucide-react-native';
 
@@ -11,8 +11,16 @@ interface NoMatchesProps {
   isIndexing: boolean;
 }
 
+function getAdvice(filter: StoryFilter, wordCount: number): string {
+  if (!isFilterEmpty(filter)) return 'Remove a filter to search more stories.';
+  return wordCount > 1
+    ? 'The words must follow each other in the story. Try fewer of them.'
+    : 'Check the spelling, or try another word.';
+}
+
 export function NoMatches({ query, isSearching, isIndexing }: NoMatchesProps) {
-  if (!parseSearchPhrase(query.searchText)) {
+  const phrase = parseSearchPhrase(query.searchText);
+  if (!phrase) {
     return (
       <EmptyState
         icon={TextSearch}
@@ -26,11 +34,7 @@ export function NoMatches({ query, isSearching, isIndexing }: NoMatchesProps) {
     <EmptyState
       icon={SearchX}
       title={isIndexing ? 'Nothing found yet' : 'Nothing found'}
-      message={
-        isFilterEmpty(query.filter)
-          ? 'The words must follow each other in the story. Try fewer of them.'
-          : 'Remove a filter to search more stories, or try fewer words.'
-      }
+      message={getAdvice(query.filter, phrase.words.length)}
     />
   );
 }

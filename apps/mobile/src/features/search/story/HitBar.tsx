@@ -7,8 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useBarHeights } from '../../reader/bars/useBarHeights';
 import { getShortSectionName } from '../../reader/section-text';
+import { describeHit } from '../HitRow';
 import type { StoryHitResults } from '../useStoryHits';
 
 interface HitBarProps {
@@ -26,6 +28,7 @@ export function HitBar({ results, hit, hitIndex, onOpenHit, onOpenList, onClose 
   const countSuffix = status === 'searching' || isTruncated ? '+' : '';
   const positionText = `${formatNumber(hitIndex + 1)} of ${formatNumber(hits.length)}${countSuffix}`;
   const chapterText = getShortSectionName(hit.section);
+  useAnnouncement(`Match ${formatNumber(hitIndex + 1)}, ${describeHit(hit)}`);
 
   function stepHits(step: 1 | -1) {
     const nextIndex = (hitIndex + step + hits.length) % hits.length;
