@@ -2,6 +2,7 @@ import { unlinkAccount } from '@tuckleaf/core/sync';
 import { formatCount } from '@tuckleaf/domain/format';
 import { showToast } from '@tuckleaf/state/toast-store';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { LogOut, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
 
@@ -11,7 +12,6 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
 import { useAccount, type Connection } from './useAccount';
-import { useSyncCounts } from './useSyncCounts';
 
 /** Sign out and Delete account. The sheets stay mounted after either, so that they can close. */
 export function AccountActions({ connection: { api } }: { connection: Connection }) {

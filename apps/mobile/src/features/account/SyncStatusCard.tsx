@@ -1,4 +1,4 @@
-import { countRefusedRecords, type SyncAccount } from '@tuckleaf/core/sync';
+import type { SyncAccount } from '@tuckleaf/core/sync';
 import {
   describeLastSync,
   describeRefusedChanges,
@@ -8,7 +8,7 @@ import {
   SYNC_STATUS_LABELS,
 } from '@tuckleaf/state/sync/sync-text';
 import { useCore } from '@tuckleaf/state/useCore';
-import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
+import { useRefusedRecordCount, useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { Check, Clock, CloudOff, RefreshCw, TriangleAlert } from 'lucide-react-native';
 import { View } from 'react-native';
 
@@ -21,7 +21,6 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { layout } from '../../theme/layout';
 import { HeadlineFigure } from './HeadlineFigure';
 import { useAccount } from './useAccount';
-import { useSyncCounts } from './useSyncCounts';
 
 const STATUS_BADGES = {
   idle: { icon: Check, tone: 'success' },
@@ -36,11 +35,7 @@ export function SyncStatusCard({ account }: { account: SyncAccount }) {
   const { clock } = useCore();
   const { syncStatus, syncNow } = useAccount();
   const { syncedStoryCount = 0, unsentCount = 0 } = useSyncCounts() ?? {};
-  const { data: refusedCount = 0 } = useLocalQuery({
-    queryKey: ['refusedRecordCount'],
-    topics: ['sync'],
-    queryFn: (core) => countRefusedRecords(core.database),
-  });
+  const refusedCount = useRefusedRecordCount();
   const { storyLimit } = account;
   const status = getDisplayedStatus(syncStatus, account, unsentCount);
 

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { isApiError, isTransientError } from '@tuckleaf/api-client';
 import { describeApiError, STATS_RANGES, type StatsRange } from '@tuckleaf/domain/account';
+import { createStatsQuery } from '@tuckleaf/state/stats-query';
 import { CloudOff } from 'lucide-react-native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -28,13 +29,9 @@ function UnlimitedStats({ signedIn: { api, account } }: { signedIn: SignedInStat
     error,
     refetch,
   } = useQuery({
-    queryKey: ['stats', account.userId, range],
-    queryFn: () =>
-      api.getStats({ range, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
+    ...createStatsQuery(api, account.userId, range),
     enabled: useIsFocused() && isOnline,
     retry: (failureCount, failure) => failureCount < MAX_RETRY_COUNT && isTransientError(failure),
-    meta: { topics: ['sessions'] },
-    staleTime: 0,
     gcTime: Infinity,
   });
   const { syncNow } = useAccount();

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { setIncludesNewImports, type SyncAccount } from '@tuckleaf/core/sync';
 import { formatSyncedCount } from '@tuckleaf/state/sync/sync-text';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { FilePlus, ListChecks } from 'lucide-react-native';
 import { useState } from 'react';
 
@@ -10,7 +11,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useSyncCounts } from '../useSyncCounts';
 import { InclusionList } from './InclusionList';
 
 export function InclusionSection({ account }: { account: SyncAccount }) {

@@ -1,6 +1,7 @@
 import { answerSyncOffer, countIncludableStories, type SyncAccount } from '@tuckleaf/core/sync';
 import { formatStoryCount } from '@tuckleaf/domain/format';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +11,6 @@ import { RowCard } from '../../../components/Card';
 import { Skeleton } from '../../../components/Skeleton';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { layout } from '../../../theme/layout';
-import { useSyncCounts } from '../useSyncCounts';
 
 /** Asks what to upload. Signing in uploads nothing by itself. */
 export function SyncOffer({
