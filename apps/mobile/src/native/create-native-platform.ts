@@ -2,7 +2,7 @@ import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-na
 import { systemClock } from '@tuckleaf/core';
 import { DATABASE_DIRECTORY } from '@tuckleaf/core/backup';
 import { Platform } from 'react-native';
-import { getUniqueId } from 'react-native-device-info';
+import { getUniqueId, getVersion } from 'react-native-device-info';
 
 import { serverUrl } from '../../app.json';
 import type { AppPlatform } from '../platform/app-platform';
@@ -30,6 +30,7 @@ export function createNativePlatform(): AppPlatform {
 
   return {
     openSqlConnection: () => openNativeSqlConnection(`${LIBRARY_DIRECTORY}/${DATABASE_DIRECTORY}`),
+    appVersion: getVersion(),
     getDeviceId: getUniqueId,
     clock: systemClock,
     libraryFiles: createNativeFileStore(LIBRARY_DIRECTORY, externalStorage),

@@ -21,6 +21,8 @@ import type { SpeechSynthesizer } from './speech-synthesizer';
 /** Everything that the app needs from the device. Each entry point builds one. */
 export interface AppPlatform {
   openSqlConnection(): Promise<SqlConnection>;
+  /** The version that the stores show, such as `1.0.0`. */
+  appVersion: string;
   getDeviceId(): Promise<string>;
   clock: Clock;
   libraryFiles: FileStore;

@@ -67,6 +67,7 @@ export function createTestDevice(overrides: Partial<AppPlatform> = {}) {
   const platform: AppPlatform = {
     openSqlConnection: async () =>
       openSqliteConnection(path.join(rootDirectory, 'tuckleaf.sqlite')),
+    appVersion: '1.2.3',
     getDeviceId: async () => path.basename(rootDirectory),
     clock: systemClock,
     libraryFiles: createNodeFileStore(path.join(rootDirectory, 'library')),

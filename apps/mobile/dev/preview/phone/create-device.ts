@@ -2,6 +2,7 @@ import { systemClock } from '@tuckleaf/core';
 import { enqueueImports } from '@tuckleaf/core/imports';
 import { openWasmConnection } from '@tuckleaf/sqlite-wasm';
 
+import { version } from '../../../package.json';
 import { openCore } from '../../../src/features/startup/open-core';
 import type { AppPlatform } from '../../../src/platform/app-platform';
 import { createIframeReaderHost } from '../../reader-host/iframe-reader-host';
@@ -31,6 +32,7 @@ export async function createDevice(deviceName: string) {
 
   const platform: AppPlatform = {
     openSqlConnection: () => openWasmConnection(deviceId),
+    appVersion: version,
     getDeviceId: async () => deviceId,
     clock: systemClock,
     libraryFiles: createBrowserFileStore(files, sharedStorage, 'library'),

@@ -5,9 +5,11 @@ import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { usePlatform } from '../../state/usePlatform';
 
 export function AboutSection() {
   const navigation = useNavigation();
+  const { appVersion } = usePlatform();
   return (
     <Section title="About">
       <RowCard>
@@ -18,6 +20,7 @@ export function AboutSection() {
         Our Own or the Organization for Transformative Works, and it never asks for your archive
         login.
       </AppText>
+      <AppText variant="mono" tone="textMuted" selectable>{`Tuckleaf ${appVersion}`}</AppText>
     </Section>
   );
 }
