@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,11 +20,15 @@ interface EmptyStateProps {
 /** It does not scroll or add gutters: put it in a `ScrollContent` or a list's empty slot. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const { palette } = useTheme();
+  // The icon would push the buttons off the screen.
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <View style={[styles.iconTile, { backgroundColor: palette.accentTint }]}>
-        <Icon icon={icon} size={40} tone="accent" />
-      </View>
+      {!isShortWindow && (
+        <View style={[styles.iconTile, { backgroundColor: palette.accentTint }]}>
+          <Icon icon={icon} size={40} tone="accent" />
+        </View>
+      )}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>

@@ -47,5 +47,5 @@ export function ScrollContent({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  content: { flexGrow: 1, gap: SPACING.gutter, paddingBottom: SPACING.xl },
 });
