@@ -19,24 +19,21 @@ export function LibraryScreen() {
   const query = useLibraryQuery();
   const selection = useSelection(query);
   const librarySize = useStoryCount(EMPTY_QUERY);
+  const isEmpty = librarySize.data === 0;
   useSearchIndexing();
 
   return (
     <Screen hasTabBar>
+      {!librarySize.data && (
+        <View style={[layout.column, layout.stack]}>
+          <TabHeader title="Library">{isEmpty && <ImportButton />}</TabHeader>
+          {isEmpty && <ImportBanner />}
+        </View>
+      )}
       {librarySize.data === undefined && (
         <QueryFallback query={librarySize} errorTitle="Couldn't load your library" />
       )}
-      {librarySize.data === 0 && (
-        <>
-          <View style={[layout.column, layout.stack]}>
-            <TabHeader title="Library">
-              <ImportButton />
-            </TabHeader>
-            <ImportBanner />
-          </View>
-          <EmptyLibrary />
-        </>
-      )}
+      {isEmpty && <EmptyLibrary />}
       {Boolean(librarySize.data) && <LibraryList query={query} selection={selection} />}
       <SelectionActions query={query} selection={selection} />
     </Screen>

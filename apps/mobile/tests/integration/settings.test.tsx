@@ -14,6 +14,20 @@ it('says that the app is unofficial', async () => {
   expect(screen.getByText(/unofficial reader\. It is not affiliated/)).toBeOnTheScreen();
 });
 
+it('shows the version of the app', async () => {
+  await openSettings(await renderApp());
+
+  expect(screen.getByText('Tuckleaf 1.2.3')).toBeOnTheScreen();
+});
+
+it('is offered by the empty Library to someone who has records elsewhere', async () => {
+  const { user } = await renderApp();
+
+  await user.press(await screen.findByLabelText('Restore a backup or sign in'));
+
+  expect(await screen.findByLabelText(/^Restore library/)).toBeOnTheScreen();
+});
+
 it('keeps the dark override after a restart', async () => {
   const app = await openSettings(await renderApp());
   await app.user.press(screen.getByRole('radio', { name: 'Dark' }));

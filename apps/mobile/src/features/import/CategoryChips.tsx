@@ -1,8 +1,9 @@
 import type { ImportCategory, ImportCounts } from '@tuckleaf/core/imports';
 import { SPACING } from '@tuckleaf/theme';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { ChipBar } from '../../components/ChipBar';
 import { layout } from '../../theme/layout';
 
 const CATEGORIES: readonly ImportCategory[] = ['New', 'Updated', 'Failed', 'Unchanged', 'Waiting'];
@@ -22,11 +23,7 @@ export function CategoryChips({ counts, selectedCategory, onSelect }: CategoryCh
 
   return (
     <View role="radiogroup" aria-label="Outcome" style={[layout.column, styles.bar]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipBar>
         {[null, ...categories].map((category) => (
           <Chip
             key={category ?? 'All'}
@@ -37,12 +34,9 @@ export function CategoryChips({ counts, selectedCategory, onSelect }: CategoryCh
             onPress={() => onSelect(category)}
           />
         ))}
-      </ScrollView>
+      </ChipBar>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: 0, paddingBottom: SPACING.xs },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
-});
+const styles = StyleSheet.create({ bar: { paddingBottom: SPACING.xs } });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FolderOpen, Leaf, Plus } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import { useFilePicker } from './useFilePicker';
 import { useDirectoryPicker, useWatchedDirectory } from './useWatchedDirectory';
 
 export function EmptyLibrary() {
+  const navigation = useNavigation();
   const { data: directory } = useWatchedDirectory();
   const filePicker = useFilePicker();
   const directoryPicker = useDirectoryPicker();
@@ -31,6 +33,11 @@ export function EmptyLibrary() {
         <AppText variant="small" tone="textMuted" style={styles.hint}>
           {`New EPUBs in ${directory?.isAccessLost === false ? `“${directory.name}”` : 'that folder'} are added for you.`}
         </AppText>
+        <Button
+          label="Restore a backup or sign in"
+          variant="plain"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+        />
       </EmptyState>
     </ScrollContent>
   );

@@ -1,25 +1,33 @@
 import { isQueryEmpty, type StoryQuery } from '@tuckleaf/domain/filters';
 import { SPACING } from '@tuckleaf/theme';
 import { CircleCheck, LayoutGrid, List } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/ScreenHeader';
-import { SearchField } from '../../components/SearchField';
 import { ImportBanner } from '../import/ImportBanner';
 import { ImportButton } from '../import/ImportButton';
 import { TextSearchLink } from '../search/library/TextSearchLink';
 import { ContinueReading } from './ContinueReading';
 import { ActiveFilters } from './filter/ActiveFilters';
+import { LibrarySearchField } from './LibrarySearchField';
 import { LibraryToolbar } from './LibraryToolbar';
 import { ResultSummary } from './ResultSummary';
-import { setSearchText, useSearchStore } from './search-store';
-import type { Selection } from './selection/useSelection';
 import { useLibraryView } from './useLibraryView';
 
-export function LibraryHeader({ query, selection }: { query: StoryQuery; selection: Selection }) {
+interface LibraryHeaderProps {
+  query: StoryQuery;
+  isSelecting: boolean;
+  onStartSelection: () => void;
+}
+
+export const LibraryHeader = memo(function LibraryHeader({
+  query,
+  isSelecting,
+  onStartSelection,
+}: LibraryHeaderProps) {
   const [view, setView] = useLibraryView();
-  const searchText = useSearchStore((state) => state.searchText);
   const isGrid = view.layout === 'grid';
 
   return (
@@ -28,8 +36,8 @@ export function LibraryHeader({ query, selection }: { query: StoryQuery; selecti
         <IconButton
           label="Select stories"
           icon={CircleCheck}
-          isDisabled={selection.selectedIds !== null}
-          onPress={selection.selectNone}
+          isDisabled={isSelecting}
+          onPress={onStartSelection}
         />
         <IconButton
           label={isGrid ? 'Show as list' : 'Show as grid'}
@@ -39,24 +47,19 @@ export function LibraryHeader({ query, selection }: { query: StoryQuery; selecti
         <ImportButton />
       </TabHeader>
       <View style={styles.controls}>
-        <SearchField
-          label="Search library"
-          placeholder="Title, author, tag or ship"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <LibrarySearchField />
         <View>
           <LibraryToolbar searchText={query.searchText} />
           <ActiveFilters />
         </View>
       </View>
-      <TextSearchLink searchText={searchText} />
+      <TextSearchLink searchText={query.searchText} />
       <ImportBanner />
       {isQueryEmpty(query) && <ContinueReading />}
       <ResultSummary query={query} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },

@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
 import type { LibraryRow } from '@tuckleaf/state/library/library-rows';
+import { SPACING } from '@tuckleaf/theme';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +26,9 @@ export function LibraryList({ query, selection }: LibraryListProps) {
   const { columnCount, tileWidth } = useGridLayout();
   const isGrid = view.layout === 'grid';
   const library = useLibraryRows(query, view, isGrid ? columnCount : null);
-  const columnStyle = [layout.column, isGrid && styles.gridColumn];
+  const columnStyle = isGrid ? styles.gridColumn : layout.column;
+  const { setStoryLimit } = library;
+  const { selectedIds, toggleStory, selectNone } = selection;
 
   const listRef = useRef<FlashListRef<LibraryRow>>(null);
   useScrollToTop(listRef);
@@ -38,27 +41,36 @@ export function LibraryList({ query, selection }: LibraryListProps) {
     [navigation],
   );
 
+  const renderRow = useCallback(
+    ({ item }: { item: LibraryRow }) => (
+      <View style={columnStyle}>
+        <LibraryRowView
+          row={item}
+          tileWidth={tileWidth}
+          selectedIds={selectedIds}
+          onOpen={openStory}
+          onToggle={toggleStory}
+          onChangeStoryLimit={setStoryLimit}
+        />
+      </View>
+    ),
+    [columnStyle, tileWidth, selectedIds, openStory, toggleStory, setStoryLimit],
+  );
+
   return (
     <FlashList
       ref={listRef}
       data={library.rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderItem={({ item }) => (
-        <View style={columnStyle}>
-          <LibraryRowView
-            row={item}
-            tileWidth={tileWidth}
-            selectedIds={selection.selectedIds}
-            onOpen={openStory}
-            onToggle={selection.toggleStory}
-            onChangeStoryLimit={library.setStoryLimit}
-          />
-        </View>
-      )}
+      renderItem={renderRow}
       ListHeaderComponent={
         <View style={columnStyle}>
-          <LibraryHeader query={query} selection={selection} />
+          <LibraryHeader
+            query={query}
+            isSelecting={selectedIds !== null}
+            onStartSelection={selectNone}
+          />
         </View>
       }
       ListEmptyComponent={
@@ -81,4 +93,4 @@ export function LibraryList({ query, selection }: LibraryListProps) {
   );
 }
 
-const styles = StyleSheet.create({ gridColumn: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ gridColumn: { paddingHorizontal: SPACING.gutter } });

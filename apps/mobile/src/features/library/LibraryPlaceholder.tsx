@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
-import { setSearchText } from './search-store';
+import { clearSearch } from './search-store';
 import { useLibraryView } from './useLibraryView';
 
 interface LibraryPlaceholderProps {
@@ -31,7 +31,7 @@ export function LibraryPlaceholder({
   const hasFilter = !isFilterEmpty(query.filter);
 
   function showAllStories() {
-    setSearchText('');
+    clearSearch();
     setView({ ...view, filter: EMPTY_FILTER });
   }
 

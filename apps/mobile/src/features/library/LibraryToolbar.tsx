@@ -6,11 +6,10 @@ import {
 } from '@tuckleaf/domain/filters';
 import { ArrowUpDown, Layers, ListFilter, SlidersHorizontal } from 'lucide-react-native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { Chip } from '../../components/Chip';
-import { layout } from '../../theme/layout';
+import { ChipBar } from '../../components/ChipBar';
 import { FilterSheet } from './filter/FilterSheet';
 import { SavedFiltersSheet } from './filter/SavedFiltersSheet';
 import { useSavedFilters } from './filter/useSavedFilters';
@@ -35,35 +34,37 @@ export function LibraryToolbar({ searchText }: { searchText: string }) {
   }));
 
   return (
-    <View style={layout.wrap}>
-      <Chip label="Filter" icon={SlidersHorizontal} onPress={() => setOpenSheet('filter')} />
-      <Chip
-        label={SORT_FIELD_LABELS[getStoryOrder(view).field]}
-        labelContext="Sort"
-        icon={ArrowUpDown}
-        onPress={() => setOpenSheet('sort')}
-      />
-      <Chip
-        label={
-          view.groupBy === null
-            ? 'Group by'
-            : `By ${GROUP_FACET_LABELS[view.groupBy].toLowerCase()}`
-        }
-        labelContext={view.groupBy === null ? undefined : 'Group by'}
-        icon={Layers}
-        onPress={() => setOpenSheet('group')}
-      />
-      {savedFilters.length > 0 && (
+    <>
+      <ChipBar>
+        <Chip label="Filter" icon={SlidersHorizontal} onPress={() => setOpenSheet('filter')} />
         <Chip
-          label="Saved filters"
-          icon={ListFilter}
-          onPress={() => setOpenSheet('savedFilters')}
+          label={SORT_FIELD_LABELS[getStoryOrder(view).field]}
+          labelContext="Sort"
+          icon={ArrowUpDown}
+          onPress={() => setOpenSheet('sort')}
         />
-      )}
+        <Chip
+          label={
+            view.groupBy === null
+              ? 'Group by'
+              : `By ${GROUP_FACET_LABELS[view.groupBy].toLowerCase()}`
+          }
+          labelContext={view.groupBy === null ? undefined : 'Group by'}
+          icon={Layers}
+          onPress={() => setOpenSheet('group')}
+        />
+        {savedFilters.length > 0 && (
+          <Chip
+            label="Saved filters"
+            icon={ListFilter}
+            onPress={() => setOpenSheet('savedFilters')}
+          />
+        )}
+      </ChipBar>
       <FilterSheet {...getSheetProps('filter')} searchText={searchText} />
       <SortSheet {...getSheetProps('sort')} />
       <ActionSheet {...getSheetProps('group')} title="Group by" actions={groupActions} />
       <SavedFiltersSheet {...getSheetProps('savedFilters')} />
-    </View>
+    </>
   );
 }

@@ -50,7 +50,7 @@ export function ResultSummary({ query }: { query: StoryQuery }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 28, marginBottom: -SPACING.xs },
+  summary: { minHeight: 28, alignContent: 'center', marginBottom: -SPACING.xs },
   count: { flexGrow: 1 },
   actions: { flexShrink: 1, columnGap: SPACING.gutter },
 });

@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
-export const useSearchStore = create(() => ({ searchText: '' }));
+const EMPTY_SEARCH = { typedText: '', searchText: '' };
 
-export function setSearchText(searchText: string): void {
-  useSearchStore.setState({ searchText });
+/** The Library's search: the text in its field, and the debounced text that its queries use. */
+export const useSearchStore = create(() => EMPTY_SEARCH);
+
+export function clearSearch(): void {
+  useSearchStore.setState(EMPTY_SEARCH);
 }

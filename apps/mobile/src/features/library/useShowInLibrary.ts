@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { applyValueFilter, type FacetValue } from '@tuckleaf/domain/filters';
 
-import { setSearchText } from './search-store';
+import { clearSearch } from './search-store';
 import { useLibraryView } from './useLibraryView';
 
 /** Returns the function that opens the Library filtered by one tag, author or series. */
@@ -9,7 +9,7 @@ export function useShowInLibrary(): (facetValue: FacetValue) => void {
   const navigation = useNavigation();
   const [view, setView] = useLibraryView();
   return (facetValue) => {
-    setSearchText('');
+    clearSearch();
     setView(applyValueFilter(view, facetValue));
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Library' }));
   };

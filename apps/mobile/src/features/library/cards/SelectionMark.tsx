@@ -21,7 +21,7 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }) {
 const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
-    top: -6,
+    bottom: -6,
     right: -6,
     width: 26,
     height: 26,

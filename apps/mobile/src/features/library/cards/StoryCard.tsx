@@ -25,7 +25,7 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
       {...getControlProps(props)}
       style={[styles.card, isSelected && { borderColor: palette.accent }]}
     >
-      <View>
+      <View style={styles.cover}>
         <StoryCover story={story} width={isLargeText ? 32 : 68} />
         {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>
@@ -68,6 +68,7 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginBottom: 10 },
+  cover: { alignSelf: 'flex-start' },
   body: { flex: 1, justifyContent: 'space-between', gap: SPACING.xs },
   progress: { flexGrow: 1, flexBasis: 76 },
 });

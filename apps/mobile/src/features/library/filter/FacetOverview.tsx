@@ -10,6 +10,7 @@ import { formatNumber } from '@tuckleaf/domain/format';
 import { useFacetOptions } from '@tuckleaf/state/library/useFacetOptions';
 import { useLiveQuery } from '@tuckleaf/state/library/useLiveQuery';
 import { SPACING } from '@tuckleaf/theme';
+import { ChevronRight } from 'lucide-react-native';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -17,8 +18,8 @@ import { Chip } from '../../../components/Chip';
 import { layout } from '../../../theme/layout';
 import { ChipSection } from '../ChipSection';
 import { useIsCompactHeight } from '../useIsCompactHeight';
-import { getChipState } from './chip-state';
 import { FacetControls, FacetStatus } from './FacetControls';
+import { FacetOptionChip } from './FacetOptionChip';
 import type { FacetListing } from './FacetValueList';
 import { DateLimits, WordLimits } from './LimitFields';
 import type { FilterDraft } from './useFilterDraft';
@@ -47,19 +48,13 @@ export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
     return (
       <ChipSection title={FACET_LABELS[facet]}>
         {shownOptions.map((option) => (
-          <Chip
-            key={option.value}
-            role="checkbox"
-            label={option.label}
-            count={option.storyCount ?? undefined}
-            state={getChipState(option.mode)}
-            onPress={() => draft.toggleValue(option)}
-          />
+          <FacetOptionChip key={option.value} {...option} onToggle={draft.toggleValue} />
         ))}
         {hasMore && (
           <Chip
             label={`All ${formatNumber(facetSize)}`}
             labelContext={FACET_LABELS[facet]}
+            trailingIcon={ChevronRight}
             onPress={() => onShowAll({ facet, initialText: options.typedText })}
           />
         )}

@@ -9,7 +9,7 @@ import {
   type LimitName,
   type StoryQuery,
 } from '@tuckleaf/domain/filters';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 export type FilterDraft = ReturnType<typeof useFilterDraft>;
 
@@ -21,6 +21,13 @@ export function useFilterDraft(appliedQuery: StoryQuery) {
   const { limits, errors } = parseFilterLimits(limitTexts);
   const [limitsBeforeTyping, setLimitsBeforeTyping] = useState<FilterLimits | null>(null);
   const finishTyping = () => setLimitsBeforeTyping(null);
+  const toggleValue = useCallback(
+    (facetValue: FacetValue) => {
+      setFilter((current) => toggleFacetValue(current, facetValue, mode));
+      setLimitsBeforeTyping(null);
+    },
+    [mode],
+  );
 
   return {
     query: { ...appliedQuery, filter: { ...filter, ...limits } },
@@ -35,10 +42,7 @@ export function useFilterDraft(appliedQuery: StoryQuery) {
       setLimitsBeforeTyping(limitsBeforeTyping ?? limits);
       setLimitTexts((texts) => ({ ...texts, [name]: text }));
     },
-    toggleValue(facetValue: FacetValue) {
-      setFilter((current) => toggleFacetValue(current, facetValue, mode));
-      finishTyping();
-    },
+    toggleValue,
     clearFilter() {
       setFilter(EMPTY_FILTER);
       setLimitTexts(formatFilterLimits(EMPTY_FILTER));

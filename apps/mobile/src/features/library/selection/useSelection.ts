@@ -18,9 +18,9 @@ export interface Selection {
 /** The selected stories of `query`. A new query empties it, so no hidden story is ever edited. */
 export function useSelection(query: StoryQuery): Selection {
   const [state, setState] = useState<{ query: StoryQuery; ids: Set<string> } | null>(null);
-  const selectNone = () => setState({ query, ids: new Set() });
+  const selectNone = useCallback(() => setState({ query, ids: new Set() }), [query]);
   const isSelecting = state !== null;
-  if (isSelecting && state.query !== query) selectNone();
+  if (isSelecting && state.query !== query) setState({ query, ids: new Set() });
 
   const selectAll = useLocalMutation(listStoryIds, {
     onSuccess: (ids, listedQuery) =>
