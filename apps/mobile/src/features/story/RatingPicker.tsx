@@ -60,7 +60,7 @@ export function RatingPicker({ story: { id, userRating } }: { story: Story }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: 34, marginTop: 4 },
+  titleRow: { minHeight: 34, alignContent: 'center', marginTop: 4 },
   title: { flexGrow: 1, flexShrink: 1 },
   options: { flexDirection: 'row', maxWidth: 288, marginHorizontal: -10 },
   option: { flex: 1, minWidth: 44, alignItems: 'center', justifyContent: 'center' },

@@ -12,6 +12,11 @@ import { ImportButton } from '../import/ImportButton';
 import { FileMissingBadge } from '../library/cards/StoryBadges';
 import type { StoryDetails } from './useStoryDetails';
 
+function getReadLabel(chapterIndex: number | null, isLargeText: boolean): string {
+  if (chapterIndex === null) return 'Read';
+  return isLargeText ? 'Continue' : `Continue · Chapter ${chapterIndex + 1}`;
+}
+
 export function ReadButtons({ story }: { story: StoryDetails }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -34,7 +39,7 @@ export function ReadButtons({ story }: { story: StoryDetails }) {
   return (
     <View style={styles.buttons}>
       <Button
-        label={chapterIndex === null ? 'Read' : `Continue · Chapter ${chapterIndex + 1}`}
+        label={getReadLabel(chapterIndex, isLargeText)}
         icon={isLargeText ? undefined : BookOpen}
         onPress={() => navigation.navigate('Reader', { storyId })}
         style={styles.primaryButton}

@@ -1,7 +1,8 @@
 import { SPACING } from '@tuckleaf/theme';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { layout } from '../../theme/layout';
 import { IncludeInSyncRow } from '../account/inclusion/IncludeInSyncRow';
@@ -13,11 +14,20 @@ import { ReadingProgress } from './ReadingProgress';
 import { StatusPicker } from './StatusPicker';
 import type { StoryDetails } from './useStoryDetails';
 
-export function RecordTab({ story, header }: { story: StoryDetails; header: ReactNode }) {
+interface RecordTabProps {
+  story: StoryDetails;
+  hasTitle: boolean;
+}
+
+export const RecordTab = memo(function RecordTab({ story, hasTitle }: RecordTabProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      {header}
       <View style={[layout.column, styles.sections]}>
+        {hasTitle && (
+          <AppText role="heading" variant="heading" numberOfLines={2}>
+            {story.title}
+          </AppText>
+        )}
         <StatusPicker story={story} />
         <Card style={styles.progressCard}>
           <ReadingProgress story={story} />
@@ -30,7 +40,7 @@ export function RecordTab({ story, header }: { story: StoryDetails; header: Reac
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sections: { gap: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.xl },

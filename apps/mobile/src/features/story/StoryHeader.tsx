@@ -28,7 +28,7 @@ export function StoryHeader({ story }: { story: StoryDetails }) {
             {story.title}
           </AppText>
           {story.authors.length > 0 && (
-            <View style={[layout.wrap, styles.authors]}>
+            <View style={[layout.wrap, styles.authors, !isLargeText && styles.touchOverlap]}>
               {story.authors.map((author, index) => (
                 <Touchable
                   key={author}
@@ -59,7 +59,9 @@ const styles = StyleSheet.create({
   header: { gap: 14, paddingBottom: SPACING.sm },
   identity: { flexDirection: 'row', gap: SPACING.lg },
   text: { flex: 1, justifyContent: 'center' },
-  authors: { columnGap: SPACING.xs, marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
+  authors: { columnGap: SPACING.xs },
+  /** An author's touch target is taller than a line of text at the default size. */
+  touchOverlap: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
   author: { maxWidth: '100%', justifyContent: 'center' },
   authorName: { textDecorationLine: 'underline' },
 });

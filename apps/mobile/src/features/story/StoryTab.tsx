@@ -1,25 +1,28 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { listChapters } from '@tuckleaf/core/versions';
-import { listTagSections } from '@tuckleaf/domain/filters';
 import { formatNumber } from '@tuckleaf/domain/format';
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { SPACING } from '@tuckleaf/theme';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
 import { layout } from '../../theme/layout';
 import { MoreChaptersNotice } from '../account/MoreChaptersNotice';
 import { ChapterRow } from './ChapterRow';
+import { StoryDescription } from './StoryDescription';
 import { StoryFacts } from './StoryFacts';
-import { StoryLinks } from './StoryLinks';
-import { StoryTagSection } from './StoryTagSection';
+import { StoryHeader } from './StoryHeader';
 import type { StoryDetails } from './useStoryDetails';
 
-export function StoryTab({ story, header }: { story: StoryDetails; header: ReactNode }) {
+interface StoryTabProps {
+  story: StoryDetails;
+  hasHeader: boolean;
+}
+
+export const StoryTab = memo(function StoryTab({ story, hasHeader }: StoryTabProps) {
   const navigation = useNavigation();
   const versionId = story.currentVersionId;
   const chapterQuery = useLocalQuery({
@@ -36,23 +39,15 @@ export function StoryTab({ story, header }: { story: StoryDetails; header: React
 
   const overview = (
     <>
-      {header}
+      {hasHeader && (
+        <View style={styles.header}>
+          <StoryHeader story={story} />
+        </View>
+      )}
       <View style={[layout.column, styles.overview]}>
         <StoryFacts story={story} />
         <MoreChaptersNotice story={story} fileChapterCount={chapters.length} />
-        {story.summary !== '' && (
-          <View style={styles.summary}>
-            {story.summary.split(/\n+/).map((paragraph, index) => (
-              <AppText key={index} variant="prose">
-                {paragraph}
-              </AppText>
-            ))}
-          </View>
-        )}
-        {listTagSections(story).map((section) => (
-          <StoryTagSection key={section.title} {...section} />
-        ))}
-        <StoryLinks story={story} />
+        <StoryDescription story={story} />
         {chapters.length > 0 && (
           <View style={styles.chapterCaption}>
             <Section title={`Chapters · ${formatNumber(chapters.length)}`} />
@@ -85,11 +80,11 @@ export function StoryTab({ story, header }: { story: StoryDetails; header: React
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACING.gutter },
+  header: { paddingTop: SPACING.lg },
   overview: { gap: SPACING.md, paddingTop: SPACING.md },
-  summary: { gap: SPACING.sm, marginBottom: SPACING.xs },
   chapterCaption: { marginTop: SPACING.sm },
 });

@@ -1,6 +1,4 @@
-import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 
 import { useReducedMotion } from '../../theme/useReducedMotion';
@@ -19,17 +17,12 @@ const ROUTES = [
 /** A title and authors longer than this would leave a pinned header too little room under it. */
 const MAX_PINNED_TEXT_LENGTH = 90;
 
-/** The header is pinned above the tabs where it fits, and otherwise scrolls inside each tab. */
+/** The header is pinned above the tabs where it fits, and otherwise scrolls inside the Story tab. */
 export function StoryTabs({ story }: { story: StoryDetails }) {
   const [index, setIndex] = useState(0);
   const isMotionReduced = useReducedMotion();
   const headerTextLength = story.title.length + story.authors.join().length;
   const isPinned = !useIsCompactHeight() && headerTextLength <= MAX_PINNED_TEXT_LENGTH;
-  const scrollingHeader = !isPinned && (
-    <View style={styles.scrollingHeader}>
-      <StoryHeader story={story} />
-    </View>
-  );
 
   return (
     <>
@@ -40,13 +33,14 @@ export function StoryTabs({ story }: { story: StoryDetails }) {
         onIndexChange={setIndex}
         animationEnabled={!isMotionReduced}
         renderTabBar={(props) => <StoryTabBar {...props} />}
-        renderScene={({ route }) => {
-          const Tab = route.key === 'story' ? StoryTab : RecordTab;
-          return <Tab story={story} header={scrollingHeader} />;
-        }}
+        renderScene={({ route }) =>
+          route.key === 'story' ? (
+            <StoryTab story={story} hasHeader={!isPinned} />
+          ) : (
+            <RecordTab story={story} hasTitle={!isPinned} />
+          )
+        }
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ scrollingHeader: { paddingTop: SPACING.lg } });
