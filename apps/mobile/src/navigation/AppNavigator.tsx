@@ -14,6 +14,7 @@ import { StoryDetailsScreen } from '../screens/StoryDetailsScreen';
 import { TextSearchScreen } from '../screens/TextSearchScreen';
 import { UpgradeScreen } from '../screens/UpgradeScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
+import { getIosStatusBarOptions } from '../theme/system-bars';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { MainTabs } from './MainTabs';
@@ -37,7 +38,7 @@ export function AppNavigator() {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
+        screenOptions={{ headerShown: false, animation, ...getIosStatusBarOptions(theme.isDark) }}
         screenLayout={renderInErrorBoundary}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />

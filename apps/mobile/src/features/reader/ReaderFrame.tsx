@@ -1,11 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { READER_THEMES } from '@tuckleaf/theme';
-import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from '../../components/ToastHost';
 import { layout } from '../../theme/layout';
+import { AndroidSystemBars, getIosStatusBarOptions } from '../../theme/system-bars';
 import { ThemeProvider } from '../../theme/useTheme';
 import { useDisplaySettings } from './display/useDisplaySettings';
 
@@ -18,11 +19,16 @@ export function ReaderFrame({ children }: { children: ReactNode }) {
   const theme = READER_THEMES[settings.theme];
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions(getIosStatusBarOptions(theme.isDark));
+  }, [navigation, theme.isDark]);
   return (
     <ThemeProvider value={theme}>
       <View style={[layout.fill, { backgroundColor: theme.palette.background }]}>
         <View style={{ position: 'absolute', ...insets }}>{children}</View>
-        {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
+        {isFocused && <AndroidSystemBars />}
         <View style={styles.toastArea}>{isFocused && <ToastHost />}</View>
       </View>
     </ThemeProvider>
