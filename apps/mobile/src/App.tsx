@@ -4,10 +4,10 @@ import { createQueryClient } from '@tuckleaf/state/query-client';
 import { clearToasts } from '@tuckleaf/state/toast-store';
 import { PreferenceProvider } from '@tuckleaf/state/usePreference';
 import { useEffect, useState } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SheetQueueProvider } from './components/SheetQueueProvider';
 import { ToastHost } from './components/ToastHost';
 import { SyncProvider } from './features/account/SyncProvider';
 import { ImportProvider } from './features/import/ImportProvider';
@@ -17,6 +17,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import type { AppPlatform } from './platform/app-platform';
 import { PlatformProvider } from './state/usePlatform';
 import { layout } from './theme/layout';
+import { AndroidSystemBars } from './theme/system-bars';
 import { useAppTheme } from './theme/useAppTheme';
 import { ThemeProvider } from './theme/useTheme';
 
@@ -39,7 +40,9 @@ export function App({ platform }: { platform: AppPlatform }) {
         <PlatformProvider value={platform}>
           <PreferenceProvider value={preferences}>
             <QueryClientProvider client={queryClient}>
-              <ThemedApp />
+              <SheetQueueProvider>
+                <ThemedApp />
+              </SheetQueueProvider>
             </QueryClientProvider>
           </PreferenceProvider>
         </PlatformProvider>
@@ -52,7 +55,7 @@ function ThemedApp() {
   const theme = useAppTheme();
   return (
     <ThemeProvider value={theme}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <AndroidSystemBars />
       <CoreLoader>
         <ImportProvider>
           <SyncProvider>

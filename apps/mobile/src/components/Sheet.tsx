@@ -18,15 +18,23 @@ import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetQueueProvider } from './SheetQueueProvider';
 import { ToastHost } from './ToastHost';
+import { SheetEntryContext } from './useAutoFocus';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
+
+/** In a shorter window, as in landscape, a header would take all the room above the keyboard. */
+const MIN_HEADER_WINDOW_HEIGHT = 500;
 
 export interface SheetProps {
   isOpen: boolean;
   title: string;
   /** The user asked to close it: the Close button, the scrim, a drag, or Android's back button. */
   onClose: () => void;
+  /** Replaces `onClose` for Android's back button, while the sheet shows a nested page. */
+  onBack?: () => void;
   /** The sheet has left the screen, so a system dialog can be presented. */
   onClosed?: () => void;
   /** Stays visible under the body, and above the keyboard. */
@@ -39,8 +47,8 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClosed, ...props }: SheetProps) {
-  const { isPresented, progress } = useSheetTransition(isOpen, onClosed);
+export function Sheet({ isOpen, onBack, onClosed, ...props }: SheetProps) {
+  const { isPresented, hasEntered, progress } = useSheetTransition(isOpen, onClosed);
   if (!isPresented) return null;
   return (
     <Modal
@@ -49,17 +57,23 @@ export function Sheet({ isOpen, onClosed, ...props }: SheetProps) {
       navigationBarTranslucent
       aria-label={props.title}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={props.onClose}
+      onRequestClose={onBack ?? props.onClose}
     >
       <View style={[layout.fill, !isOpen && styles.closing]}>
-        <SheetPanel {...props} progress={progress} />
+        <SheetQueueProvider>
+          <SheetEntryContext value={hasEntered}>
+            <SheetPanel {...props} progress={progress} />
+          </SheetEntryContext>
+        </SheetQueueProvider>
       </View>
       {isOpen && <ToastHost />}
     </Modal>
   );
 }
 
-type SheetPanelProps = Omit<SheetProps, 'isOpen' | 'onClosed'> & { progress: Animated.Value };
+type SheetPanelProps = Omit<SheetProps, 'isOpen' | 'onBack' | 'onClosed'> & {
+  progress: Animated.Value;
+};
 
 function SheetPanel({
   title,
@@ -74,6 +88,8 @@ function SheetPanel({
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const { dragOffset, panHandlers } = useSheetDrag(onClose);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isHeaderHidden = isKeyboardVisible && height < MIN_HEADER_WINDOW_HEIGHT;
 
   const slideOffset = progress.interpolate({
     inputRange: [0, 1],
@@ -85,7 +101,7 @@ function SheetPanel({
     paddingRight: insets.right,
   };
   const panelStyle = {
-    paddingBottom: Math.max(insets.bottom, SPACING.md),
+    paddingBottom: isKeyboardVisible ? SPACING.xs : Math.max(insets.bottom, SPACING.md),
     backgroundColor: palette.surface,
     borderColor: palette.border,
     opacity: isMotionReduced ? progress : 1,
@@ -120,7 +136,7 @@ function SheetPanel({
         >
           <View {...panHandlers}>
             <View style={[styles.handle, { backgroundColor: palette.track }]} />
-            <View style={styles.header}>
+            <View style={[styles.header, isHeaderHidden && styles.hidden]}>
               <AppText role="heading" variant="title" numberOfLines={3} style={layout.fill}>
                 {title}
               </AppText>
@@ -168,6 +184,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  hidden: { display: 'none' },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '@tuckleaf/theme';
-import { useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -13,6 +13,7 @@ import { FONTS } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { InlineError } from './InlineError';
+import { useAutoFocus } from './useAutoFocus';
 
 interface ThemedInputProps extends TextInputProps {
   label: string;
@@ -20,9 +21,12 @@ interface ThemedInputProps extends TextInputProps {
 }
 
 /** A text input with the theme's colours and a focus border, but no visible label. */
-export function ThemedInput({ label, style, onFocus, onBlur, ...props }: ThemedInputProps) {
+export function ThemedInput({ label, ref, style, onFocus, onBlur, ...props }: ThemedInputProps) {
   const { palette, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  const autoFocus = useAutoFocus(inputRef, props.autoFocus);
   const borderColor = isFocused ? palette.accent : palette.elevated;
   return (
     <TextInput
@@ -32,6 +36,8 @@ export function ThemedInput({ label, style, onFocus, onBlur, ...props }: ThemedI
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
+      ref={inputRef}
+      autoFocus={autoFocus}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);

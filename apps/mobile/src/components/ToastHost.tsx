@@ -37,13 +37,11 @@ export function ToastHost() {
       useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
 
-  if (!isTopHost || toasts.length === 0) return null;
+  // It stays mounted, because it would ignore a keyboard that was shown before a toast.
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
       <View style={[layout.column, styles.stack, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
-        {toasts.map((toast) => (
-          <ToastCard key={toast.id} toast={toast} />
-        ))}
+        {isTopHost && toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />)}
       </View>
     </KeyboardAvoidingView>
   );

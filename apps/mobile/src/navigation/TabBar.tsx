@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { SPACING } from '@tuckleaf/theme';
 import { ChartColumn, Library, NotebookPen, Settings, type LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { TabList } from '../components/TabList';
 import { Touchable } from '../components/Touchable';
 import { useIsLargeText } from '../state/useSystemState';
 import { FONTS } from '../theme/typography';
@@ -30,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <TabList style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accent' : 'textMuted';
@@ -69,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,8 +1,9 @@
 import { SPACING } from '@tuckleaf/theme';
-import { Animated, I18nManager, StyleSheet, View } from 'react-native';
+import { Animated, I18nManager, StyleSheet } from 'react-native';
 import type { NavigationState, SceneRendererProps } from 'react-native-tab-view';
 
 import { AppText } from '../../components/AppText';
+import { TabList } from '../../components/TabList';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../theme/useTheme';
 
@@ -16,7 +17,7 @@ export function StoryTabBar({ navigationState, position, layout, jumpTo }: Story
   const translateX = Animated.multiply(position, I18nManager.isRTL ? -tabWidth : tabWidth);
 
   return (
-    <View role="tablist" style={[styles.bar, { borderColor: palette.border }]}>
+    <TabList style={[styles.bar, { borderColor: palette.border }]}>
       {navigationState.routes.map((route, index) => {
         const isSelected = index === navigationState.index;
         return (
@@ -44,7 +45,7 @@ export function StoryTabBar({ navigationState, position, layout, jumpTo }: Story
           { width: tabWidth, backgroundColor: palette.accent, transform: [{ translateX }] },
         ]}
       />
-    </View>
+    </TabList>
   );
 }
 

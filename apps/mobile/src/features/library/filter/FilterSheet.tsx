@@ -16,23 +16,36 @@ import { FacetOverview } from './FacetOverview';
 import { FacetValueList, type FacetListing } from './FacetValueList';
 import { useFilterDraft } from './useFilterDraft';
 
-interface FilterEditorProps extends Pick<SheetProps, 'onClose'> {
+interface FilterSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   /** The Library's search text, which the counts include. */
   searchText: string;
 }
 
-export function FilterSheet({ isOpen, ...props }: FilterEditorProps & { isOpen: boolean }) {
+export function FilterSheet({ isOpen, ...props }: FilterSheetProps) {
+  const [listing, setListing] = useState<FacetListing | null>(null);
+  const closeListing = listing ? () => setListing(null) : undefined;
   return (
-    <Sheet isOpen={isOpen} title="Filter" size="full" onClose={props.onClose}>
-      <FilterEditor {...props} />
+    <Sheet
+      isOpen={isOpen}
+      title="Filter"
+      size="full"
+      onClose={props.onClose}
+      onBack={closeListing}
+      onClosed={closeListing}
+    >
+      <FilterEditor {...props} listing={listing} setListing={setListing} />
     </Sheet>
   );
 }
 
-function FilterEditor({ searchText, onClose }: FilterEditorProps) {
+interface FilterEditorProps extends Omit<FilterSheetProps, 'isOpen'> {
+  listing: FacetListing | null;
+  setListing: (listing: FacetListing | null) => void;
+}
+
+function FilterEditor({ searchText, listing, setListing, onClose }: FilterEditorProps) {
   const { palette } = useTheme();
   const [view, setView] = useLibraryView();
-  const [listing, setListing] = useState<FacetListing | null>(null);
   const formatTotal = useIsLargeText() ? formatNumber : formatStoryCount;
   const draft = useFilterDraft({ filter: view.filter, searchText });
   const { data: storyCount } = useStoryCount(draft.query);
