@@ -7,10 +7,17 @@ export interface TimeSlicer {
   yieldIfExpired(): Promise<void>;
 }
 
-/**
- * Divides long work on the JavaScript thread into slices. It yields through a timer because React
- * Native's `setImmediate` is a microtask, which never lets a touch event through.
- */
+/** Runs `callback` in a new task. A microtask would never let a touch event through. */
+type SliceScheduler = (callback: () => void) => unknown;
+
+let scheduleSlice: SliceScheduler = (callback) => setTimeout(callback, 0);
+
+/** Replaces the timer through which every slicer yields. An entry point calls it once. */
+export function setSliceScheduler(scheduler: SliceScheduler): void {
+  scheduleSlice = scheduler;
+}
+
+/** Divides long work on the JavaScript thread into slices. */
 export function createTimeSlicer(): TimeSlicer {
   let sliceStartedAt = Date.now();
   const isExpired = () => Math.abs(Date.now() - sliceStartedAt) >= SLICE_DURATION_MS;
@@ -19,7 +26,7 @@ export function createTimeSlicer(): TimeSlicer {
     isExpired,
     async yieldIfExpired() {
       if (!isExpired()) return;
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await new Promise<void>((resolve) => scheduleSlice(resolve));
       sliceStartedAt = Date.now();
     },
   };
