@@ -38,7 +38,11 @@ export function keepLikelyTexts(
   texts: readonly string[],
   chapterIndex: number,
 ): string[] {
-  const seeds = listSeeds(pattern, CHAPTER_SEEDS);
+  // Context that is still in its chapter has not moved with the quote.
+  const seeds = listSeeds(pattern, CHAPTER_SEEDS).filter(({ text, distance }) => {
+    const isContext = distance + text.length <= 0 || distance >= pattern.quote.length;
+    return !isContext || !texts[chapterIndex]?.includes(text);
+  });
   return texts.map((text, index) =>
     Math.abs(index - chapterIndex) <= MAX_CHAPTER_SHIFT ||
     seeds.some((seed) => text.includes(seed.text))

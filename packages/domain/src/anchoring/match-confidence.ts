@@ -13,7 +13,7 @@ const MIN_LEAD = 4;
 /** In repetitive prose several passages agree roughly, so a rough match needs a longer lead. */
 const LEAD_PER_LOST_POINT = 0.4;
 const LEAD_PER_ERROR = 6;
-/** How many characters a typo may add to the rest of a sentence. */
+/** How many letters a typo may add to the rest of a sentence. */
 const LENGTH_TOLERANCE = 2;
 const MAX_QUOTE_GROWTH = 1.5;
 
@@ -34,7 +34,7 @@ function isInSameSentence(pattern: AnchorPattern, match: PassageMatch, found: An
   return (
     match.prefix.extent !== 'none' &&
     match.suffix.extent !== 'none' &&
-    getLength(found) <= getLength(pattern) + LENGTH_TOLERANCE
+    getLength(found) <= getLength(pattern) + LENGTH_TOLERANCE / pattern.characterWeight
   );
 }
 

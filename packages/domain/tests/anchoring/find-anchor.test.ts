@@ -133,6 +133,15 @@ describe('a highlight is orphaned', () => {
     expectAnchor(surround('["I know."]'), surround('"Go away."'));
   });
 
+  test('when a longer Chinese line that resembles it now precedes its suffix', () => {
+    const suffix = '他转过身去，望着窗外的雨，很久都没有再开口说一句话。';
+
+    expectAnchor(
+      `她把那封信放在桌上，问他能不能留下。\n"[不行]。"\n${suffix}`,
+      `"对不起。"\n${suffix}`,
+    );
+  });
+
   test('when the next paragraph starts with the same word as its deleted one', () => {
     expectAnchor(surround('[Fenna] laughed at the gulls on the roof.'), `${OPENING}\n${CLOSING}`);
   });
