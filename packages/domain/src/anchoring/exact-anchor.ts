@@ -48,6 +48,11 @@ export function findExactAnchor(
   if (localRanges.length > 1 && query.startOffset !== undefined) {
     return selectNearestRange(localRanges, query.startOffset);
   }
-  const [range, rival] = localRanges.length > 0 ? localRanges : chapterTexts.flatMap(listRanges);
+  // A search is several times faster if it starts with a rare character, such as a capital.
+  const tail = passage.slice(Math.max(passage.search(/[A-Z]/), 0));
+  const [range, rival] =
+    localRanges.length > 0
+      ? localRanges
+      : chapterTexts.flatMap((text, index) => (text.includes(tail) ? listRanges(text, index) : []));
   return range && !rival ? range : null;
 }
