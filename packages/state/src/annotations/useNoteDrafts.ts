@@ -59,5 +59,13 @@ export function useDraftStore() {
       const { [getDraftKey(draft)]: _removedDraft, ...otherDrafts } = getDrafts();
       store.setValue(NOTE_DRAFTS_PREFERENCE, otherDrafts);
     },
+    /** Returns the removed drafts, so that Undo can save them again. */
+    removeStoryDrafts(storyIds: readonly string[]): NoteDraft[] {
+      const entries = Object.entries(getDrafts());
+      const isRemoved = (draft: NoteDraft) => storyIds.includes(draft.storyId);
+      const keptEntries = entries.filter(([, draft]) => !isRemoved(draft));
+      store.setValue(NOTE_DRAFTS_PREFERENCE, Object.fromEntries(keptEntries));
+      return entries.map(([, draft]) => draft).filter(isRemoved);
+    },
   };
 }
