@@ -17,6 +17,21 @@ test('the bars and sheets have no violations in any reader theme', async ({ app 
   }
 });
 
+test('the More menu holds the actions that do not fit at 320 points and 200% text', async ({
+  app,
+  page,
+}) => {
+  const reader = await openSecondChapter(app);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.setSystem({ fontScale: 2 });
+
+  const menu = await reader.openSheet('More');
+
+  for (const name of ['Search', 'Notes', 'Display', 'Read aloud', 'Replace names'])
+    await expect(menu.getByRole('button', { name })).toBeVisible();
+  await app.expectAccessible();
+});
+
 test.describe('with a screen reader', () => {
   test.beforeEach(({ app }) => app.setSystem({ isScreenReaderEnabled: true }));
 
@@ -30,6 +45,17 @@ test.describe('with a screen reader', () => {
     for (const name of ['Back', 'Contents', 'Notes', 'Display', 'Previous page', 'Next chapter']) {
       await expect(reader.getButton(name)).toBeVisible();
     }
+  });
+
+  test('the text keeps over half the height in landscape at 200% text', async ({ app, page }) => {
+    const reader = await openSecondChapter(app);
+
+    await page.setViewportSize({ width: 844, height: 390 });
+    await app.setSystem({ fontScale: 2 });
+    await app.waitForStableScreen();
+
+    expect((await reader.frame.owner().boundingBox()).height).toBeGreaterThan(390 / 2);
+    await expect(reader.getButton('Next chapter')).toBeInViewport({ ratio: 1 });
   });
 
   test('focus lands on the chapter picked from the contents', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findProgress } from '@tuckleaf/core/progress';
 import { findStory } from '@tuckleaf/core/stories';
+import { updateTextIndex } from '@tuckleaf/core/text-search';
 import { findCurrentVersion } from '@tuckleaf/core/versions';
 
 import { renderReader, renderStory, seedPosition } from '../support/render-reader';
@@ -150,7 +151,9 @@ it('shows an earlier version read-only, and records nothing', async () => {
 
 describe('failures', () => {
   it('says when the stored file has gone', async () => {
-    const { context, storyId, pressControl } = await renderStory();
+    // With the index complete, the indexer cannot notice the missing file first.
+    const seed = (seedContext) => updateTextIndex(seedContext);
+    const { context, storyId, pressControl } = await renderStory({ seed });
     await context.libraryFiles.removePath(
       (await findCurrentVersion(context.database, storyId)).filePath,
     );

@@ -3,6 +3,7 @@ import { findProgress } from '@tuckleaf/core/progress';
 import { openStory, savePosition } from '@tuckleaf/core/reading';
 
 import { renderApp } from './render-app';
+import { generateShortStory, SHORT_STORY_TITLE } from './short-story';
 
 /** A `seed` that saves a position at offset 900 of the third chapter. */
 export async function seedPosition(context, [storyId]) {
@@ -15,14 +16,14 @@ export async function seedPosition(context, [storyId]) {
   });
 }
 
-/** Opens the details of a story whose five chapters are sections 1 to 5. */
-export async function renderStory(options = {}) {
+/** Opens the details of a story, by default one whose five chapters are sections 1 to 5. */
+export async function renderStory({ title = 'The Distant Harbour', ...options } = {}) {
   const app = await renderApp({ files: ['wip-5-chapters.epub'], ...options });
   const { readerHost } = app.device;
   const [storyId] = app.storyIds;
   const pressControl = async (name, role = 'button') =>
     app.user.press(await screen.findByRole(role, { name }));
-  const openDetails = () => pressControl(/^The Distant Harbour, by/);
+  const openDetails = () => pressControl(new RegExp(`^${title}, by`));
   await openDetails();
 
   return {
@@ -49,4 +50,13 @@ export async function renderReader(options = {}) {
   const reader = await renderStory(options);
   await reader.openReader();
   return reader;
+}
+
+/** Opens the short story, whose two chapters are sections 1 and 2. */
+export async function renderShortStory(options = {}) {
+  return renderReader({
+    title: SHORT_STORY_TITLE,
+    files: [await generateShortStory()],
+    ...options,
+  });
 }

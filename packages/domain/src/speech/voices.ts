@@ -1,3 +1,5 @@
+import { normalizeLanguage } from '../archive';
+
 /** A system voice that is installed and needs no network. */
 export interface Voice {
   id: string;
@@ -23,6 +25,14 @@ const LANGUAGE_ALIASES: Record<string, string> = {
 export function getPrimaryLanguage(languageTag: string): string {
   const [language = ''] = languageTag.toLowerCase().split(/[-_]/);
   return LANGUAGE_ALIASES[language] ?? language;
+}
+
+/** Formats `en-GB` as "English (GB)". */
+export function formatVoiceLanguage(languageTag: string): string {
+  const [, region] = languageTag.split('-');
+  // The archive's name for `zh` ends in "Mandarin", which a Hong Kong voice does not speak.
+  const name = normalizeLanguage(getPrimaryLanguage(languageTag)).replace(/-.*/, '');
+  return region ? `${name} (${region})` : name;
 }
 
 /** Returns the voices for `languageTag`, the best choice first. An empty tag matches every voice. */

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { rankVoices } from '../../src/speech';
+import { formatVoiceLanguage, rankVoices } from '../../src/speech';
 
 const VOICES = [
   { id: 'basic', languageTag: 'en-GB', quality: 300, isDefault: false },
@@ -21,4 +21,12 @@ it('matches the legacy language code that Android reports', () => {
 
 it('offers every voice when the language is unknown', () => {
   expect(listIds('')).toHaveLength(VOICES.length);
+});
+
+it.each([
+  ['en-GB', 'English (GB)'],
+  ['es', 'Español'],
+  ['zh-HK', '中文 (HK)'],
+])('formats the language %s as %s', (languageTag, expected) => {
+  expect(formatVoiceLanguage(languageTag)).toBe(expected);
 });

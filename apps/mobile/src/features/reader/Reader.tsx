@@ -62,7 +62,7 @@ export function Reader({ opened, target, onRetry, onOpenCurrentVersion }: Reader
         <NotesSheet />
         <DisplaySheet />
         <NamesSheet />
-        {!isReadOnly && <StoryEndSheet />}
+        <StoryEndSheet />
       </AnnotationEditorProvider>
     </ReaderContext>
   );

@@ -51,6 +51,7 @@ export function StoryText() {
     handleLocationChange,
     recordJumpOrigin,
     openSheet,
+    offerStoryEnd,
   } = useReader();
   const { editHighlight } = useAnnotationEditor();
   const [settings] = useDisplaySettings();
@@ -82,7 +83,7 @@ export function StoryText() {
         isScreenReaderEnabled={useSystemState('isScreenReaderEnabled')}
         onLocationChange={handleLocationChange}
         onSelectionChange={(selection) => store.setState({ selection })}
-        onTurnPastEnd={() => openSheet('storyEnd')}
+        onTurnPastEnd={offerStoryEnd}
         onCenterPress={() =>
           store.setState(({ controls }) => ({ controls: controls === 'hidden' ? 'all' : 'hidden' }))
         }

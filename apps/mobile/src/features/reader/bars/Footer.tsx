@@ -16,7 +16,7 @@ import { useControls } from './useControls';
 
 /** The page and the time left. After a jump or at the story's end, a button replaces the page. */
 export function Footer() {
-  const { content, returnToOrigin, readFromHere, openSheet, isReadOnly } = useReader();
+  const { content, returnToOrigin, readFromHere, offerStoryEnd, isReadOnly } = useReader();
   const isAtStoryEnd = useReaderState((state) => state.location?.isAtStoryEnd === true);
   const isPreviewing = useReaderState((state) => state.isPreviewing);
   const returnLabel = useReaderState(({ jumpOrigin, position }) => {
@@ -27,20 +27,19 @@ export function Footer() {
       : `Return to ${getShortSectionName(getSection(content.sections, sectionIndex))}`;
   });
   const hasEndButton = isAtStoryEnd && !isReadOnly && !isPreviewing;
+  const isFull = useIsLargeText() && hasEndButton && returnLabel !== null;
+  const hasSummary = !isPreviewing && !isFull;
 
   return (
     <View style={[layout.column, styles.footer]}>
       {returnLabel !== null && (
         <FooterButton label={returnLabel} icon={Undo2} onPress={returnToOrigin} />
       )}
-      {isPreviewing ? (
+      {isPreviewing && (
         <FooterButton label="Read from here" icon={BookOpen} onPress={readFromHere} />
-      ) : (
-        <PageSummary hasPageNumber={returnLabel === null && !hasEndButton} />
       )}
-      {hasEndButton && (
-        <FooterButton label="What's next" icon={Star} onPress={() => openSheet('storyEnd')} />
-      )}
+      {hasEndButton && <FooterButton label="What's next" icon={Star} onPress={offerStoryEnd} />}
+      {hasSummary && <PageSummary hasPageNumber={returnLabel === null && !hasEndButton} />}
     </View>
   );
 }
@@ -90,9 +89,10 @@ function FooterButton({
   icon: LucideIcon;
   onPress: () => void;
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable label={label} onPress={() => onPress()} style={[layout.row, layout.shrink]}>
-      <Icon icon={icon} size={16} tone="accent" />
+      {!isLargeText && <Icon icon={icon} size={16} tone="accent" />}
       <FooterText variant="smallStrong" tone="accent" style={layout.shrink}>
         {label}
       </FooterText>

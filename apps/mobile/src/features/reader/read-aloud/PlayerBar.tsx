@@ -48,7 +48,7 @@ export function PlayerBar() {
         icon={SkipForward}
         onPress={() => player.skipSentence('forward')}
       />
-      <View style={layout.fill}>
+      <View style={styles.settingsSlot}>
         <SettingsButton />
       </View>
     </View>
@@ -85,5 +85,6 @@ function SettingsButton() {
 
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  settingsSlot: { flex: 1, minWidth: 88 },
   settings: { justifyContent: 'flex-end', gap: 6, paddingRight: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { formatMinutes } from '@tuckleaf/domain/format';
+import { formatVoiceLanguage } from '@tuckleaf/domain/speech';
 import { Check } from 'lucide-react-native';
 import { View } from 'react-native';
 
@@ -45,7 +46,7 @@ export function SpeechSettingsSheet() {
             <ListRow
               key={id}
               label={name ?? `Voice ${index + 1}`}
-              description={languageTag}
+              description={formatVoiceLanguage(languageTag)}
               role="radio"
               aria-checked={id === voiceId}
               accessory={id === voiceId ? <Icon icon={Check} tone="accent" /> : null}

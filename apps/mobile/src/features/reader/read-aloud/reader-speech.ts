@@ -58,7 +58,7 @@ export function createReaderSpeech(reader: ReaderController, platform: AppPlatfo
   function handleStoryEnd(hasSpoken: boolean) {
     if (!hasSpoken) return showToast({ message: 'Go back to a chapter to hear it read aloud.' });
     reader.trackSpokenPosition(reader.store.getState().position, true);
-    if (reader.store.getState().openSheetName === null) reader.openSheet('storyEnd');
+    reader.offerStoryEnd();
   }
 
   function displaySentence(sentence: Sentence, startOffset = sentence.startOffset) {
@@ -96,6 +96,10 @@ export function createReaderSpeech(reader: ReaderController, platform: AppPlatfo
     if (!location || location === previous.location) return;
 
     const { cause } = location;
+    const { sentence } = player.store.getState();
+    // A document that the system ended in the background reopens at the page it last displayed.
+    if (cause === 'open' && sentence) displaySentence(sentence);
+
     const isUserMove = cause === 'turn' || cause === 'scroll' || cause === 'jump';
     if (isUserMove && !(spokenRange && isRangeVisible(spokenRange, location)))
       player.moveToDisplayedPosition({ isImmediate: cause !== 'scroll' });

@@ -105,6 +105,12 @@ export function createReaderController(
     openSheet: (openSheetName: string) => setState({ openSheetName }),
     closeSheet: () => setState({ openSheetName: null }),
 
+    offerStoryEnd() {
+      const { isPreviewing, openSheetName } = getState();
+      if (!isReadOnly && !isPreviewing && openSheetName === null)
+        setState({ openSheetName: 'storyEnd' });
+    },
+
     clearSelection() {
       setState({ selection: null });
       surface?.clearSelection();
@@ -125,8 +131,10 @@ export function createReaderController(
 
     handleLocationChange(location: ReaderLocation) {
       const { position, cause } = location;
-      const { jumpOrigin, isPreviewing, controls, loadFailure } = getState();
-      const shouldHideControls = (cause === 'turn' || cause === 'scroll') && controls !== 'pinned';
+      const { jumpOrigin, isPreviewing, controls, openSheetName, loadFailure } = getState();
+      // A scroll can outlast the opening of the top bar's menu, which hiding the bar would unmount.
+      const shouldHideControls =
+        (cause === 'turn' || cause === 'scroll') && controls !== 'pinned' && openSheetName === null;
       if (cause !== 'layout') pendingDestination = null;
       setState({
         position,
