@@ -41,9 +41,9 @@ mark[data-color='pink'] {
   text-decoration-style: var(--pink-line);
 }
 
+/* One range can be several elements, so no edge is drawn at their sides. */
 mark[data-transient] {
   color: var(--text);
   background: var(--mark);
-  border-radius: 3px;
-  box-shadow: inset 0 0 0 1px var(--accent);
+  box-shadow: inset 0 -2px 0 var(--accent);
 }
