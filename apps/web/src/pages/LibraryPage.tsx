@@ -11,12 +11,14 @@ import { FilterPanel } from '../features/library/filter/FilterPanel';
 import { LibrarySearch } from '../features/library/LibrarySearch';
 import { LibraryToolbar } from '../features/library/LibraryToolbar';
 import { StoryList } from '../features/library/list/StoryList';
+import { useLibraryContent } from '../features/library/list/useLibraryContent';
 import { useLibraryState } from '../features/library/useLibraryState';
 import styles from './LibraryPage.module.css';
 
 /** It stays mounted, with no content, behind other pages, so that Back finds its rows loaded. */
 export function LibraryPage() {
   const library = useLibraryState();
+  const content = useLibraryContent(library);
   const isWide = useMediaQuery('(min-width: 56em)');
   const isEmpty = useSyncCounts()?.storyCount === 0;
   const hasControls = library.isActive && !isEmpty;
@@ -30,7 +32,11 @@ export function LibraryPage() {
       {hasSidebar && (
         <section aria-label="Filters" className={styles.sidebar}>
           <SkipLink targetId="stories" label="Skip the filters" />
-          <FilterPanel query={library.query} onChange={library.setFilter} />
+          <FilterPanel
+            query={library.query}
+            isListLoading={content.isLoading}
+            onChange={library.setFilter}
+          />
         </section>
       )}
       <section aria-label="Stories" hidden={isEmpty} className="stack">
@@ -40,7 +46,7 @@ export function LibraryPage() {
           </LibraryToolbar>
         )}
         <div id="stories" tabIndex={-1}>
-          {!isEmpty && <StoryList library={library} />}
+          {!isEmpty && <StoryList library={library} content={content} />}
         </div>
       </section>
     </div>

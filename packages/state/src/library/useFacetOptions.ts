@@ -11,10 +11,15 @@ export type FacetOptions = ReturnType<typeof useFacetOptions>;
 export function useFacetOptions(
   baseRequest: Omit<FacetCountRequest, 'nameText'>,
   initialText = '',
+  isEnabled = true,
 ) {
   const [typedText, setTypedText] = useState(initialText);
   const request = { ...baseRequest, nameText: useDebouncedText(typedText.trim()) };
-  const result = useLiveQuery(['facetCounts', request], (core) => listFacetCounts(core, request));
+  const result = useLiveQuery(
+    ['facetCounts', request],
+    (core) => listFacetCounts(core, request),
+    isEnabled,
+  );
 
   return {
     typedText,

@@ -17,8 +17,15 @@ export const LIVE_QUERY_OPTIONS = { placeholderData: keepPreviousData, gcTime: 0
 export function useLiveQuery<Data>(
   queryKey: readonly unknown[],
   queryFn: (core: Core) => Promise<Data>,
+  isEnabled = true,
 ) {
-  return useLocalQuery<Data>({ ...LIVE_QUERY_OPTIONS, queryKey, queryFn, topics: MATCH_TOPICS });
+  return useLocalQuery<Data>({
+    ...LIVE_QUERY_OPTIONS,
+    queryKey,
+    queryFn,
+    topics: MATCH_TOPICS,
+    enabled: isEnabled,
+  });
 }
 
 export function useStoryCount(query: StoryQuery) {

@@ -34,12 +34,18 @@ export interface FilterProps {
   onChange: (filter: StoryFilter) => void;
 }
 
-export function FilterPanel({ query, onChange }: FilterProps) {
+interface FilterPanelProps extends FilterProps {
+  /** The counts wait for the cards, because the database runs one query at a time. */
+  isListLoading?: boolean;
+}
+
+export function FilterPanel({ query, onChange, isListLoading = false }: FilterPanelProps) {
   const [expandedFacets, setExpandedFacets] = usePreference(EXPANDED_FACETS);
-  const { typedText, setTypedText, isSearching, result, getOptions } = useFacetOptions({
-    query,
-    limit: OVERVIEW_VALUE_LIMIT,
-  });
+  const { typedText, setTypedText, isSearching, result, getOptions } = useFacetOptions(
+    { query, limit: OVERVIEW_VALUE_LIMIT },
+    '',
+    !isListLoading,
+  );
   const { data: facetSizes } = useLiveQuery(['facetSizes'], getFacetSizes);
 
   const visibleFacets = FACETS.filter((facet) =>
@@ -54,7 +60,7 @@ export function FilterPanel({ query, onChange }: FilterProps) {
   }
 
   return (
-    <div aria-busy={result.isFetching} className="stack">
+    <div aria-busy={isListLoading || result.isFetching} className="stack">
       <SearchField label="Find a tag" value={typedText} onChange={setTypedText} />
       {result.isError && (
         <Notice tone="error" title="Couldn't load the tags">

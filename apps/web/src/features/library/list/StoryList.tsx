@@ -13,7 +13,7 @@ import type { LibraryControls } from '../useLibraryState';
 import { GroupHeader } from './GroupHeader';
 import { StoryCard } from './StoryCard';
 import styles from './StoryList.module.css';
-import { useLibraryRows } from './useLibraryRows';
+import { useLibraryRows, type LibraryContent } from './useLibraryContent';
 import { useListGeometry } from './useListGeometry';
 import { useStoryFocus } from './useStoryFocus';
 
@@ -22,10 +22,16 @@ const OVERSCAN_ROW_COUNT = 2;
 const PRELOAD_ROW_COUNT = 4;
 const GROUP_GROWTH_FACTOR = 4;
 
-export function StoryList({ library }: { library: LibraryControls }) {
+interface StoryListProps {
+  library: LibraryControls;
+  content: LibraryContent;
+}
+
+export function StoryList({ library, content }: StoryListProps) {
   const { isActive, view, query } = library;
   const { measureList, columnCount, offsetTop, estimatedRowHeight } = useListGeometry(view.layout);
-  const { rows = [], result, loadMore, setStoryLimit } = useLibraryRows(library, columnCount);
+  const { result, isLoading, loadMore, setStoryLimit } = content;
+  const rows = useLibraryRows(content, columnCount);
   const focusHandlers = useStoryFocus();
   const virtualizer = useWindowVirtualizer({
     count: rows.length,
@@ -97,7 +103,7 @@ export function StoryList({ library }: { library: LibraryControls }) {
   return (
     <div
       ref={measureList}
-      aria-busy={result.isPlaceholderData}
+      aria-busy={isLoading}
       className={styles.list}
       style={{ height: virtualizer.getTotalSize() }}
     >
