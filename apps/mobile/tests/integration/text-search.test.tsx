@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openStory } from '@tuckleaf/core/reading';
 import { updateTextIndex } from '@tuckleaf/core/text-search';
 import { findCurrentVersion } from '@tuckleaf/core/versions';
 import { AccessibilityInfo } from 'react-native';
@@ -68,8 +69,14 @@ describe('in the library', () => {
 });
 
 describe('in a story', () => {
+  /** With every section in the cache, only the search reads the file. */
+  async function cacheSections(context, [storyId]) {
+    const { content } = await openStory(context, storyId);
+    for (const sectionIndex of content.sections.keys()) await content.loadSection(sectionIndex);
+  }
+
   async function openStorySearch() {
-    const app = await renderLibrary();
+    const app = await renderLibrary(cacheSections);
     await app.pressButton(/^Salt Road, by/);
     await app.pressButton('Read');
     await app.pressButton('Search');
