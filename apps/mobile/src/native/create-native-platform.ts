@@ -2,7 +2,7 @@ import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-na
 import { systemClock } from '@tuckleaf/core';
 import { DATABASE_DIRECTORY } from '@tuckleaf/core/backup';
 import { Platform } from 'react-native';
-import { getUniqueId, getVersion } from 'react-native-device-info';
+import { getVersion, syncUniqueId } from 'react-native-device-info';
 
 import { serverUrl } from '../../app.json';
 import type { AppPlatform } from '../platform/app-platform';
@@ -31,7 +31,8 @@ export function createNativePlatform(): AppPlatform {
   return {
     openSqlConnection: () => openNativeSqlConnection(`${LIBRARY_DIRECTORY}/${DATABASE_DIRECTORY}`),
     appVersion: getVersion(),
-    getDeviceId: getUniqueId,
+    // On iOS, `getUniqueId` returns a stored id, which a backup carries to the user's other devices.
+    getDeviceId: syncUniqueId,
     clock: systemClock,
     libraryFiles: createNativeFileStore(LIBRARY_DIRECTORY, externalStorage),
     cacheFiles: createNativeFileStore(CACHE_DIRECTORY, externalStorage),
