@@ -12,7 +12,7 @@ import { getAudioFocus } from '../specs/NativeAudioFocus';
 
 /**
  * With the screen locked, React Native on Android fires timers only while a headless task runs,
- * and loading a chapter yields through timers. The AudioFocus module starts and ends this task.
+ * and both sync and `fetch` depend on timers. The AudioFocus module starts and ends this task.
  */
 const TASK_NAME = 'ReadAloud';
 AppRegistry.registerHeadlessTask(TASK_NAME, () => () => new Promise(() => undefined));
