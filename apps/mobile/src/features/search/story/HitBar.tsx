@@ -4,10 +4,10 @@ import { SPACING } from '@tuckleaf/theme';
 import { ChevronDown, ChevronUp, X } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { BarTitle } from '../../reader/bars/BarTitle';
 import { useBarHeights } from '../../reader/bars/useBarHeights';
 import { getShortSectionName } from '../../reader/section-text';
 import { describeHit } from '../HitRow';
@@ -43,12 +43,9 @@ export function HitBar({ results, hit, hitIndex, onOpenHit, onOpenList, onClose 
         onPress={() => onOpenList()}
         style={styles.summary}
       >
-        <AppText variant="bodyStrong" tone="accent" numberOfLines={1}>
+        <BarTitle tone="accent" caption={chapterText}>
           {positionText}
-        </AppText>
-        <AppText variant="mono" tone="textMuted" numberOfLines={1}>
-          {chapterText}
-        </AppText>
+        </BarTitle>
       </Touchable>
       <IconButton label="Previous match" icon={ChevronUp} onPress={() => stepHits(-1)} />
       <IconButton label="Next match" icon={ChevronDown} onPress={() => stepHits(1)} />
