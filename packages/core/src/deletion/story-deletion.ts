@@ -4,6 +4,9 @@ import { removeUnreferencedFiles } from '../stored-files';
 import { listVersions, removeVersionCaches } from '../versions';
 import { listDeletedStoryIds, removeStories } from './deletion-repository';
 
+/** Every query waits for a transaction, and removing thousands of stories takes seconds. */
+const PURGE_BATCH_SIZE = 100;
+
 function setDeleted(context: RecordContext, storyIds: readonly string[], isDeleted: boolean) {
   return context.database.runTransaction(async (transaction) => {
     const deletedAt = isDeleted ? transaction.startedAt : null;
@@ -28,16 +31,19 @@ export function undoStoryDeletion(
  * Removes the rows of the deleted stories among `storyIds`, or of all deleted stories, and records
  * their tombstones. A story whose deletion was undone is left alone.
  */
-export function purgeStoryRecords(
+export async function purgeStoryRecords(
   context: RecordContext,
   storyIds?: readonly string[],
 ): Promise<void> {
-  return context.database.runTransaction(async (transaction) => {
-    const deletedIds = await listDeletedStoryIds(transaction, storyIds);
-    if (deletedIds.length === 0) return;
-    await recordStoryEdits(transaction, deletedIds, ['isDeleted']);
-    await removeStories(transaction, deletedIds);
-  });
+  const pendingIds = await listDeletedStoryIds(context.database, storyIds);
+  while (pendingIds.length > 0) {
+    const batchIds = pendingIds.splice(0, PURGE_BATCH_SIZE);
+    await context.database.runTransaction(async (transaction) => {
+      const deletedIds = await listDeletedStoryIds(transaction, batchIds);
+      await recordStoryEdits(transaction, deletedIds, ['isDeleted']);
+      await removeStories(transaction, deletedIds);
+    });
+  }
 }
 
 /** Like `purgeStoryRecords`, and removes their files too. The launch calls it without `storyIds`. */

@@ -9,7 +9,7 @@ const SHIP_TERM = /^([^/ ]{2,}) \/ ([^/ ]*)$/;
 
 /** Returns the text to index for the separate `fields` of one story. */
 export function buildSearchDocument(fields: readonly string[]): string {
-  return tokenizeSearchText(fields.join(FIELD_SEPARATOR));
+  return fields.map(tokenizeSearchText).join(FIELD_SEPARATOR);
 }
 
 function buildPrefixPhrase(tokens: string): string {
