@@ -128,6 +128,23 @@ test.describe('a story page', () => {
     await expect(library.storyLinks).toHaveText(ALL_TITLES);
   });
 
+  test('deletes an unsaved note with its story, and restores it on Undo', async ({
+    library,
+    page,
+  }) => {
+    await library.getButton('Add story note').click();
+    await library.getField('Story note').fill('Half a thought');
+    await library.getButton('Delete story').click();
+    await library.confirmDialog('Delete');
+    await expect(library.getText('Story deleted')).toBeVisible();
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Half a thought');
+
+    await library.getButton('Undo').click();
+    await library.openStory(SALT_ROAD.title);
+
+    await expect(library.getField('Story note')).toHaveValue('Half a thought');
+  });
+
   test('sends a deletion whose Undo was ended by a reload', async ({ library, page, remote }) => {
     await library.getButton('Delete story').click();
     await library.confirmDialog('Delete');

@@ -1,4 +1,5 @@
 import type { Story } from '@tuckleaf/domain';
+import { useDraftStore } from '@tuckleaf/state/annotations/useNoteDrafts';
 import { showToast } from '@tuckleaf/state/toast-store';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { Button, ConfirmDialog, IconButton } from '@tuckleaf/web-ui';
@@ -12,19 +13,23 @@ import styles from './Story.module.css';
 
 export function StoryActions({ story }: { story: Story }) {
   const navigate = useNavigate();
+  const { removeStoryDrafts, saveDraft } = useDraftStore();
   const isFromLibrary = useLocation().state === 'fromLibrary';
   const [isConfirming, setIsConfirming] = useState(false);
   const returnToLibrary = () => void (isFromLibrary ? navigate(-1) : navigate(PATHS.library));
 
-  function askForUndo(): Promise<boolean> {
+  async function askForUndo(): Promise<boolean> {
+    const drafts = removeStoryDrafts([story.id]);
     returnToLibrary();
-    return new Promise((resolve) =>
+    const isUndone = await new Promise<boolean>((resolve) =>
       showToast({
         message: 'Story deleted',
         action: { label: 'Undo', onPress: () => resolve(true) },
         onExpire: () => resolve(false),
       }),
     );
+    if (isUndone) drafts.forEach(saveDraft);
+    return isUndone;
   }
   const deletion = useLocalMutation((core) => deleteStory(core, story.id, askForUndo));
 
