@@ -1,6 +1,6 @@
 import type { Plugin } from 'vite';
 
-import { buildDocument, SOURCE_DIRECTORY } from '../scripts/build-document';
+import { buildDocument, SOURCE_DIRECTORY } from '../scripts/build-document.ts';
 
 const MODULE_ID = 'virtual:reader-document';
 const RESOLVED_ID = `\0${MODULE_ID}`;

@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { serveReaderDocument } from '../../../../packages/reader/dev/vite-plugin';
+import { serveReaderDocument } from '../../../../packages/reader/dev/vite-plugin.ts';
 
 // The `.web` extensions select the web implementations that React Native libraries ship.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
