@@ -16,7 +16,7 @@ const STATUS_CODES = {
   unavailable: 503,
 };
 
-export type ErrorCode = keyof typeof STATUS_CODES;
+type ErrorCode = keyof typeof STATUS_CODES;
 
 export const ErrorReplySchema = z
   .object({

@@ -5,7 +5,7 @@ import { createSyncApi, type SyncApi, type SyncIdentity } from './sync-api';
 import { createTransport, type FetchFunction } from './transport';
 import type { AccountDetails, Receipt, Stats, StatsQuery } from './types';
 
-export interface ApiClientOptions extends SessionOptions {
+interface ApiClientOptions extends SessionOptions {
   fetch: FetchFunction;
 }
 

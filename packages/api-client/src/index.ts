@@ -5,5 +5,5 @@ export * from './limits';
 export * from './session';
 export type { SyncApi, SyncIdentity } from './sync-api';
 export * from './synced-metadata';
-export { REQUEST_TIMEOUT_MS, type FetchFunction } from './transport';
+export { type FetchFunction } from './transport';
 export type * from './types';

@@ -18,7 +18,7 @@ export interface TokenStore {
   clearSession(): Promise<void>;
 }
 
-export interface AccessTokenClaims {
+interface AccessTokenClaims {
   /** For display. The server checks the tier in its database. */
   tier: Tier;
   /** Milliseconds since the Unix epoch. */

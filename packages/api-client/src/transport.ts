@@ -2,7 +2,7 @@ import type { paths } from '../generated/openapi';
 import { ApiError } from './api-error';
 import type { ErrorReply } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The part of the standard `fetch` that the client uses. */
 export type FetchFunction = (

@@ -18,7 +18,7 @@ export interface NodeContext extends CoreContext {
   dispose(): Promise<void>;
 }
 
-export interface NodeContextOptions {
+interface NodeContextOptions {
   /** Defaults to a new temporary directory. Pass an earlier context's to simulate a restart. */
   rootDirectory?: string;
   clock?: Clock;

@@ -9,7 +9,7 @@ import { generateMetadata } from './generate-metadata';
 import { generateChapters, type ChapterSource } from './generate-prose';
 import { createPackageFiles } from './package-files';
 
-export interface GenerateEpubOptions {
+interface GenerateEpubOptions {
   /** Determines the prose, title, author, tags and work id. */
   seed?: number;
   wordCount?: number;

@@ -21,7 +21,7 @@ export interface ChapterSource {
   endNotes?: string;
 }
 
-export interface ChapterOptions {
+interface ChapterOptions {
   seed: number;
   wordCount: number;
   chapterCount: number;

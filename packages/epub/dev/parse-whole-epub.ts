@@ -1,6 +1,6 @@
 import { openEpub, type ParsedEpub, type ParsedSection } from '../src';
 
-export interface WholeEpub extends ParsedEpub {
+interface WholeEpub extends ParsedEpub {
   sections: ParsedSection[];
   chapters: ParsedSection[];
 }

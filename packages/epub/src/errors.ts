@@ -1,4 +1,4 @@
-export type EpubErrorCode = 'unreadable' | 'protected' | 'too-large';
+type EpubErrorCode = 'unreadable' | 'protected' | 'too-large';
 
 /** The only error that the content of a file can cause. */
 export class EpubError extends Error {

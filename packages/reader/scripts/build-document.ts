@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 export const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../src');
 const DOCUMENT_DIRECTORY = path.join(SOURCE_DIRECTORY, 'document');
 
-export interface ReaderDocument {
+interface ReaderDocument {
   /** The page, with its script and styles inlined. */
   html: string;
   /** By the relative URL that `html` uses. */

@@ -1,4 +1,4 @@
-export interface PromiseCache<Key, Value> {
+interface PromiseCache<Key, Value> {
   getOrLoad(key: Key, load: () => Promise<Value>): Promise<Value>;
 }
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 const MAX_VISIBLE_TOASTS = 3;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   action?: { label: string; onPress: () => void };
   /** Called when the toast ends without its action having been pressed. */

@@ -21,7 +21,7 @@ export interface ColorTheme {
 }
 
 /** `palette.background` is the page and `palette.text` its text; the rest styles bars and sheets. */
-export interface ReaderTheme extends ColorTheme {
+interface ReaderTheme extends ColorTheme {
   label: string;
   selection: string;
   /** The background of a search hit, or of the sentence being read aloud. */

@@ -23,7 +23,7 @@ import { isFakeReceipt } from '../fake-receipt';
 import type { FakeAccount } from './fake-account';
 import type { FakeAuth } from './fake-auth';
 
-export interface FakeRequest {
+interface FakeRequest {
   auth: FakeAuth;
   getAccount: () => FakeAccount;
   path: string;

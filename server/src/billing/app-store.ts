@@ -11,7 +11,7 @@ export const APP_STORE_SANDBOX_URL = 'https://api.storekit-sandbox.apple.com';
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   /** The environments to ask, in order. */
   baseUrls: string[];
   issuerId: string;

@@ -15,7 +15,7 @@ const ACTIVE_STATES = [
   'SUBSCRIPTION_STATE_CANCELED',
 ];
 
-export interface GooglePlayOptions {
+interface GooglePlayOptions {
   baseUrl: string;
   tokenUrl: string;
   clientEmail: string;

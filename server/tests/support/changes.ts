@@ -1,7 +1,7 @@
 export const createId = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 
 export const STORY_ID = createId(900_001);
-export const HIGHLIGHT_ID = createId(900_002);
+const HIGHLIGHT_ID = createId(900_002);
 export const NOTE_ID = createId(900_003);
 export const TAG_ID = createId(900_004);
 

@@ -14,7 +14,7 @@ export interface Account extends SyncIdentity {
   hasSyncFailed: boolean;
 }
 
-export interface Settings {
+interface Settings {
   serverUrl?: string;
   isPaused?: boolean;
   pendingSignIn?: { email: string; requestedAt: Timestamp };

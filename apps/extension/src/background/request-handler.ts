@@ -12,7 +12,7 @@ import { createSynchronizer } from './sync';
 /** A page waits this long for other devices' changes, and then uses the stored library. */
 const REFRESH_TIMEOUT_MS = 3_000;
 
-export type RequestHandler = (request: ContentRequest | PopupRequest) => Promise<unknown>;
+type RequestHandler = (request: ContentRequest | PopupRequest) => Promise<unknown>;
 
 export function createRequestHandler(context: BackgroundContext): RequestHandler {
   const { database } = context;

@@ -25,10 +25,7 @@ export interface StoryEntry {
   beforeListing?: { chaptersPublished: number; updatedAt: CalendarDate | undefined };
 }
 
-export type CurrentStory = Pick<
-  RecordOf<'story'>,
-  'metadata' | 'status' | 'userRating' | 'lastOpenedAt'
->;
+type CurrentStory = Pick<RecordOf<'story'>, 'metadata' | 'status' | 'userRating' | 'lastOpenedAt'>;
 
 const DEFAULT_FIELDS: Omit<CurrentStory, 'metadata'> = {
   status: { value: { status: 'Saved', finishedAt: null }, updatedAt: 0 },

@@ -7,7 +7,7 @@ import { createReplyWriter } from './incoming';
 import { updateEntries } from './library';
 
 /** Requests run one at a time. A failure is stored in `hasSyncFailed` and never rejects. */
-export interface Synchronizer {
+interface Synchronizer {
   /** Makes no request if the outbox is empty. */
   flushOutbox(): Promise<void>;
   synchronize(): Promise<void>;

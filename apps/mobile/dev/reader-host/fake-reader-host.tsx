@@ -6,7 +6,7 @@ import type { ReaderHost, ReaderWebViewProps } from '../../src/platform/reader-h
 type CommandOfType<Type> = Extract<ReaderCommand, { type: Type }>;
 
 /** A reader document that displays nothing, for tests to script. */
-export interface FakeReaderHost extends ReaderHost {
+interface FakeReaderHost extends ReaderHost {
   /** Everything that the app has sent, oldest first. */
   commands: ReaderCommand[];
   getLastCommand<Type extends ReaderCommand['type']>(type: Type): CommandOfType<Type> | undefined;

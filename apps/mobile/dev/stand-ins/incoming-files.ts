@@ -2,7 +2,7 @@ import type { ExternalFile } from '@tuckleaf/core';
 
 import type { IncomingFiles } from '../../src/platform/ports';
 
-export interface IncomingFileQueue extends IncomingFiles {
+interface IncomingFileQueue extends IncomingFiles {
   addFile: (file: ExternalFile) => void;
 }
 

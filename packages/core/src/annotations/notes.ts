@@ -11,7 +11,7 @@ import { createNoteEdit } from './annotation-edits';
 import { writeMappedAnnotations } from './annotation-mapping';
 import { listNotesByIds, saveNotes } from './note-repository';
 
-export interface NoteInput {
+interface NoteInput {
   storyId: string;
   /** The note to edit, which keeps its target; `null` creates a note on `target`. */
   noteId: string | null;

@@ -4,4 +4,3 @@ export { exportLibrary } from './export-file';
 export { parseRecordsFileName } from './file-names';
 export * from './rescue-library';
 export * from './restore-library';
-export { type RestoreCounts } from './restore/commit-restore';

@@ -17,7 +17,7 @@ const preparedSectionSchema = z.object({
 });
 
 /** The most recently prepared sections of one version. No method rejects. */
-export interface SectionCache {
+interface SectionCache {
   /** Returns `null` for an entry that is absent, damaged or not of `textLength`. */
   readSection(sectionIndex: number, textLength: number): Promise<PreparedSection | null>;
   writeSection(sectionIndex: number, section: PreparedSection): Promise<void>;

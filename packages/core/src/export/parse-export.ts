@@ -12,7 +12,7 @@ import {
 } from './export-format';
 import { createProgressReporter, type ReportProgress } from './task';
 
-export type ExportErrorCode =
+type ExportErrorCode =
   | 'tooLarge'
   | 'emptyFile'
   | 'notUtf8'

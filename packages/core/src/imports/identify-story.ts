@@ -12,7 +12,7 @@ import {
   type StoryIdentity,
 } from './identity-repository';
 
-export interface StoryMatch {
+interface StoryMatch {
   storyId: string;
   /** `null` if the library has no story for the file. */
   existingTitle: string | null;

@@ -4,7 +4,7 @@ import { removeUnreferencedFiles } from '../stored-files';
 import { getImportErrorCode, type ImportErrorCode } from './import-error';
 import { processImportQueue } from './process-queue';
 
-export interface ImportRunner {
+interface ImportRunner {
   /** Cleans up after the previous launch, then imports each file as soon as it is queued. */
   start(): void;
   /** Continues a queue that an error has paused. */

@@ -21,13 +21,13 @@ export interface EpubCopy {
   fileHash: string;
 }
 
-export interface ParsedCopy extends EpubCopy {
+interface ParsedCopy extends EpubCopy {
   fileSize: number;
   content: VersionContent;
   cover: { bytes: Uint8Array; mediaType: string } | null;
 }
 
-export interface VersionTarget {
+interface VersionTarget {
   storyId: string;
   /** Whether the version becomes current. Otherwise the story is left as it is. */
   shouldActivate: boolean;

@@ -11,7 +11,7 @@ export const MAX_HISTORY_JOB_COUNT = 500;
 export const IS_UNFINISHED = `state IN ('Queued', 'Parsing')`;
 export const IS_RETRYABLE = `error IN (${RETRYABLE_ERRORS.map((code) => `'${code}'`).join(', ')})`;
 
-export interface JobSource extends ExternalFile {
+interface JobSource extends ExternalFile {
   /** The path below the watched directory, or `null` for a file that the user picked. */
   watchedPath: string | null;
 }

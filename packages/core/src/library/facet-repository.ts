@@ -63,7 +63,7 @@ function buildKeyCondition(matching: MatchingStories): Sql {
     : buildMembershipTest(matching, sql`story.key`);
 }
 
-export type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: number };
+type EnumCombinationCount = Record<EnumFacet, string> & { storyCount: number };
 
 /** Counts the matching stories for each combination of enum values, in one scan. */
 export function selectEnumCounts(

@@ -6,13 +6,13 @@ import { countStories } from './stories';
 
 export const GROUP_PAGE_SIZE = 40;
 
-export interface GroupRequest {
+interface GroupRequest {
   query: StoryQuery;
   facet: GroupFacet;
   limit?: number;
 }
 
-export interface GroupList {
+interface GroupList {
   groups: StoryGroup[];
   /** Whether a higher `limit` returns more groups. */
   hasMore: boolean;

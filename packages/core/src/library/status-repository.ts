@@ -2,7 +2,7 @@ import type { ReadingStatus, Story } from '@tuckleaf/domain';
 
 import type { SqlReader, Transaction } from '../database/database';
 
-export type StoryStatus = Pick<Story, 'id' | 'status' | 'finishedAt'>;
+type StoryStatus = Pick<Story, 'id' | 'status' | 'finishedAt'>;
 
 /** Returns those of `storyIds` whose status is not `status`. */
 export function selectOtherStatuses(

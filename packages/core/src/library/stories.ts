@@ -23,7 +23,7 @@ import {
 /** Fills whole rows of a grid of two to six columns. */
 export const STORY_PAGE_SIZE = 60;
 
-export interface StoryPageRequest {
+interface StoryPageRequest {
   query: StoryQuery;
   order: StoryOrder;
   group?: GroupKey;

@@ -2,7 +2,7 @@ import type { NameReplacement } from '@tuckleaf/domain/name-replacement';
 
 import type { SqlReader, Transaction } from '../database/database';
 
-export interface StoryNameReplacement extends NameReplacement {
+interface StoryNameReplacement extends NameReplacement {
   storyId: string;
 }
 

@@ -23,7 +23,7 @@ export interface NotebookEntry {
   annotation: AnnotatedHighlight | Note;
 }
 
-export interface NotebookPage {
+interface NotebookPage {
   entries: NotebookEntry[];
   nextCursor: NotebookCursor | null;
 }

@@ -2,7 +2,7 @@ import type { SqlReader, Transaction } from '../database/database';
 
 const BATCH_SIZE = 200;
 
-export interface StaleDocument {
+interface StaleDocument {
   key: number;
   /** The quote and the note bodies; empty if all of them have been deleted. */
   fields: string[];

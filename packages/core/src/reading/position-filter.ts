@@ -13,7 +13,7 @@ import type { OpenedStory } from './opened-story';
 import type { PositionUpdate } from './save-position';
 
 /** Returns the update that `movement` makes to the saved position, or `null` if it makes none. */
-export type PositionFilter = (movement: Movement, isOpening: boolean) => PositionUpdate | null;
+type PositionFilter = (movement: Movement, isOpening: boolean) => PositionUpdate | null;
 
 /**
  * Decides which movements replace the saved position. Opening the Reader elsewhere does not, nor

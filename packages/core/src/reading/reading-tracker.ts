@@ -21,7 +21,7 @@ export interface ReadingLocation {
   cause: 'open' | 'turn' | 'scroll' | 'jump' | 'reveal' | 'layout';
 }
 
-export interface ReadingTrackerOptions {
+interface ReadingTrackerOptions {
   /** The user chose to read from the start, so the first saved position overrides the furthest. */
   isRestart: boolean;
   onStatusChange: (change: StatusChange) => void;

@@ -12,7 +12,7 @@ import type { RecordContext } from '../context';
 import { recordEdits } from '../edits';
 import { saveSessions } from './session-repository';
 
-export interface SessionTracker {
+interface SessionTracker {
   /** Extends the active session, or starts one. It writes nothing. */
   recordActivity(activity: Omit<SessionActivity, 'occurredAt'>): void;
   /** Ends the active session now, or at its latest activity if it has been idle too long. */

@@ -1,6 +1,6 @@
 import type { SqlReader, Transaction } from '../database/database';
 
-export interface RemovalCandidate {
+interface RemovalCandidate {
   path: string;
   isReferenced: boolean;
 }

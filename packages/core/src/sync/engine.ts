@@ -17,7 +17,7 @@ const REQUEST_SIZES = { push: 200, pull: 500 };
 /** For the run after a timeout, which a request of the same size would only repeat. */
 const REDUCED_REQUEST_SIZES = { push: 20, pull: 50 };
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   api: ApiClient;
   /** Fits received highlights and notes to a story's file. Omit it where there are no files. */
   anchorRecords?: (storyId: string) => Promise<void>;

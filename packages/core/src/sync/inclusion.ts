@@ -19,13 +19,13 @@ import {
 } from './inclusion-repository';
 import { queueStories } from './outbox-repository';
 
-export interface InclusionResult {
+interface InclusionResult {
   includedCount: number;
   /** The stories that stay local-only because the free limit has no slot for them. */
   refusedCount: number;
 }
 
-export interface OfferAnswer {
+interface OfferAnswer {
   includesRecentStories: boolean;
   includesNewImports: boolean;
 }

@@ -1,7 +1,7 @@
 import type { SqlReader, Transaction } from '../database/database';
 import type { PersonalTagLink } from '../personal-tags/personal-tag-repository';
 
-export interface TagState {
+interface TagState {
   id: string;
   /** `null` for a deleted tag. */
   name: string | null;

@@ -21,7 +21,7 @@ export interface StoryMatch {
   search: ChapterSearch;
 }
 
-export interface StoryMatchPage {
+interface StoryMatchPage {
   matches: StoryMatch[];
   /** The number of matching stories on all pages. */
   storyCount: number;

@@ -12,7 +12,7 @@ export interface TextIndexCoverage {
   unavailableCount: number;
 }
 
-export interface StoryMatchRow {
+interface StoryMatchRow {
   storyKey: number;
   storyId: string;
   versionId: string;

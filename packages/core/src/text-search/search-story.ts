@@ -11,7 +11,7 @@ import { openContent } from '../content';
 import type { CoreContext } from '../context';
 import { selectCandidateChapters } from './search-repository';
 
-export const MAX_STORY_HIT_COUNT = 5_000;
+const MAX_STORY_HIT_COUNT = 5_000;
 
 export interface TextHit {
   range: TextRange;
@@ -35,7 +35,7 @@ export interface ChapterSearch extends StorySearch {
   chapterIndexes: readonly number[];
 }
 
-export interface SearchOptions {
+interface SearchOptions {
   maxHitCount?: number;
   /** Ends the search after the current chapter. The result is then incomplete. */
   signal?: AbortSignal;

@@ -11,7 +11,7 @@ import { applyFileMetadata, isRecordNewer } from './version-metadata';
 import type { VersionTransition } from './version-transition';
 
 /** A `regression` is an imported file that is older than the current one or lacks most of it. */
-export type ActivationCause = 'update' | 'regression' | 'restore';
+type ActivationCause = 'update' | 'regression' | 'restore';
 
 /** Returns whether the number of published chapters increased. */
 async function refreshMetadata(

@@ -1,5 +1,5 @@
 export * from './anchor-records';
-export { listChapters, NEW_CHAPTER_COUNT_SQL, type Chapter } from './chapter-repository';
+export { listChapters, type Chapter } from './chapter-repository';
 export * from './delete-version';
 export * from './export-version';
 export {

@@ -6,7 +6,7 @@ import { getPositionAtRatio, mapPosition } from './map-position';
 import type { PositionOrigin } from './origin-repository';
 import { isTextMatch, type VersionTransition } from './version-transition';
 
-export interface ProgressState {
+interface ProgressState {
   progress: Progress;
   origin: PositionOrigin | null;
 }

@@ -31,7 +31,7 @@ export interface VersionContent extends ParsedEpub {
   chapterTexts: string[];
 }
 
-export interface VersionRequest {
+interface VersionRequest {
   /** An existing story, or the id to create one with. */
   storyId: string;
   content: VersionContent;
@@ -42,7 +42,7 @@ export interface VersionRequest {
   importedAt?: Timestamp;
 }
 
-export interface PreparedVersion {
+interface PreparedVersion {
   transition: VersionTransition;
   shouldActivate: boolean;
   libraryFiles: FileStore;

@@ -11,7 +11,7 @@ export interface WatchedDirectory extends PickedDirectory {
   isAccessLost: boolean;
 }
 
-export interface DirectoryChanges {
+interface DirectoryChanges {
   /** The files that are new, or whose size or modification time differs from the recorded one. */
   changedFiles: DirectoryFile[];
   removedPaths: string[];

@@ -10,12 +10,12 @@ import { expectConsistentLibrary } from './consistency';
 import { createTestContext } from './context';
 import { createFaultyContext } from './faulty-context';
 
-export { createFaultyContext, expectConsistentLibrary };
+export { expectConsistentLibrary };
 
 export const FAULT_KINDS = ['kill', 'storageFull', 'inputOutput'];
 
 /** Opens the library of `context` as the next launch does, and waits for its background work. */
-export async function restartContext(context) {
+async function restartContext(context) {
   await context.database.close();
   const { rootDirectory, clock, deviceId } = context;
   const restartedContext = await createNodeContext({ rootDirectory, clock, deviceId });

@@ -1,4 +1,3 @@
 export * from './align-chapters';
-export type { AnchorQuery } from './exact-anchor';
 export * from './find-anchor';
 export { createTextSketch, type TextSketch } from './text-sketch';

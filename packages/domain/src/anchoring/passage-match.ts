@@ -17,7 +17,7 @@ export interface PassageMatch extends Match {
   score: number;
 }
 
-export interface LocationMatch {
+interface LocationMatch {
   match: PassageMatch | undefined;
   /** The score of prefix and suffix, if both are there and the quote is gone from between them. */
   vacancyScore: number;

@@ -4,7 +4,7 @@ import { listOccurrences } from './exact-anchor';
 import { normalizeText } from './normalized-text';
 
 /** The text around the likeliest location of a quote. */
-export interface NearbyText {
+interface NearbyText {
   source: string;
   /** Normalised, and starting where the quote's prefix would. */
   alignedText: string;

@@ -1,5 +1,5 @@
 /** A child node of a byline element. */
-export interface BylinePart {
+interface BylinePart {
   text: string;
   isLink: boolean;
 }

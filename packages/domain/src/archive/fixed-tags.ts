@@ -27,10 +27,7 @@ const WARNINGS_BY_FORMER_NAME = new Map([
   ['underage', 'Underage Sex'],
 ]);
 
-export type ClassifiedTags = Pick<
-  StoryMetadata,
-  'rating' | 'warnings' | 'categories' | 'freeformTags'
->;
+type ClassifiedTags = Pick<StoryMetadata, 'rating' | 'warnings' | 'categories' | 'freeformTags'>;
 
 function findFixedTag(fixedTags: readonly string[], name: string): string | undefined {
   const lowerCaseName = name.toLowerCase();

@@ -5,7 +5,7 @@ import type { CalendarDate, StoryMetadata } from '../story';
 import { compareTags, type TagChange } from './compare-tags';
 import { MAX_EDIT_COUNT } from './diff-words';
 
-export interface ComparableVersion {
+interface ComparableVersion {
   /** A field is absent if the file's format cannot state it. */
   metadata: Partial<StoryMetadata>;
   chapters: readonly ChapterFingerprint[];

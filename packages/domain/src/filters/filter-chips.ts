@@ -12,7 +12,7 @@ import { matchesSearchText } from './search-text';
 import type { FilterMode, StoryFilter } from './story-filter';
 
 /** One condition of a filter, as a removable chip. */
-export interface FilterChip {
+interface FilterChip {
   key: string;
   label: string;
   mode: FilterMode;

@@ -8,7 +8,7 @@ export const SORT_FIELDS = ['recentlyRead', 'added', 'updated', 'title', 'words'
 export type SortField = (typeof SORT_FIELDS)[number];
 
 export const SORT_DIRECTIONS = ['descending', 'ascending'] as const;
-export type SortDirection = (typeof SORT_DIRECTIONS)[number];
+type SortDirection = (typeof SORT_DIRECTIONS)[number];
 
 export const GROUP_FACETS = [
   'status',

@@ -4,8 +4,8 @@ import { foldName } from '../identity';
 import { matchesSearchText } from './search-text';
 
 /** In Unicode code points. */
-export const MAX_PERSONAL_TAG_LENGTH = 40;
-export const MAX_FILTER_NAME_LENGTH = 60;
+const MAX_PERSONAL_TAG_LENGTH = 40;
+const MAX_FILTER_NAME_LENGTH = 60;
 
 function createNameSchema(maxLength: number) {
   return z

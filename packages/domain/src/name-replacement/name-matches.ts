@@ -5,7 +5,7 @@ export interface NameReplacement {
 }
 
 /** One occurrence of a placeholder, as UTF-16 offsets into the original text. */
-export interface NameMatch {
+interface NameMatch {
   startOffset: number;
   endOffset: number;
   name: string;

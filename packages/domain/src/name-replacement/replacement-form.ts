@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_REPLACEMENT_LENGTH = 40;
+const MAX_REPLACEMENT_LENGTH = 40;
 
 const textSchema = z
   .string()

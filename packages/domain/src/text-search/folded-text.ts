@@ -9,7 +9,7 @@ const NON_ASCII_CHARACTER = new RegExp(`[\\u0080-\\uffff]${CONTINUATION.source}?
 const BLOCK_LENGTH = 128;
 
 /** A text after `foldCharacters`, with the offsets that lead back to its `source`. */
-export interface FoldedText {
+interface FoldedText {
   source: string;
   text: string;
   /** The offset in `text` at which each block of `source` starts. */

@@ -19,7 +19,7 @@ export interface BookContent {
   sections: SectionSource[];
 }
 
-export interface FrontPage {
+interface FrontPage {
   path: string;
   tree: Document;
 }

@@ -1,4 +1,4 @@
-export interface PlainParagraph {
+interface PlainParagraph {
   text: string;
   endOffset: number;
 }

@@ -1,5 +1,5 @@
 /** How a source element is converted. `tag` is the name of the element that replaces it. */
-export interface ElementRule {
+interface ElementRule {
   kind: 'block' | 'inline' | 'line-break' | 'separator' | 'image' | 'hidden' | 'ignored';
   tag: string;
 }

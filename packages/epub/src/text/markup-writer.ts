@@ -31,7 +31,7 @@ export interface OutputElement {
   isContinued: boolean;
 }
 
-export interface AnchorPosition {
+interface AnchorPosition {
   anchor: string;
   segmentIndex: number;
   textOffset: number;

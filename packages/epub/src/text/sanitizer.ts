@@ -14,7 +14,7 @@ import type { Role, RoleClassifier } from './roles';
 import { NO_ATTRIBUTES, type Attributes, type TokenHandler } from './tokenize';
 
 /** What the sanitiser needs to know about the document that it reads. */
-export interface DocumentContext {
+interface DocumentContext {
   getRole: RoleClassifier;
   getFormat: FormatResolver;
   /** Returns the `data-href` value for a link, or `null` if the link leads nowhere. */

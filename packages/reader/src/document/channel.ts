@@ -53,7 +53,7 @@ export function requestImageUri(path: string): Promise<string | null> {
   return imageRequests.request((requestId) => ({ type: 'imageRequested', requestId, path }));
 }
 
-export type Instruction = Exclude<ReaderCommand, { requestId: number }>;
+type Instruction = Exclude<ReaderCommand, { requestId: number }>;
 
 /** The app and the document are built together, so the fields of a command are not validated. */
 function parseCommand(message: string): ReaderCommand | null {

@@ -3,7 +3,7 @@ import { formatCount, formatNumber, formatTimeAgo } from '@tuckleaf/domain/forma
 
 import type { SyncStatus } from './useSyncScheduler';
 
-export type DisplayedSyncStatus = SyncStatus | 'waiting';
+type DisplayedSyncStatus = SyncStatus | 'waiting';
 
 export const SYNC_STATUS_LABELS: Record<DisplayedSyncStatus, string> = {
   idle: 'Up to date',

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getChapterPath, renderChapterPage, type Work } from './archive-pages';
 
-export const ARCHIVE_ORIGIN = 'https://archiveofourown.org';
+const ARCHIVE_ORIGIN = 'https://archiveofourown.org';
 
 const STORY_TEXT_SELECTOR = '#chapters > .userstuff, #chapters > .chapter > .userstuff';
 

@@ -1,7 +1,7 @@
 import { FileError, type FileErrorCode } from '@tuckleaf/core';
 import { openDB, type DBSchema } from 'idb';
 
-export interface FileRecord {
+interface FileRecord {
   path: string;
   content: Blob;
   modifiedAt: number;

@@ -5,14 +5,14 @@ import { useEffect, useRef, useState } from 'react';
 import { usePlatform } from '../../state/usePlatform';
 import { describeTaskError, type TaskOutcome } from './task-text';
 
-export interface TaskLabels {
+interface TaskLabels {
   runningTitle: string;
   failureTitle: string;
   /** Says what a failure or a cancellation has left intact. */
   intactMessage: string;
 }
 
-export type TaskState =
+type TaskState =
   | { status: 'running'; title: string; progress: TaskProgress }
   | ({ status: 'finished' } & TaskOutcome);
 

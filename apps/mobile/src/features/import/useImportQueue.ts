@@ -2,7 +2,7 @@ import type { ImportErrorCode } from '@tuckleaf/core/imports';
 import { useRequiredContext } from '@tuckleaf/state/useRequiredContext';
 import { createContext } from 'react';
 
-export interface ImportQueue {
+interface ImportQueue {
   /** Why the queue is paused, or `null` if it is running or empty. */
   pauseError: ImportErrorCode | null;
   resume: () => void;

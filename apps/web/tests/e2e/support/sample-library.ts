@@ -97,7 +97,7 @@ export function createNoteChange(storyId, body) {
   };
 }
 
-export function createSessionChange(storyId, minutes, daysAgo) {
+function createSessionChange(storyId, minutes, daysAgo) {
   const startedAt = (Math.floor(Date.now() / DAY_MS) - daysAgo + 0.5) * DAY_MS;
   const session = stampValue({
     startedAt,

@@ -14,7 +14,7 @@ const CACHED_VIEW_COUNT = 16;
 const SCREEN_TEXT_LENGTH = 900;
 
 /** Everything that changes a segment's DOM or the fonts that it needs. */
-export interface SegmentOptions extends Decorations {
+interface SegmentOptions extends Decorations {
   font: ReaderFont;
   foldsAuthorNotes: boolean;
 }

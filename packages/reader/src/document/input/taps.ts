@@ -7,7 +7,7 @@ const SIDE_ZONE_RATIO = 0.28;
 /** Beside an image that fills the page, this much of each side still turns the page. */
 const IMAGE_SIDE_ZONE_RATIO = 0.15;
 
-export interface TapHandlers {
+interface TapHandlers {
   hasSideZones: () => boolean;
   onSidePress: (side: 'left' | 'right') => void;
   onDisclosurePress: (details: HTMLDetailsElement) => void;

@@ -8,7 +8,7 @@ import { createStore } from 'zustand';
 import type { SpeechSession, SpeechSynthesizer } from '../../../platform/speech-synthesizer';
 import { isSleepTimerExpired, type SleepDuration, type SleepTimer } from './sleep-timer';
 
-export interface SpeechSettings {
+interface SpeechSettings {
   voiceId: string;
   speed: number;
   nameReplacements: readonly NameReplacement[];
@@ -21,7 +21,7 @@ export interface PlayerState {
   sleepTimer: SleepTimer | null;
 }
 
-export interface SpeechPlayerOptions {
+interface SpeechPlayerOptions {
   synthesizer: SpeechSynthesizer;
   sentences: StorySentences;
   clock: Clock;

@@ -1,4 +1,2 @@
-export type { ReaderContent } from '@tuckleaf/reader';
-
 export { ReaderSurface } from './ReaderSurface';
-export type { ReaderSurfaceHandle, ReaderSurfaceProps } from './types';
+export type { ReaderSurfaceHandle } from './types';
