@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { SPACING } from '@tuckleaf/theme';
 import { ChartColumn, Library, NotebookPen, Settings, type LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -9,6 +9,7 @@ import { TabList } from '../components/TabList';
 import { Touchable } from '../components/Touchable';
 import { useIsLargeText } from '../state/useSystemState';
 import { FONTS } from '../theme/typography';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { useTheme } from '../theme/useTheme';
 import type { TabParams } from './types';
 
@@ -19,9 +20,12 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Settings,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { palette } = useTheme();
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const selectedKey = state.routes[state.index]?.key ?? '';
+  const screenStyle = descriptors[selectedKey]?.options.tabBarStyle as StyleProp<ViewStyle>;
   const barStyle = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -31,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
 
   return (
-    <TabList style={[styles.bar, barStyle]}>
+    <TabList style={[styles.bar, barStyle, screenStyle]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accent' : 'textMuted';
@@ -50,7 +54,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route.name}
             onPress={selectTab}
-            style={[styles.tab, !isLargeText && styles.equalWidth]}
+            style={[
+              styles.tab,
+              !isLargeText && styles.equalWidth,
+              isShortWindow && styles.inlineTab,
+            ]}
           >
             <Icon
               icon={TAB_ICONS[route.name as keyof TabParams]}
@@ -83,6 +91,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: SPACING.sm,
   },
+  inlineTab: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 0 },
   equalWidth: { flexBasis: 0 },
   unselectedLabel: { fontFamily: FONTS.regular },
 });

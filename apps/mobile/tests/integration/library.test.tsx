@@ -99,6 +99,16 @@ it('starts selecting on a long press', async () => {
   expect(screen.getByLabelText(/^Beacon, by/)).toBeChecked();
 });
 
+it('hides the tab bar only while selecting', async () => {
+  const { pressControl } = await renderLibrary();
+
+  await pressControl('Select stories');
+  await waitFor(() => expect(screen.queryByLabelText('Settings')).toBeNull());
+
+  await pressControl('Stop selecting');
+  expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
+});
+
 it('empties the selection when the search changes', async () => {
   const { user, pressControl } = await renderLibrary();
   await pressControl('Select stories');

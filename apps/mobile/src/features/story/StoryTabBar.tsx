@@ -1,4 +1,4 @@
-import { SPACING } from '@tuckleaf/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '@tuckleaf/theme';
 import { Animated, I18nManager, StyleSheet } from 'react-native';
 import type { NavigationState, SceneRendererProps } from 'react-native-tab-view';
 
@@ -13,7 +13,7 @@ interface StoryTabBarProps extends SceneRendererProps {
 
 export function StoryTabBar({ navigationState, position, layout, jumpTo }: StoryTabBarProps) {
   const { palette } = useTheme();
-  const tabWidth = layout.width / navigationState.routes.length;
+  const tabWidth = Math.min(layout.width, MAX_CONTENT_WIDTH) / navigationState.routes.length;
   const translateX = Animated.multiply(position, I18nManager.isRTL ? -tabWidth : tabWidth);
 
   return (
@@ -50,7 +50,13 @@ export function StoryTabBar({ navigationState, position, layout, jumpTo }: Story
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderBottomWidth: 1 },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+  },
   tab: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
   label: { textAlign: 'center' },
   indicator: { position: 'absolute', bottom: -1, height: 2 },

@@ -2,6 +2,7 @@ import { formatNumber } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { X, type LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -9,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { useIsLargeText } from '../../../state/useSystemState';
 import { layout } from '../../../theme/layout';
 import { useTheme } from '../../../theme/useTheme';
+import { useHiddenTabBar } from './useHiddenTabBar';
 import type { Selection } from './useSelection';
 
 export interface SelectionAction {
@@ -24,15 +26,28 @@ interface SelectionBarProps {
   actions: readonly SelectionAction[];
 }
 
+/** Replaces the tab bar. */
 export function SelectionBar({ selection, storyCount, actions }: SelectionBarProps) {
   const { palette } = useTheme();
   const isLargeText = useIsLargeText();
+  const insets = useSafeAreaInsets();
+  useHiddenTabBar();
+
   const selectedCount = selection.selectedIds?.size ?? 0;
   const isEmpty = selectedCount === 0;
   const isAllSelected = !isEmpty && selectedCount >= storyCount;
+  const barStyle = {
+    marginLeft: -insets.left,
+    marginRight: -insets.right,
+    paddingLeft: insets.left + SPACING.xs,
+    paddingRight: insets.right + SPACING.xs,
+    paddingBottom: insets.bottom + SPACING.xs,
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
+  };
 
   return (
-    <View style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}>
+    <View style={[styles.bar, barStyle]}>
       <View style={[layout.wrap, styles.half]}>
         <IconButton label="Stop selecting" icon={X} onPress={selection.endSelection} />
         <AppText aria-live="polite" variant="heading" style={styles.grow}>
@@ -68,7 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',
-    padding: SPACING.xs,
+    paddingTop: SPACING.xs,
     borderTopWidth: 1,
   },
   half: { flexGrow: 1, flexBasis: 300 },
