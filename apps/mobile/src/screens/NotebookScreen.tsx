@@ -1,22 +1,32 @@
 import { EMPTY_NOTEBOOK_QUERY } from '@tuckleaf/domain/notebook';
+import { View } from 'react-native';
 
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen } from '../components/Screen';
+import { TabHeader } from '../components/ScreenHeader';
 import { EmptyNotebook } from '../features/notebook/EmptyNotebook';
 import { NotebookEditorHost } from '../features/notebook/NotebookEditorHost';
 import { NotebookList } from '../features/notebook/NotebookList';
-import { useEntryCount } from '../features/notebook/useNotebook';
+import { useEntryPages } from '../features/notebook/useNotebook';
+import { layout } from '../theme/layout';
 
 export function NotebookScreen() {
-  const entryCount = useEntryCount(EMPTY_NOTEBOOK_QUERY);
+  // The list shares this query. Counting the entries instead would delay its first page.
+  const query = useEntryPages(EMPTY_NOTEBOOK_QUERY);
+  const hasEntries = query.data?.pages.some((page) => page.entries.length > 0);
   return (
     <Screen hasTabBar>
       <NotebookEditorHost>
-        {entryCount.data === undefined && (
-          <QueryFallback query={entryCount} errorTitle="Couldn't load your notebook" />
+        {!hasEntries && (
+          <View style={layout.column}>
+            <TabHeader title="Notebook" />
+          </View>
         )}
-        {entryCount.data === 0 && <EmptyNotebook />}
-        {Boolean(entryCount.data) && <NotebookList />}
+        {hasEntries === undefined && (
+          <QueryFallback query={query} errorTitle="Couldn't load your notebook" />
+        )}
+        {hasEntries === false && <EmptyNotebook />}
+        {hasEntries && <NotebookList />}
       </NotebookEditorHost>
     </Screen>
   );

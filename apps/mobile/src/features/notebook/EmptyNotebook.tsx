@@ -4,13 +4,11 @@ import { Highlighter } from 'lucide-react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/Screen';
-import { TabHeader } from '../../components/ScreenHeader';
 
 export function EmptyNotebook() {
   const navigation = useNavigation();
   return (
     <ScrollContent>
-      <TabHeader title="Notebook" />
       <EmptyState
         icon={Highlighter}
         title="No highlights or notes yet"

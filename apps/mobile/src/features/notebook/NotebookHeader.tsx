@@ -55,9 +55,10 @@ export function NotebookHeader({
           ))}
         </View>
       </View>
-      {entryCount !== undefined && (
-        <ResultCaption text={formatCount(entryCount, 'entry', 'entries')} isFinal />
-      )}
+      <ResultCaption
+        text={entryCount === undefined ? 'Entries' : formatCount(entryCount, 'entry', 'entries')}
+        isFinal={entryCount !== undefined}
+      />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '@tuckleaf/domain/filters';
 import { formatNumber } from '@tuckleaf/domain/format';
 import { useFacetOptions } from '@tuckleaf/state/library/useFacetOptions';
-import { useLiveQuery } from '@tuckleaf/state/library/useLiveQuery';
+import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { SPACING } from '@tuckleaf/theme';
 import { ChevronRight } from 'lucide-react-native';
 import { Fragment } from 'react';
@@ -33,7 +33,11 @@ interface FacetOverviewProps {
 export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
   const isCompact = useIsCompactHeight();
   const options = useFacetOptions({ query: draft.facetQuery, limit: OVERVIEW_VALUE_LIMIT });
-  const { data: facetSizes } = useLiveQuery(['facetSizes'], getFacetSizes);
+  const { data: facetSizes } = useLocalQuery({
+    queryKey: ['facetSizes'],
+    topics: ['stories', 'personalTags'],
+    queryFn: getFacetSizes,
+  });
   const controls = <FacetControls searchLabel="Find a tag" draft={draft} options={options} />;
   const showsLimits = options.result.data !== undefined && !options.isSearching;
 
