@@ -20,6 +20,9 @@
     height: 66cqw;
     border-radius: 0 85%;
     background: var(--color-cover-leaf);
+    /* Cuts out the vein. */
+    clip-path: polygon(0 0, 100% 0, 100% 97%, 24% 24%, 97% 100%, 0 100%);
+    rotate: 16deg;
   }
 
   .cover::after {

@@ -11,6 +11,8 @@ export interface AppTextProps extends TextProps {
 
 /** Layouts hold up to this system text scale; iOS offers more than 300%. */
 export const MAX_FONT_SCALE = 2;
+/** A header's title starts large, and at this scale is still larger than the largest body text. */
+export const MAX_TITLE_SCALE = 1.5;
 
 export function AppText({ variant = 'body', tone = 'text', style, ...props }: AppTextProps) {
   const { palette } = useTheme();

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../theme/layout';
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
 interface HeaderProps {
@@ -22,7 +22,12 @@ export function ScreenHeader({ title, children }: HeaderProps) {
       <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
       <View style={layout.fill}>
         {title ? (
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         ) : null}
@@ -36,7 +41,12 @@ export function ScreenHeader({ title, children }: HeaderProps) {
 export function TabHeader({ title, children }: HeaderProps & { title: string }) {
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5} style={styles.tabTitle}>
+      <AppText
+        role="heading"
+        variant="display"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.tabTitle}
+      >
         {title}
       </AppText>
       <View style={styles.header}>{children}</View>
@@ -46,7 +56,11 @@ export function TabHeader({ title, children }: HeaderProps & { title: string }) 
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  screenHeader: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  screenHeader: {
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   tabHeader: {
     minHeight: 52,
     flexWrap: 'wrap',

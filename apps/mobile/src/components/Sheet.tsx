@@ -16,7 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../theme/layout';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetQueueProvider } from './SheetQueueProvider';
 import { ToastHost } from './ToastHost';
@@ -137,7 +137,13 @@ function SheetPanel({
           <View {...panHandlers}>
             <View style={[styles.handle, { backgroundColor: palette.track }]} />
             <View style={[styles.header, isHeaderHidden && styles.hidden]}>
-              <AppText role="heading" variant="title" numberOfLines={3} style={layout.fill}>
+              <AppText
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                numberOfLines={3}
+                style={layout.fill}
+              >
                 {title}
               </AppText>
               <IconButton label="Close" icon={X} onPress={onClose} />

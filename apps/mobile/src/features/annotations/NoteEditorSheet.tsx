@@ -49,6 +49,7 @@ export function NoteEditorSheet({ draft, annotations, onClose, ...props }: NoteE
           labelContext="draft"
           variant="secondary"
           onPress={form.discardDraft}
+          style={styles.discardButton}
         />
       )}
       <Button
@@ -88,5 +89,6 @@ const styles = StyleSheet.create({
   // The input scrolls, so that the counter and the error stay above the keyboard.
   input: { maxHeight: 160 },
   actions: { flexWrap: 'wrap' },
-  saveButton: { flexGrow: 1 },
+  discardButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 4 },
 });

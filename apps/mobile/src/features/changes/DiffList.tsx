@@ -21,26 +21,24 @@ const LEGEND: DiffPart[] = [
 const THIN_SPACE = '\u2009';
 
 function DiffText({ parts, ...props }: AppTextProps & { parts: DiffPart[] }) {
-  return (
-    <AppText {...props}>
-      {parts.map(({ kind, text }, index) =>
-        kind === 'same' ? (
-          text
-        ) : (
-          <Fragment key={index}>
-            {kind === 'added' && parts[index - 1]?.kind === 'removed' && THIN_SPACE}
-            <AppText
-              variant={props.variant}
-              tone={CHANGE_APPEARANCES[kind].tone}
-              style={styles[kind]}
-            >
-              {text}
-            </AppText>
-          </Fragment>
-        ),
-      )}
-    </AppText>
-  );
+  function renderPart({ kind, text }: DiffPart, index: number) {
+    if (kind === 'same') return text;
+    // The whitespace around the changed words is left undecorated, unless it is the whole change.
+    const words = text.trim() || text;
+    const startOffset = text.indexOf(words);
+    return (
+      <Fragment key={index}>
+        {kind === 'added' && parts[index - 1]?.kind === 'removed' && THIN_SPACE}
+        {text.slice(0, startOffset)}
+        <AppText variant={props.variant} tone={CHANGE_APPEARANCES[kind].tone} style={styles[kind]}>
+          {words}
+        </AppText>
+        {text.slice(startOffset + words.length)}
+      </Fragment>
+    );
+  }
+
+  return <AppText {...props}>{parts.map(renderPart)}</AppText>;
 }
 
 /** A screen reader announces no text decoration, so the label says where each change is. */

@@ -13,7 +13,7 @@ import { partitionActions } from './top-bar-actions';
 import { useTopBarActions } from './useTopBarActions';
 
 /** At a text scale of 1, in points. */
-const MIN_TITLE_WIDTH = 100;
+const MIN_TITLE_WIDTH = 120;
 const MIN_SLOT_COUNT = 2;
 
 /** Returns how many buttons fit beside the Back button and the chapter title. */
