@@ -1,12 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
-export default defineConfig({
+import { BASE_CONFIG } from '../../dev/playwright-config';
+
+export default defineConfig(BASE_CONFIG, {
   testDir: 'tests/e2e',
   globalSetup: './tests/e2e/support/global-setup.ts',
-  forbidOnly: true,
-  fullyParallel: true,
-  reporter: 'list',
   timeout: 60_000,
-  expect: { timeout: 15_000 },
   use: { actionTimeout: 20_000 },
 });

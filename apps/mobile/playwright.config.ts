@@ -3,22 +3,16 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../../dev/chromium';
+import { BASE_CONFIG } from '../../dev/playwright-config';
 
 // Workers load this file again, and inherit the directory. Concurrent runs each get their own.
 process.env.E2E_OUTPUT_DIRECTORY ??= path.join(os.tmpdir(), `tuckleaf-e2e-${process.pid}`);
 
-export default defineConfig({
+export default defineConfig(BASE_CONFIG, {
   testDir: process.env.E2E_TEST_DIRECTORY ?? 'tests/e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY,
   globalSetup: './tests/e2e/support/serve-preview.ts',
-  forbidOnly: true,
-  fullyParallel: true,
-  reporter: 'list',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

@@ -1,17 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../../dev/chromium';
+import { BASE_CONFIG } from '../../dev/playwright-config';
 
-export default defineConfig({
+export default defineConfig(BASE_CONFIG, {
   testDir: 'tests/e2e',
   globalSetup: './tests/e2e/support/build-app.ts',
-  forbidOnly: true,
-  fullyParallel: true,
-  reporter: 'list',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
     viewport: { width: 1440, height: 900 },
     locale: 'en-GB',
     timezoneId: 'UTC',

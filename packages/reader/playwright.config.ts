@@ -1,17 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../../dev/chromium';
+import { BASE_CONFIG } from '../../dev/playwright-config';
 
-export default defineConfig({
+export default defineConfig(BASE_CONFIG, {
   testDir: 'tests/browser',
-  fullyParallel: true,
-  forbidOnly: true,
   reporter: 'dot',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    launchOptions: { executablePath: findChromium() },
   },
 });
