@@ -1,5 +1,5 @@
 import type { CoreContext } from '../context';
-import { groupBy } from '../export/group-by';
+import { groupBy } from '../group-by';
 import type { DirectoryFile, DirectoryScanner, DirectoryWriter } from '../ports/files';
 import { addHashTag, getHashTag, getUnusedName, parseHashTag } from './file-names';
 import { runWithScratchDirectory } from './scratch-directory';

@@ -1,13 +1,13 @@
 import { listHighlights } from '../annotations/highlight-repository';
 import { listNotes } from '../annotations/note-repository';
 import type { SqlReader } from '../database/database';
+import { groupByStory } from '../group-by';
 import { listNameReplacements } from '../name-replacements';
 import { listProgress } from '../progress';
 import { listSessions } from '../sessions/session-repository';
 import { listStoriesByIds } from '../stories';
 import { originsSchema, type ExportedStory, type ExportedVersion } from './export-format';
 import { listOriginRows, listPersonalTagNames, listVersionRows } from './export-repository';
-import { groupByStory } from './group-by';
 
 function omitStoryId<Row extends { storyId: string }>({ storyId, ...record }: Row) {
   return record;

@@ -10,7 +10,7 @@ import { listHighlights, listNotes } from '../annotations';
 import { runWithScratchDirectory } from '../backup/scratch-directory';
 import type { CoreContext } from '../context';
 import type { SqlReader } from '../database/database';
-import { groupByStory } from '../export/group-by';
+import { groupByStory } from '../group-by';
 import { listStoriesByIds } from '../stories';
 import { getStoryFileLabel } from '../versions';
 import { selectChapterTitles, selectOptions } from './entry-repository';

@@ -2,7 +2,7 @@ import { deriveWorkStoryId, getTitleAuthorKey } from '@tuckleaf/domain';
 
 import type { SqlReader } from '../../database/database';
 import type { ExportedStory } from '../../export';
-import { groupBy } from '../../export/group-by';
+import { groupBy } from '../../group-by';
 import { selectStory } from '../../imports/identify-story';
 import type { StoryIdentity } from '../../imports/identity-repository';
 import { listMatchCandidates, type MatchCandidate } from './restore-repository';

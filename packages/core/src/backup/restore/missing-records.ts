@@ -2,7 +2,7 @@ import type { Note, Progress } from '@tuckleaf/domain';
 
 import { listNotes } from '../../annotations';
 import type { SqlReader } from '../../database/database';
-import { groupByStory } from '../../export/group-by';
+import { groupByStory } from '../../group-by';
 import type { FileStore } from '../../ports/files';
 import { listProgress } from '../../progress';
 import { listVersions, type StoryOrigins } from '../../versions';

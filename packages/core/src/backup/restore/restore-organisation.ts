@@ -3,7 +3,7 @@ import type { NameReplacement } from '@tuckleaf/domain/name-replacement';
 
 import type { Transaction } from '../../database/database';
 import type { LibraryExport } from '../../export';
-import { groupByStory } from '../../export/group-by';
+import { groupByStory } from '../../group-by';
 import {
   listNameReplacements,
   normalizeNameReplacements,

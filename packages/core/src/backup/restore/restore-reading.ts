@@ -2,7 +2,7 @@ import type { Progress, Timestamp } from '@tuckleaf/domain';
 
 import type { Transaction } from '../../database/database';
 import { recordEdits, type RecordEdit } from '../../edits';
-import { groupByStory } from '../../export/group-by';
+import { groupByStory } from '../../group-by';
 import { saveProgress } from '../../progress';
 import { saveSessions } from '../../sessions';
 import { savePositionOrigin } from '../../versions';

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../database/database';
 import type { ExportedVersion } from '../../export';
-import { groupByStory } from '../../export/group-by';
+import { groupByStory } from '../../group-by';
 import type { FileStore } from '../../ports/files';
 import { replaceVersionFiles } from '../../imports';
 import { findStory } from '../../stories';

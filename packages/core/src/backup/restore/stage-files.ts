@@ -2,7 +2,7 @@ import { EpubError } from '@tuckleaf/epub';
 
 import type { CoreContext } from '../../context';
 import type { ExportedStory, ExportedVersion, ReportProgress } from '../../export';
-import { groupBy } from '../../export/group-by';
+import { groupBy } from '../../group-by';
 import {
   copyEpub,
   createCoverPath,
