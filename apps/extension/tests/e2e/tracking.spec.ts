@@ -11,7 +11,7 @@ test('a glance records nothing', async ({ extension, tab, otherDevice }) => {
   await tab.scrollToParagraph(0);
   await tab.read(29, 20);
   await extension.synchronize();
-  expect(await otherDevice.listRecords()).toEqual([]);
+  expect(await otherDevice.pullRecords()).toEqual([]);
 });
 
 test('30 seconds of reading record the work, the position and the time', async ({
@@ -24,7 +24,7 @@ test('30 seconds of reading record the work, the position and the time', async (
   await tab.read(30, 20);
   await extension.synchronize();
 
-  const [{ session }] = await otherDevice.listRecords('session');
+  const [{ session }] = await otherDevice.pullRecords('session');
   expect(await otherDevice.getStatus(work.metadata)).toBe('Reading');
   expect(await otherDevice.getPosition(work.metadata)).toMatchObject({
     chapterIndex: 1,
@@ -44,8 +44,8 @@ test('reading requests nothing from the archive and sends no story text', async 
   await tab.read(30);
   await extension.synchronize();
   expect(tab.requestedUrls).toEqual([tab.page.url()]);
-  expect(await otherDevice.listRecords('progress')).toHaveLength(1);
-  expect(JSON.stringify(await otherDevice.listRecords())).not.toContain(passage.slice(0, 30));
+  expect(await otherDevice.pullRecords('progress')).toHaveLength(1);
+  expect(JSON.stringify(await otherDevice.pullRecords())).not.toContain(passage.slice(0, 30));
 });
 
 test('short chapters add up, and one that fits on screen ends without scrolling', async ({
@@ -111,13 +111,13 @@ test('what is read during a pause is never recorded', async ({ extension, tab, o
   await expect(pauseSwitch).not.toBeChecked();
   await tab.read(10);
   await extension.synchronize();
-  expect(await otherDevice.listRecords()).toEqual([]);
+  expect(await otherDevice.pullRecords()).toEqual([]);
 });
 
 test('Stop tracking leaves every record as it is', async ({ extension, tab, otherDevice }) => {
   await otherDevice.addStories(work.metadata);
   await otherDevice.addNote(work.metadata, 'Reread the harbour scene.');
-  const records = await otherDevice.listRecords();
+  const records = await otherDevice.pullRecords();
   await tab.openChapter(work, 0);
   const popup = await extension.openPopup();
   await popup.getByRole('button', { name: 'Stop tracking' }).click();
@@ -126,5 +126,5 @@ test('Stop tracking leaves every record as it is', async ({ extension, tab, othe
 
   await tab.read(60, 20);
   await extension.synchronize();
-  expect(await otherDevice.listRecords()).toEqual(records);
+  expect(await otherDevice.pullRecords()).toEqual(records);
 });

@@ -65,7 +65,7 @@ const PAGES = [
 for (const { name, path = getWorkPath(work), html, status, heading } of PAGES) {
   test(`${name} records nothing`, async ({ extension, tab, otherDevice }) => {
     await otherDevice.addStories(work.metadata);
-    const records = await otherDevice.listRecords();
+    const records = await otherDevice.pullRecords();
     await tab.openPage(path, html, status);
 
     const popup = await extension.openPopup();
@@ -73,7 +73,7 @@ for (const { name, path = getWorkPath(work), html, status, heading } of PAGES) {
     await expect(popup.getByText('Synced', { exact: true })).toBeVisible();
     await expectAccessible(popup);
     expect(await tab.isTrackerRunning()).toBe(false);
-    expect(await otherDevice.listRecords()).toEqual(records);
+    expect(await otherDevice.pullRecords()).toEqual(records);
   });
 }
 

@@ -1,35 +1,23 @@
-import { createApiClient, toSyncedMetadata } from '@tuckleaf/api-client';
+import { toSyncedMetadata } from '@tuckleaf/api-client';
 import type { ServerControls } from '@tuckleaf/api-client/dev/fake-server';
-import { createMemoryTokenStore } from '@tuckleaf/api-client/dev/memory-token-store';
+import { signInClient } from '@tuckleaf/api-client/dev/signed-in-client';
 import { deriveWorkStoryId } from '@tuckleaf/domain';
 
 /** Signs in to the same account as the extension, and reads and edits it through the API. */
 export async function signInOtherDevice(server: ServerControls, email: string) {
-  const api = createApiClient({
-    serverUrl: server.url,
-    fetch: server.fetch,
-    tokenStore: createMemoryTokenStore(),
-  });
-  await api.requestCode(email);
-  const { userId } = await api.verifyCode(email, server.getSignInCode(email));
-  const sync = api.getSyncApi({ userId, clientId: crypto.randomUUID() });
+  const { api, sync, pullRecords } = await signInClient(server, email);
 
   let latestTimestamp = 0;
   const issueTimestamp = () => (latestTimestamp = Math.max(latestTimestamp + 1, Date.now()));
   const stampValue = (value) => ({ value, updatedAt: issueTimestamp() });
   const getStoryId = ({ sourceWorkId }) => deriveWorkStoryId(sourceWorkId);
 
-  async function listRecords(type?: string) {
-    const { records } = await sync.pullChanges({ since: 0 });
-    return records.filter((record) => type === undefined || record.type === type);
-  }
-
   async function findRecord(type: string, work) {
-    return (await listRecords(type)).find(({ id }) => id === getStoryId(work));
+    return (await pullRecords(type)).find(({ id }) => id === getStoryId(work));
   }
 
   return {
-    listRecords,
+    pullRecords,
     getMetadata: async (work) => (await findRecord('story', work))?.metadata.value,
     getStatus: async (work) => (await findRecord('story', work))?.status.value.status,
     getRating: async (work) => (await findRecord('story', work))?.userRating.value,

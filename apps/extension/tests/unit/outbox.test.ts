@@ -46,7 +46,7 @@ test("another account never receives the first one's outbox", async () => {
   await signIn('second@example.com');
   await synchronize();
   const secondAccount = await signInOtherDevice(server, 'second@example.com');
-  expect(await secondAccount.listRecords()).toEqual([]);
+  expect(await secondAccount.pullRecords()).toEqual([]);
 });
 
 test('a reply that arrives after Sign out stores nothing', async () => {
@@ -96,7 +96,7 @@ test('only a click brings back a story that another device removed', async () =>
   await otherDevice.deleteStory(WORK);
   await readTo(0, 0.5);
   await synchronize();
-  expect(await otherDevice.listRecords('story')).toEqual([]);
+  expect(await otherDevice.pullRecords('story')).toEqual([]);
   expect(await readTo(0, 0.6)).toMatchObject({ story: null, stopReason: 'removed' });
 
   await sendRequest({ type: 'trackWork', metadata: WORK });

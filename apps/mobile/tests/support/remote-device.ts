@@ -1,27 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { createApiClient } from '@tuckleaf/api-client';
-import { createMemoryTokenStore } from '@tuckleaf/api-client/dev/memory-token-store';
-
-const stampValue = (value) => ({ value, updatedAt: Date.now() });
+import { signInClient, stampValue } from '@tuckleaf/api-client/dev/signed-in-client';
 
 /** Another client of the account, which talks to `server` without an app. */
 export async function connectRemoteDevice(server, email: string) {
-  const api = createApiClient({
-    serverUrl: server.url,
-    fetch: server.fetch,
-    tokenStore: createMemoryTokenStore(),
-  });
-  await api.requestCode(email);
-  const { userId } = await api.verifyCode(email, server.getSignInCode(email));
-  const sync = api.getSyncApi({ userId, clientId: randomUUID() });
+  const { api, sync, pullRecords } = await signInClient(server, email);
 
   return {
     api,
-    async pullRecords(type: string) {
-      const { records } = await sync.pullChanges({ since: 0 });
-      return records.filter((record) => record.type === type);
-    },
+    pullRecords,
     async pushStories(storyCount: number, metadata = {}) {
       const storyIds = Array.from({ length: storyCount }, () => randomUUID());
       await sync.pushChanges(

@@ -1,3 +1,5 @@
+import { stampValue } from '@tuckleaf/api-client/dev/signed-in-client';
+
 import { expect, test } from './support/fixtures';
 import {
   ALL_TITLES,
@@ -8,7 +10,6 @@ import {
   ORBIT,
   QUOTE,
   SALT_ROAD,
-  stampValue,
 } from './support/sample-library';
 
 test.describe('a story page', () => {

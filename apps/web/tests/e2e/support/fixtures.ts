@@ -1,8 +1,9 @@
 import { test as base, expect } from '@playwright/test';
+import { signInClient } from '@tuckleaf/api-client/dev/signed-in-client';
 import { startTestServer, type TestServer } from '@tuckleaf/api-client/dev/test-server';
 
 import { BrowserLibrary } from './browser-library';
-import { connectRemoteDevice, EMAIL, pushSampleLibrary } from './sample-library';
+import { EMAIL, pushSampleLibrary } from './sample-library';
 
 interface Fixtures {
   /** Raise `offsetMs` to move the server's clock forward. */
@@ -10,7 +11,7 @@ interface Fixtures {
   /** The real server, with the release build and a PostgreSQL database of its own. */
   server: TestServer;
   /** Another client of the account, which has pushed the sample library. */
-  remote: Awaited<ReturnType<typeof connectRemoteDevice>>;
+  remote: Awaited<ReturnType<typeof signInClient>>;
   /** A tab that has not opened the app. */
   visitor: BrowserLibrary;
   /** The same tab, signed in and showing the sample library. */
@@ -53,7 +54,7 @@ export const test = base.extend<Fixtures>({
   },
 
   async remote({ server }, provide) {
-    const remote = await connectRemoteDevice(server, EMAIL);
+    const remote = await signInClient(server, EMAIL);
     await pushSampleLibrary(remote.sync);
     await provide(remote);
   },

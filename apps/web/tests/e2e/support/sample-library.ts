@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createApiClient } from '@tuckleaf/api-client';
-import { createMemoryTokenStore } from '@tuckleaf/api-client/dev/memory-token-store';
+import { stampValue } from '@tuckleaf/api-client/dev/signed-in-client';
 
 export const EMAIL = 'reader@example.com';
 export const DAY_MS = 86_400_000;
@@ -52,8 +51,6 @@ export const ORBIT = {
 };
 
 export const ALL_TITLES = [SALT_ROAD.title, KETTLE.title, ORBIT.title];
-
-export const stampValue = (value) => ({ value, updatedAt: Date.now() });
 
 /** By default, the library lists stories in the order of `index`. */
 export function createStoryChange({ id = randomUUID(), status = 'Saved', ...metadata }, index = 0) {
@@ -120,18 +117,4 @@ export function pushSampleLibrary(sync) {
     createHighlightChange(SALT_ROAD.id, QUOTE),
     createSessionChange(SALT_ROAD.id, 42, 1),
   ]);
-}
-
-export async function connectRemoteDevice(server, email) {
-  const api = createApiClient({
-    serverUrl: server.url,
-    fetch,
-    tokenStore: createMemoryTokenStore(),
-  });
-  await api.requestCode(email);
-  const { userId } = await api.verifyCode(email, server.getSignInCode(email));
-  const sync = api.getSyncApi({ userId, clientId: randomUUID() });
-  const pullRecords = async (type) =>
-    (await sync.pullChanges({ since: 0 })).records.filter((record) => record.type === type);
-  return { api, sync, pullRecords };
 }
