@@ -53,8 +53,8 @@ function pairByKey(
   for (const chapter of previous) addToGroup(groups, getKey(chapter), chapter);
   groups.delete('');
   return next.flatMap((chapter): ChapterPair[] => {
-    const partner = groups.get(getKey(chapter))?.shift();
-    return partner ? [[partner, chapter]] : [];
+    const counterpart = groups.get(getKey(chapter))?.shift();
+    return counterpart ? [[counterpart, chapter]] : [];
   });
 }
 
@@ -63,14 +63,14 @@ function indexSketch(sketchIndex: SketchIndex, chapter: IndexedChapter): void {
 }
 
 /** Pairs `chapter` with each similar chapter of `sketchIndex`. */
-function ratePartners(sketchIndex: SketchIndex, chapter: IndexedChapter): RatedPair[] {
+function rateCounterparts(sketchIndex: SketchIndex, chapter: IndexedChapter): RatedPair[] {
   const candidates = chapter.textSketch
     .map((hash) => sketchIndex.get(hash) ?? [])
     .filter((group) => group.length <= MAX_CHAPTERS_PER_HASH);
   return [...new Set(candidates.flat())]
-    .map((partner): RatedPair => ({
-      pair: [partner, chapter],
-      similarity: estimateSimilarity(partner.textSketch, chapter.textSketch),
+    .map((counterpart): RatedPair => ({
+      pair: [counterpart, chapter],
+      similarity: estimateSimilarity(counterpart.textSketch, chapter.textSketch),
     }))
     .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
 }
@@ -94,7 +94,7 @@ async function listSimilarPairs(
   }
   const ratedPairs: RatedPair[] = [];
   for (const chapter of next) {
-    ratedPairs.push(...ratePartners(sketchIndex, chapter));
+    ratedPairs.push(...rateCounterparts(sketchIndex, chapter));
     if (slicer.isExpired()) await slicer.yieldIfExpired();
   }
   return sortBySimilarity(ratedPairs);
@@ -147,13 +147,13 @@ export async function alignChapters(
       matchPairs('heading', [[previous, next]]);
   }
 
-  const familiarIndexes = new Set(similarPairs.map(([, next]) => next.index));
+  const similarIndexes = new Set(similarPairs.map(([, next]) => next.index));
   return nextChapters.map(
     (_, index) =>
       matches.get(index) ?? {
         previousIndex: null,
         basis: null,
-        isNew: !familiarIndexes.has(index),
+        isNew: !similarIndexes.has(index),
       },
   );
 }
@@ -169,7 +169,7 @@ export function createChapterFinder<Chapter extends ChapterFingerprint>(
     if (sketchIndex.size === 0) {
       chapters.forEach((chapter, index) => indexSketch(sketchIndex, { ...chapter, index }));
     }
-    const [pair] = sortBySimilarity(ratePartners(sketchIndex, { ...fingerprint, index: 0 }));
+    const [pair] = sortBySimilarity(rateCounterparts(sketchIndex, { ...fingerprint, index: 0 }));
     return pair && chapters[pair[0].index];
   };
 }

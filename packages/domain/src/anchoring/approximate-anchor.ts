@@ -3,6 +3,7 @@ import { extractQuote } from '../reading/quotes';
 import { createAnchorPattern, type AnchorPattern } from './anchor-pattern';
 import { keepLikelyTexts, listCandidates, type Candidate } from './candidates';
 import { listOccurrences, type AnchorQuery } from './exact-anchor';
+import type { IndexedStory } from './indexed-story';
 import { getMaxScore, hasClearLead, isConvincing } from './match-confidence';
 import { getSourceOffset, normalizeText, type NormalizedText } from './normalized-text';
 import { matchPassage, type PassageMatch } from './passage-match';
@@ -103,27 +104,27 @@ function findRenamedQuote(
 /** Finds a quote that was edited, or whose context was. Returns `null` for a doubtful match. */
 export function findApproximateAnchor(
   query: AnchorQuery,
-  chapters: readonly NormalizedText[],
+  story: IndexedStory,
   renameCount = 0,
 ): TextRange | null {
   const pattern = createAnchorPattern(query);
   if (pattern.quote === '') return null;
 
-  const texts = chapters.map(({ text }) => text);
+  const { chapters } = story;
   const local = searchTexts(
     pattern,
-    texts.map((text, index) => (index === query.chapterIndex ? text : '')),
+    chapters.map(({ text }, index) => (index === query.chapterIndex ? text : '')),
     MIN_LOCAL_SEED_FRACTION,
   );
   const isSettled = (local.matches[0]?.score ?? 0) >= getMaxScore(pattern) * MIN_LOCAL_AGREEMENT;
   const { candidate, matches } = isSettled
     ? local
-    : searchTexts(pattern, keepLikelyTexts(pattern, texts, query.chapterIndex), MIN_SEED_FRACTION);
+    : searchTexts(pattern, keepLikelyTexts(pattern, story, query.chapterIndex), MIN_SEED_FRACTION);
 
   const canRename = !isSettled && renameCount < MAX_RENAME_COUNT;
   const renamedQuote = canRename && candidate && findRenamedQuote(query, candidate, chapters);
   const renamedAnchor =
-    renamedQuote && findApproximateAnchor({ ...query, ...renamedQuote }, chapters, renameCount + 1);
+    renamedQuote && findApproximateAnchor({ ...query, ...renamedQuote }, story, renameCount + 1);
   if (renamedAnchor) return renamedAnchor;
   return selectRange(query, pattern, matches, chapters);
 }

@@ -1,5 +1,6 @@
 import type { AnchorPattern } from './anchor-pattern';
 import { listOccurrences } from './exact-anchor';
+import { listContainingChapters, MIN_INDEXED_LENGTH, type IndexedStory } from './indexed-story';
 
 /** An offset in a chapter's normalised text near which the quote may start. */
 export interface Candidate {
@@ -10,8 +11,7 @@ export interface Candidate {
 }
 
 const LOCATION_SEEDS = { letterCount: 8, maxCount: 10 };
-/** Fewer and longer seeds are several times faster to search for. */
-const CHAPTER_SEEDS = { letterCount: 20, maxCount: 4 };
+const CHAPTER_SEEDS = { letterCount: MIN_INDEXED_LENGTH, maxCount: 4 };
 /** An inserted or removed chapter usually shifts the others by no more than this. */
 const MAX_CHAPTER_SHIFT = 2;
 const MAX_CANDIDATE_COUNT = 6;
@@ -32,22 +32,20 @@ function listSeeds(
   });
 }
 
-/** Replaces each text that has no trace of `pattern` with `''`, except near `chapterIndex`. */
+/** Returns each chapter's text, or `''` if it has no trace of `pattern` and is far from `chapterIndex`. */
 export function keepLikelyTexts(
   pattern: AnchorPattern,
-  texts: readonly string[],
+  story: IndexedStory,
   chapterIndex: number,
 ): string[] {
   // Context that is still in its chapter has not moved with the quote.
   const seeds = listSeeds(pattern, CHAPTER_SEEDS).filter(({ text, distance }) => {
     const isContext = distance + text.length <= 0 || distance >= pattern.quote.length;
-    return !isContext || !texts[chapterIndex]?.includes(text);
+    return !isContext || !story.chapters[chapterIndex]?.text.includes(text);
   });
-  return texts.map((text, index) =>
-    Math.abs(index - chapterIndex) <= MAX_CHAPTER_SHIFT ||
-    seeds.some((seed) => text.includes(seed.text))
-      ? text
-      : '',
+  const likelyIndexes = new Set(seeds.flatMap(({ text }) => listContainingChapters(story, text)));
+  return story.chapters.map(({ text }, index) =>
+    Math.abs(index - chapterIndex) <= MAX_CHAPTER_SHIFT || likelyIndexes.has(index) ? text : '',
   );
 }
 

@@ -29,22 +29,26 @@ function selectNearestRange(ranges: TextRange[], offset: number): TextRange | nu
   return nearest && second && getDistance(second) > 2 * getDistance(nearest) ? nearest : null;
 }
 
-/** Finds the only occurrence of prefix, quote and suffix: in the query's chapter, else in any. */
+/**
+ * Finds the only occurrence of prefix, quote and suffix: in the query's chapter, else in the
+ * chapters of `otherIndexes`.
+ */
 export function findExactAnchor(
   query: AnchorQuery,
   chapterTexts: readonly string[],
+  otherIndexes: readonly number[] = [],
 ): TextRange | null {
   const { quote, prefix, suffix } = query;
   if (quote === '') return null;
   const passage = prefix + quote + suffix;
-  const listRanges = (text: string, chapterIndex: number) =>
-    listOccurrences(text, passage).map((offset) => ({
+  const listRanges = (chapterIndex: number) =>
+    listOccurrences(chapterTexts[chapterIndex] ?? '', passage).map((offset) => ({
       chapterIndex,
       startOffset: offset + prefix.length,
       endOffset: offset + prefix.length + quote.length,
     }));
 
-  const localRanges = listRanges(chapterTexts[query.chapterIndex] ?? '', query.chapterIndex);
+  const localRanges = listRanges(query.chapterIndex);
   if (localRanges.length > 1 && query.startOffset !== undefined) {
     return selectNearestRange(localRanges, query.startOffset);
   }
@@ -53,6 +57,6 @@ export function findExactAnchor(
   const [range, rival] =
     localRanges.length > 0
       ? localRanges
-      : chapterTexts.flatMap((text, index) => (text.includes(tail) ? listRanges(text, index) : []));
+      : otherIndexes.filter((index) => chapterTexts[index]?.includes(tail)).flatMap(listRanges);
   return range && !rival ? range : null;
 }

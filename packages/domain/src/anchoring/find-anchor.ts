@@ -2,29 +2,56 @@ import type { TextRange } from '../annotations';
 import { createTimeSlicer } from '../time-slicer';
 import { findApproximateAnchor } from './approximate-anchor';
 import { findExactAnchor, type AnchorQuery } from './exact-anchor';
+import {
+  appendChapter,
+  createIndexedStory,
+  listContainingChapters,
+  MIN_INDEXED_LENGTH,
+  type IndexedStory,
+} from './indexed-story';
 import { findLongAnchor, isLongQuote } from './long-anchor';
-import { createNormalizedText, type NormalizedText } from './normalized-text';
+import { normalizeText } from './normalized-text';
 
-/** Lets repeated `findAnchor` calls on one array of texts share the normalisation. */
-const normalizedStories = new WeakMap<readonly string[], NormalizedText[]>();
+/** Lets repeated `findAnchor` calls on one array of texts share the index. */
+const indexedStories = new WeakMap<readonly string[], IndexedStory>();
 
-function getNormalizedText(
-  text: string,
-  index: number,
-  chapterTexts: readonly string[],
-): NormalizedText {
-  const chapters = normalizedStories.get(chapterTexts) ?? [];
-  const cachedChapter = chapters[index];
-  if (cachedChapter?.source === text) return cachedChapter;
-  chapters[index] = createNormalizedText(text);
-  normalizedStories.set(chapterTexts, chapters);
-  return chapters[index];
+function getIndexedStory(chapterTexts: readonly string[]): IndexedStory {
+  const cachedStory = indexedStories.get(chapterTexts);
+  const isCurrent =
+    cachedStory?.chapters.length === chapterTexts.length &&
+    cachedStory.chapters.every(({ source }, index) => source === chapterTexts[index]);
+  if (isCurrent) return cachedStory;
+
+  const story = createIndexedStory();
+  for (const text of chapterTexts) appendChapter(story, text);
+  indexedStories.set(chapterTexts, story);
+  return story;
 }
 
-function findEditedAnchor(query: AnchorQuery, chapters: readonly NormalizedText[]) {
-  return isLongQuote(query.quote)
-    ? findLongAnchor(query, chapters)
-    : findApproximateAnchor(query, chapters);
+/** Lists the chapters that can have the unedited passage, which includes those that `story` omits. */
+function listPossibleChapters(
+  { prefix, quote, suffix }: AnchorQuery,
+  chapterTexts: readonly string[],
+  story: IndexedStory,
+): number[] {
+  const opening = normalizeText(prefix + quote + suffix).slice(0, MIN_INDEXED_LENGTH);
+  const chapterIndexes = new Set(listContainingChapters(story, opening));
+  story.chapters.forEach(({ source }, index) => {
+    if (source !== chapterTexts[index]) chapterIndexes.add(index);
+  });
+  return [...chapterIndexes];
+}
+
+/** Finds a passage that was moved to another chapter, or edited. */
+function findChangedAnchor(
+  query: AnchorQuery,
+  chapterTexts: readonly string[],
+  story: IndexedStory,
+) {
+  return (
+    findExactAnchor(query, chapterTexts, listPossibleChapters(query, chapterTexts, story)) ??
+    (isLongQuote(query.quote) ? findLongAnchor(query, story) : findApproximateAnchor(query, story))
+  );
 }
 
 /**
@@ -36,7 +63,7 @@ function findEditedAnchor(query: AnchorQuery, chapters: readonly NormalizedText[
 export function findAnchor(query: AnchorQuery, chapterTexts: readonly string[]): TextRange | null {
   return (
     findExactAnchor(query, chapterTexts) ??
-    findEditedAnchor(query, chapterTexts.map(getNormalizedText))
+    findChangedAnchor(query, chapterTexts, getIndexedStory(chapterTexts))
   );
 }
 
@@ -50,19 +77,20 @@ export async function findAnchors(
   changedTexts: readonly string[] = chapterTexts,
 ): Promise<(TextRange | null)[]> {
   const slicer = createTimeSlicer();
-  const normalizedTexts: NormalizedText[] = [];
-  async function normalizeOnce(): Promise<NormalizedText[]> {
-    for (const text of changedTexts.slice(normalizedTexts.length)) {
-      normalizedTexts.push(createNormalizedText(text));
+  const story = createIndexedStory();
+  async function indexOnce(): Promise<IndexedStory> {
+    for (const text of changedTexts.slice(story.chapters.length)) {
+      appendChapter(story, text);
       await slicer.yieldIfExpired();
     }
-    return normalizedTexts;
+    return story;
   }
 
   const anchors: (TextRange | null)[] = [];
   for (const query of queries) {
     anchors.push(
-      findExactAnchor(query, chapterTexts) ?? findEditedAnchor(query, await normalizeOnce()),
+      findExactAnchor(query, chapterTexts) ??
+        findChangedAnchor(query, chapterTexts, await indexOnce()),
     );
     await slicer.yieldIfExpired();
   }

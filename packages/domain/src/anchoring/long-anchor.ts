@@ -2,7 +2,8 @@ import type { TextRange } from '../annotations';
 import { extractQuote } from '../reading/quotes';
 import { findApproximateAnchor } from './approximate-anchor';
 import type { AnchorQuery } from './exact-anchor';
-import { normalizeText, type NormalizedText } from './normalized-text';
+import type { IndexedStory } from './indexed-story';
+import { normalizeText } from './normalized-text';
 
 /** The length of the start and of the end by which a long quote is located. */
 const EDGE_LENGTH = 120;
@@ -28,22 +29,20 @@ function isMostlyKept(quote: string, passage: string): boolean {
 }
 
 /** Finds both edges of a long quote, and checks that the text between them is still the quote. */
-export function findLongAnchor(
-  query: AnchorQuery,
-  chapters: readonly NormalizedText[],
-): TextRange | null {
+export function findLongAnchor(query: AnchorQuery, story: IndexedStory): TextRange | null {
   const { prefix, quote, suffix } = query;
   const findEdge = (quoteOffset: number, chapterIndex: number) => {
     const start = prefix.length + quoteOffset;
     const edge = extractQuote(prefix + quote + suffix, start, start + EDGE_LENGTH);
-    return findApproximateAnchor({ ...edge, chapterIndex }, chapters);
+    return findApproximateAnchor({ ...edge, chapterIndex }, story);
   };
 
   const head = findEdge(0, query.chapterIndex);
   const tail = head && findEdge(quote.length - EDGE_LENGTH, head.chapterIndex);
   if (!head || tail?.chapterIndex !== head.chapterIndex) return null;
 
-  const passage = chapters[head.chapterIndex]?.source.slice(head.startOffset, tail.endOffset) ?? '';
+  const passage =
+    story.chapters[head.chapterIndex]?.source.slice(head.startOffset, tail.endOffset) ?? '';
   return isMostlyKept(normalizeText(quote), normalizeText(passage))
     ? { ...head, endOffset: tail.endOffset }
     : null;

@@ -1,6 +1,6 @@
-/** Whitespace, punctuation and combining accents, in ASCII, Latin, Arabic and CJK ranges. */
+/** Combining accents, whitespace and punctuation, in ASCII, Latin, Arabic and CJK ranges. */
 const IGNORED_CHARACTERS =
-  /[\0-/:-@[-`{-\u00bf\u060c\u061b\u061f\u2000-\u206f\u3000-\u3004\u3008-\u303f\ufeff\uff01-\uff0f\uff1a-\uff20\uff5b-\uff65]+|[\u0300-\u036f]/g;
+  /[\u0300-\u036f\0-/:-@[-`{-\u00bf\u060c\u061b\u061f\u2000-\u206f\u3000-\u3004\u3008-\u303f\ufeff\uff01-\uff0f\uff1a-\uff20\uff5b-\uff65]+/g;
 
 export const SENTENCE_END = /[.!?。！？\n]/;
 

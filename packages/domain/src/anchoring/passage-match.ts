@@ -1,6 +1,7 @@
 import search, { type Match } from 'approx-string-match';
 
 import type { AnchorPattern } from './anchor-pattern';
+import { listOccurrences } from './exact-anchor';
 
 /** How the text on one side of a match compares with the prefix or suffix. */
 export interface ContextMatch {
@@ -39,6 +40,13 @@ function getScore(length: number, errors: number): number {
   return length - ERROR_COST * errors;
 }
 
+/** Lists the matches with the fewest errors. An exact search costs a fraction of the other. */
+function listBestMatches(text: string, part: string, maxErrors: number): Match[] {
+  const starts = listOccurrences(text, part);
+  if (starts.length === 0) return search(text, part, maxErrors);
+  return starts.map((start) => ({ start, end: start + part.length, errors: 0 }));
+}
+
 /** Returns the best match of `part` near `expectedStart`; of equal ones, the nearest. */
 function searchNear(text: string, part: string, expectedStart: number, maxErrors: number) {
   if (part === '') return undefined;
@@ -50,7 +58,7 @@ function searchNear(text: string, part: string, expectedStart: number, maxErrors
   const window = text.slice(windowStart, Math.max(0, expectedEnd + MAX_SHIFT));
   const getDistance = ({ start, end }: Match) =>
     Math.abs(start - expectedStart) + Math.abs(end - expectedEnd);
-  return search(window, part, Math.floor(maxErrors))
+  return listBestMatches(window, part, Math.floor(maxErrors))
     .map(({ start, end, errors }) => ({
       start: start + windowStart,
       end: end + windowStart,
