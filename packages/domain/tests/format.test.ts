@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import {
   formatCalendarDate,
-  formatChapterTally,
+  formatChapterCounts,
   formatCompactNumber,
   formatFileSize,
   formatMinutes,
@@ -64,5 +64,5 @@ it.each([
   [{ chaptersTotal: null, isComplete: false }, '12/?'],
   [{ chaptersTotal: null, isComplete: null }, '12'],
 ])('formats the chapters of %j as %s', (fields, expected) => {
-  expect(formatChapterTally({ chaptersPublished: 12, ...fields })).toBe(expected);
+  expect(formatChapterCounts({ chaptersPublished: 12, ...fields })).toBe(expected);
 });

@@ -2,7 +2,7 @@ import type { StoryMetadata } from '@tuckleaf/domain';
 import { CATEGORIES, RATINGS, WARNINGS } from '@tuckleaf/domain/archive';
 import { createSeededRandom } from '@tuckleaf/domain/dev/seeded-random';
 
-import { capitalize, generateParagraphs, generateTitle } from './generate-prose';
+import { capitalizeText, generateParagraphs, generateTitle } from './generate-prose';
 import { ADJECTIVES, FREEFORM_TAGS, GIVEN_NAMES, NOUNS, SURNAMES } from './vocabulary';
 
 /** Far above the ids of the archive's real works. */
@@ -20,7 +20,7 @@ export function generateMetadata(seed: number): StoryMetadata {
     .shuffleItems(GIVEN_NAMES)
     .slice(0, 4)
     .map((name) => `${name} ${random.pickItem(SURNAMES)}`);
-  const fandom = `${random.pickItem(SURNAMES)} ${capitalize(random.pickItem(NOUNS))}`;
+  const fandom = `${random.pickItem(SURNAMES)} ${capitalizeText(random.pickItem(NOUNS))}`;
   const publicationDay = random.nextInteger(0, 2_500);
 
   return {

@@ -29,12 +29,12 @@ interface ChapterOptions {
 
 const CHAPTER_SEED_STEP = 104_729;
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function generateTitle(random: SeededRandom): string {
-  return `The ${capitalize(random.pickItem(ADJECTIVES))} ${capitalize(random.pickItem(NOUNS))}`;
+  return `The ${capitalizeText(random.pickItem(ADJECTIVES))} ${capitalizeText(random.pickItem(NOUNS))}`;
 }
 
 function generateNounPhrase(random: SeededRandom): string[] {
@@ -58,7 +58,7 @@ function generateSentence(random: SeededRandom, maxWordCount: number) {
   if (random.nextBoolean(0.4))
     clauses.push(random.pickItem(CONJUNCTIONS), ...generateClause(random));
   const words = clauses.slice(0, maxWordCount);
-  const text = capitalize(words.join(' '));
+  const text = capitalizeText(words.join(' '));
   if (words.length + 2 > maxWordCount || random.nextBoolean(0.7)) {
     return { text: `${text}.`, wordCount: words.length };
   }

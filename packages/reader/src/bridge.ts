@@ -47,7 +47,7 @@ export interface ReaderBridge {
   sendAction(command: ActionCommand): void;
   /** Handles a message from the document. An invalid message is ignored. */
   receiveMessage(message: string, connection: ReaderConnection): void;
-  /** Forgets a terminated document. The next one opens at the last reported position. */
+  /** Discards a terminated document. The next one opens at the last reported position. */
   disconnect(): void;
 }
 

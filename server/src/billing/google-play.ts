@@ -76,7 +76,7 @@ export function createGooglePlayClient(options: GooglePlayOptions): StoreClient 
       if (!item || (subscription.testPurchase && !options.allowsTestPurchases)) return undefined;
 
       // Google refunds a purchase that is not acknowledged within three days.
-      const acknowledge = async () => {
+      const acknowledgePurchase = async () => {
         await fetchFromStore(
           `${purchasesUrl}/subscriptions/${item.productId}/${tokenPath}:acknowledge`,
           {
@@ -93,7 +93,7 @@ export function createGooglePlayClient(options: GooglePlayOptions): StoreClient 
         expiresAt: item.expiryTime ? Date.parse(item.expiryTime) : 0,
         buyerId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
         replacedPurchaseId: subscription.linkedPurchaseToken,
-        acknowledge: isPending ? acknowledge : undefined,
+        acknowledge: isPending ? acknowledgePurchase : undefined,
       };
     },
   };

@@ -7,16 +7,16 @@ import { createEmail, sendRequest, signInDevice, signInTwoDevices } from '../sup
 import { describeContract } from '../support/servers';
 
 describeContract('sign-in', (server) => {
-  const post = (path, body) => sendRequest(server, 'POST', path, { body });
-  const refreshSession = (refreshToken) => post('/auth/refresh', { refreshToken });
+  const postJson = (path, body) => sendRequest(server, 'POST', path, { body });
+  const refreshSession = (refreshToken) => postJson('/auth/refresh', { refreshToken });
 
   async function requestCode(email = createEmail()) {
-    await post('/auth/code', { email });
+    await postJson('/auth/code', { email });
     return { email, code: server.getSignInCode(email) };
   }
 
   it('exchanges a code for a token that states its expiry and tier', async () => {
-    const { body } = await post('/auth/verify', await requestCode());
+    const { body } = await postJson('/auth/verify', await requestCode());
     expect(decodeJwt(body.accessToken)).toMatchObject({
       sub: body.account.userId,
       tier: 'free',
@@ -36,13 +36,13 @@ describeContract('sign-in', (server) => {
     'a@example.test\r\nBcc: b@example.test',
     'a\0@example.test',
   ])('refuses the address %j', async (email) => {
-    expect((await post('/auth/code', { email })).body.error).toBe('invalid_request');
+    expect((await postJson('/auth/code', { email })).body.error).toBe('invalid_request');
   });
 
   it('answers alike whether or not an address has an account', async () => {
     const { email } = await signInDevice(server);
-    expect(await post('/auth/code', { email })).toMatchObject({ status: 204, body: '' });
-    expect(await post('/auth/code', { email: createEmail() })).toMatchObject({
+    expect(await postJson('/auth/code', { email })).toMatchObject({ status: 204, body: '' });
+    expect(await postJson('/auth/code', { email: createEmail() })).toMatchObject({
       status: 204,
       body: '',
     });
@@ -50,13 +50,13 @@ describeContract('sign-in', (server) => {
 
   it('accepts a code once, even from simultaneous requests', async () => {
     const request = await requestCode();
-    const replies = await Promise.all([1, 2, 3].map(() => post('/auth/verify', request)));
+    const replies = await Promise.all([1, 2, 3].map(() => postJson('/auth/verify', request)));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
   });
 
   it('refuses a code that was sent to another address', async () => {
     const { code } = await requestCode();
-    expect((await post('/auth/verify', { email: createEmail(), code })).body.error).toBe(
+    expect((await postJson('/auth/verify', { email: createEmail(), code })).body.error).toBe(
       'invalid_code',
     );
   });
@@ -67,7 +67,7 @@ describeContract('sign-in', (server) => {
   ])('answers a code that is %i ms old with %i', async (ageMs, status) => {
     const request = await requestCode();
     clock.now += ageMs;
-    expect((await post('/auth/verify', request)).status).toBe(status);
+    expect((await postJson('/auth/verify', request)).status).toBe(status);
   });
 
   it.each([
@@ -77,8 +77,8 @@ describeContract('sign-in', (server) => {
     const request = await requestCode();
     const code = request.code === '000000' ? '000001' : '000000';
     for (let index = 0; index < attemptCount; index += 1)
-      await post('/auth/verify', { ...request, code });
-    expect((await post('/auth/verify', request)).status).toBe(status);
+      await postJson('/auth/verify', { ...request, code });
+    expect((await postJson('/auth/verify', request)).status).toBe(status);
   });
 
   it.each([
@@ -115,7 +115,7 @@ describeContract('sign-in', (server) => {
 
   it('signs out one device and leaves the other signed in', async () => {
     const [phone, tablet] = await signInTwoDevices(server);
-    await post('/auth/sign-out', { refreshToken: phone.refreshToken });
+    await postJson('/auth/sign-out', { refreshToken: phone.refreshToken });
     expect((await phone.send('GET', '/account')).status).toBe(401);
     expect((await refreshSession(phone.refreshToken)).status).toBe(401);
     expect((await tablet.send('GET', '/account')).status).toBe(200);

@@ -21,7 +21,8 @@ const server = setUpRealServer(() => ({
   webDirectory,
   allowedOrigins: ['https://library.example.test'],
 }));
-const get = (path, accept = '*/*') => sendRequest(server, 'GET', path, { headers: { accept } });
+const requestPath = (path, accept = '*/*') =>
+  sendRequest(server, 'GET', path, { headers: { accept } });
 
 afterAll(() => rmSync(parentDirectory, { recursive: true }));
 
@@ -29,32 +30,34 @@ describe('the browser library', () => {
   it.each(['/', '/stories/123?tab=notes', '/settings'])(
     'answers the page %s with index.html',
     async (path) => {
-      const { status, body, headers } = await get(path, 'text/html');
+      const { status, body, headers } = await requestPath(path, 'text/html');
       expect([status, body, headers.get('cache-control')]).toEqual([200, INDEX_HTML, 'no-cache']);
     },
   );
 
   it.each(['/account', '/sync', '/stats'])('leaves %s to the API', async (path) => {
-    expect((await get(path, 'text/html')).body.error).toBe('unauthorized');
+    expect((await requestPath(path, 'text/html')).body.error).toBe('unauthorized');
   });
 
   it('answers a missing asset with 404', async () => {
-    expect((await get('/assets/missing.js')).status).toBe(404);
+    expect((await requestPath('/assets/missing.js')).status).toBe(404);
   });
 
   it.each(['/.env', '/..%2foutside.txt', '/%00'])('does not serve %s', async (path) => {
-    expect([400, 404]).toContain((await get(path)).status);
+    expect([400, 404]).toContain((await requestPath(path)).status);
   });
 
   it('serves WebAssembly with its type, cached for a year', async () => {
-    expect(Object.fromEntries((await get('/assets/sqlite-1a2b.wasm')).headers)).toMatchObject({
+    expect(
+      Object.fromEntries((await requestPath('/assets/sqlite-1a2b.wasm')).headers),
+    ).toMatchObject({
       'content-type': 'application/wasm',
       'cache-control': 'public, max-age=31536000, immutable',
     });
   });
 
   it('permits its own scripts, workers and WebAssembly, and nothing inline', async () => {
-    const directives = (await get('/')).headers.get('content-security-policy').split(';');
+    const directives = (await requestPath('/')).headers.get('content-security-policy').split(';');
     expect(directives).toEqual(
       expect.arrayContaining([
         "default-src 'self'",
@@ -66,7 +69,7 @@ describe('the browser library', () => {
   });
 
   it('sends security headers', async () => {
-    expect(Object.fromEntries((await get('/')).headers)).toMatchObject({
+    expect(Object.fromEntries((await requestPath('/')).headers)).toMatchObject({
       'x-content-type-options': 'nosniff',
       'referrer-policy': 'no-referrer',
       'cross-origin-opener-policy': 'same-origin',

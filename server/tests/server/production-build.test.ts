@@ -15,7 +15,7 @@ const WAIT_OPTIONS = { timeout: 40_000 };
 
 describe('the production build', () => {
   let database, smtp, env, server;
-  const post = (path, body, token) => sendRequest(server, 'POST', path, { body, token });
+  const postJson = (path, body, token) => sendRequest(server, 'POST', path, { body, token });
   const runSetTier = (...parameters) =>
     runCommand('node', ['dist/set-tier.js', ...parameters], { env });
 
@@ -29,9 +29,9 @@ describe('the production build', () => {
   }
 
   async function signIn(email) {
-    await post('/auth/code', { email });
+    await postJson('/auth/code', { email });
     const [, code] = /code is (\d{6})/.exec(smtp.messages.at(-1).source);
-    return (await post('/auth/verify', { email, code })).body;
+    return (await postJson('/auth/verify', { email, code })).body;
   }
 
   beforeAll(async () => {
@@ -66,7 +66,7 @@ describe('the production build', () => {
   });
 
   it('answers 503 when the mail server refuses, and logs no address', async () => {
-    expect((await post('/auth/code', { email: 'refused@example.test' })).status).toBe(503);
+    expect((await postJson('/auth/code', { email: 'refused@example.test' })).status).toBe(503);
     await vi.waitUntil(() => server.getOutput().includes('550 No mailbox'), WAIT_OPTIONS);
     expect(server.getOutput()).not.toContain('refused@');
   });
@@ -76,7 +76,7 @@ describe('the production build', () => {
     async (store) => {
       const { accessToken: token } = await signIn(createEmail());
       expect(
-        (await post('/billing/receipt', { store, receipt: 'fake-receipt:1' }, token)).status,
+        (await postJson('/billing/receipt', { store, receipt: 'fake-receipt:1' }, token)).status,
       ).toBe(503);
       expect((await sendRequest(server, 'GET', '/account', { token })).body.tier).toBe('free');
     },
@@ -97,7 +97,7 @@ describe('the production build', () => {
   it('gives stories a new generation when the operator requests an upload', async () => {
     const { accessToken: token } = await signIn(createEmail());
     const { cursor, records } = (
-      await post('/sync', { clientId: 'a', changes: [createStory()] }, token)
+      await postJson('/sync', { clientId: 'a', changes: [createStory()] }, token)
     ).body;
     await runCommand('node', ['dist/request-upload.js'], { env });
     const { body } = await sendRequest(server, 'GET', `/sync?since=${cursor}`, { token });

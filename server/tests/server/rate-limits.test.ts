@@ -21,10 +21,10 @@ describe('rate limits across two instances', () => {
     });
 
   /** Returns how many of `count` requests were refused. */
-  async function countRefusals(count, send) {
+  async function countRefusals(count, sendAttempt) {
     let refusalCount = 0;
     for (let index = 0; index < count; index += 1) {
-      if ((await send(index)).status === 429) refusalCount += 1;
+      if ((await sendAttempt(index)).status === 429) refusalCount += 1;
     }
     return refusalCount;
   }
@@ -32,9 +32,9 @@ describe('rate limits across two instances', () => {
   beforeEach(() => server.database.$client.query('DELETE FROM rate_limit'));
 
   it('sends 5 codes an hour to one address, whatever its spelling or client', async () => {
-    const send = (index) =>
+    const sendAttempt = (index) =>
       requestCode(index % 2 ? 'A@example.test' : 'a@example.test ', `192.0.2.${index}`);
-    expect(await countRefusals(6, send)).toBe(1);
+    expect(await countRefusals(6, sendAttempt)).toBe(1);
   });
 
   it('sends 15 codes a day to one address', async () => {
@@ -87,10 +87,12 @@ describe('rate limits across two instances', () => {
 
   it('accepts 1,200 requests a minute from one account, and limits no other', async () => {
     const [device, other] = [await signInDevice(server), await signInDevice(server)];
-    const send = () => sendAlternately('GET', '/account', { token: device.accessToken });
-    const refusalCounts = await Promise.all([1, 2, 3, 4].map(() => countRefusals(300, send)));
+    const sendAttempt = () => sendAlternately('GET', '/account', { token: device.accessToken });
+    const refusalCounts = await Promise.all(
+      [1, 2, 3, 4].map(() => countRefusals(300, sendAttempt)),
+    );
     expect(refusalCounts).toEqual([0, 0, 0, 0]);
-    expect([(await send()).status, (await other.send('GET', '/account')).status]).toEqual([
+    expect([(await sendAttempt()).status, (await other.send('GET', '/account')).status]).toEqual([
       429, 200,
     ]);
   });

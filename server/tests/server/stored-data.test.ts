@@ -9,7 +9,7 @@ import { dumpTables, setUpRealServer } from '../support/servers';
 
 describe('stored data', () => {
   const server = setUpRealServer();
-  const post = (path, body) => sendRequest(server, 'POST', path, { body });
+  const postJson = (path, body) => sendRequest(server, 'POST', path, { body });
 
   async function countRows() {
     return Object.fromEntries(
@@ -27,7 +27,7 @@ describe('stored data', () => {
       store: 'app_store',
       receipt: 'fake-receipt:1',
     });
-    await post('/auth/code', { email: device.email });
+    await postJson('/auth/code', { email: device.email });
     for (const [name, count] of Object.entries(await countRows()))
       expect(count, name).toBeGreaterThan(initialCounts[name]);
 
@@ -37,8 +37,8 @@ describe('stored data', () => {
 
   it('stores codes and refresh tokens only as hashes', async () => {
     const { email, refreshToken } = await signInDevice(server);
-    const { body } = await post('/auth/refresh', { refreshToken });
-    await post('/auth/code', { email });
+    const { body } = await postJson('/auth/refresh', { refreshToken });
+    await postJson('/auth/code', { email });
     const dump = JSON.stringify(await dumpTables(server));
     expect(dump).toContain(email);
     for (const secret of [refreshToken, body.refreshToken, `"${server.getSignInCode(email)}"`])
@@ -51,7 +51,7 @@ describe('stored data', () => {
   ])('answers a refresh token that was unused for %i ms with %i', async (ageMs, status) => {
     const { refreshToken } = await signInDevice(server);
     clock.now += ageMs;
-    expect((await post('/auth/refresh', { refreshToken })).status).toBe(status);
+    expect((await postJson('/auth/refresh', { refreshToken })).status).toBe(status);
   });
 
   it.each([
@@ -66,7 +66,7 @@ describe('stored data', () => {
   });
 
   it('deletes expired codes, sessions and counters', async () => {
-    await post('/auth/code', { email: (await signInDevice(server)).email });
+    await postJson('/auth/code', { email: (await signInDevice(server)).email });
     clock.now += 3 * REFRESH_TOKEN_LIFETIME_MS;
     await server.app.runMaintenance();
     expect(await countRows()).toMatchObject({ sign_in_code: 0, auth_session: 0, rate_limit: 0 });

@@ -71,9 +71,9 @@ export function createPageService(database: Database) {
       const outcome = await updateWorkEntry(database, workId, (entry, account) => {
         if (!canRecord || entry.stopReason) return undefined;
         recentReading.set(workId, { readingMs: report.readingMs, reportedAt: Date.now() });
-        const isGlance = report.readingMs < TRACKING_THRESHOLD_MS;
+        const isBelowThreshold = report.readingMs < TRACKING_THRESHOLD_MS;
         return {
-          endStatus: isGlance ? null : applyReadingReport(entry, account, metadata, report),
+          endStatus: isBelowThreshold ? null : applyReadingReport(entry, account, metadata, report),
         };
       });
       const state = toWorkState(await loadWorkEntry(database, workId));

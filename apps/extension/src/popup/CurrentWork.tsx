@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { formatChapterTally, formatCompactNumber, formatPercent } from '@tuckleaf/domain/format';
+import { formatChapterCounts, formatCompactNumber, formatPercent } from '@tuckleaf/domain/format';
 import { Notice, ProgressBar, StoryCover } from '@tuckleaf/web-ui';
 import { Pause } from 'lucide-react';
 
@@ -29,7 +29,7 @@ export function CurrentWork({ page, isPaused }: CurrentWorkProps) {
           </h1>
           {authors && <p className="text-small text-muted truncate">by {authors.join(', ')}</p>}
           <p className="text-caption">
-            {formatChapterTally(metadata)} chapters
+            {formatChapterCounts(metadata)} chapters
             {words !== undefined && ` · ${formatCompactNumber(words)} words`}
           </p>
           {position && (

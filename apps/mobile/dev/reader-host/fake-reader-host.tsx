@@ -10,7 +10,7 @@ interface FakeReaderHost extends ReaderHost {
   /** Everything that the app has sent, oldest first. */
   commands: ReaderCommand[];
   getLastCommand<Type extends ReaderCommand['type']>(type: Type): CommandOfType<Type> | undefined;
-  emit(event: ReaderEvent): void;
+  emitEvent(event: ReaderEvent): void;
   /** Reports a page turn to `position`. */
   moveTo(position: TextPosition, overrides?: Partial<ReaderLocation>): void;
   /** Acts as if the system had ended the WebView's process. */
@@ -21,7 +21,7 @@ export function createFakeReaderHost(): FakeReaderHost {
   const commands: ReaderCommand[] = [];
   const mountedViews = new Set<Omit<ReaderWebViewProps, 'ref'>>();
 
-  function emit(event: ReaderEvent) {
+  function emitEvent(event: ReaderEvent) {
     for (const view of [...mountedViews]) view.onMessage(JSON.stringify(event));
   }
 
@@ -34,7 +34,7 @@ export function createFakeReaderHost(): FakeReaderHost {
       cause: 'turn',
       ...overrides,
     };
-    emit({ type: 'locationChanged', location });
+    emitEvent({ type: 'locationChanged', location });
   }
 
   function postMessage(message: string) {
@@ -42,7 +42,7 @@ export function createFakeReaderHost(): FakeReaderHost {
     commands.push(command);
     if (command.type === 'open') moveTo(command.position, { cause: 'open' });
     if (command.type === 'goTo') moveTo(command.position, { cause: 'jump' });
-    if (command.type === 'clearSelection') emit({ type: 'selectionChanged', selection: null });
+    if (command.type === 'clearSelection') emitEvent({ type: 'selectionChanged', selection: null });
     if (command.type === 'revealRange') {
       const { sectionIndex, startOffset: textOffset } = command.range;
       moveTo({ sectionIndex, textOffset }, { cause: 'reveal' });
@@ -55,14 +55,14 @@ export function createFakeReaderHost(): FakeReaderHost {
       mountedViews.add(listeners);
       return () => void mountedViews.delete(listeners);
     });
-    useEffect(() => emit({ type: 'ready' }), []);
+    useEffect(() => emitEvent({ type: 'ready' }), []);
     return null;
   }
 
   return {
     WebView: FakeWebView,
     commands,
-    emit,
+    emitEvent,
     moveTo,
     getLastCommand: <Type extends ReaderCommand['type']>(type: Type) =>
       commands.filter((command): command is CommandOfType<Type> => command.type === type).at(-1),

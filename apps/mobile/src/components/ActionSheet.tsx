@@ -13,7 +13,7 @@ export interface SheetAction {
   isDestructive?: boolean;
   /** Set it on every action to make the sheet a single choice. */
   isSelected?: boolean;
-  /** Called after the sheet has gone, so it may open a system dialog. */
+  /** Called after the sheet has closed, so it may open a system dialog. */
   onPress: () => void;
 }
 

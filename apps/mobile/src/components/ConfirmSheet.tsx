@@ -7,7 +7,6 @@ import { Sheet, type SheetProps } from './Sheet';
 interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClose'> {
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   /** Called together with `onClose` when the user confirms. */
   onConfirm: () => void;
@@ -17,7 +16,6 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClo
 export function ConfirmSheet({
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
   children,
@@ -38,7 +36,7 @@ export function ConfirmSheet({
         variant={isDestructive ? 'danger' : 'primary'}
         onPress={confirmAndClose}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={props.onClose} />
+      <Button label="Cancel" variant="secondary" onPress={props.onClose} />
     </Sheet>
   );
 }

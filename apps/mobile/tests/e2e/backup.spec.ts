@@ -69,7 +69,7 @@ test('an export restores records that wait for their file', async ({ page, openD
   );
 });
 
-test('a library that cannot be opened can still be saved to a folder', async ({ app, page }) => {
+test('a library that cannot be opened can still be saved to a directory', async ({ app, page }) => {
   await app.queryDatabase('PRAGMA user_version = 999');
   await page.reload();
   const saveButton = page.getByRole('button', { name: 'Save my data to a folder' });

@@ -58,7 +58,7 @@ test.describe('with a screen reader', () => {
     await expect(reader.getButton('Next chapter')).toBeInViewport({ ratio: 1 });
   });
 
-  test('focus lands on the chapter picked from the contents', async ({ app }) => {
+  test('focus moves to the chapter picked from the contents', async ({ app }) => {
     const reader = await openSecondChapter(app);
 
     await expect(reader.text.getByRole('heading', { name: SECOND_CHAPTER.title })).toBeFocused();

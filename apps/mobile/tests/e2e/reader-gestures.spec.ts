@@ -4,7 +4,7 @@ import { openSecondChapter } from './support/reader-page';
 const STEP_COUNT = 8;
 
 /** Drags a finger between two points, and returns the function that lifts it. */
-async function dragFinger(page, [startX, startY], [endX, endY]) {
+async function dragTouch(page, [startX, startY], [endX, endY]) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -23,9 +23,9 @@ async function dragFinger(page, [startX, startY], [endX, endY]) {
 test('a swipe curls the page under the finger and turns it on release', async ({ app, page }) => {
   const reader = await openSecondChapter(app);
 
-  const liftFinger = await dragFinger(page, [330, 450], [110, 450]);
+  const endTouch = await dragTouch(page, [330, 450], [110, 450]);
   await expect(reader.frame.locator('.curl-back')).toBeVisible();
-  await liftFinger();
+  await endTouch();
 
   await expect.poll(async () => (await reader.getProgress()).textOffset).toBeGreaterThan(100);
 });
@@ -38,8 +38,8 @@ test('a swipe from the edge of the screen is left to the system', async ({ app, 
     [385, 110],
     [60, 300],
   ]) {
-    const liftFinger = await dragFinger(page, [startX, 450], [endX, 450]);
-    await liftFinger();
+    const endTouch = await dragTouch(page, [startX, 450], [endX, 450]);
+    await endTouch();
   }
 
   await expect.poll(async () => (await reader.getProgress()).chapterIndex).toBe(0);
@@ -50,8 +50,8 @@ test('a vertical drag scrolls the text in scroll mode', async ({ app, page }) =>
   await (await reader.openSheet('Display')).getByText('Scroll', { exact: true }).click();
   await reader.closeSheet();
 
-  const liftFinger = await dragFinger(page, [200, 600], [200, 200]);
-  await liftFinger();
+  const endTouch = await dragTouch(page, [200, 600], [200, 200]);
+  await endTouch();
 
   await expect.poll(async () => (await reader.getProgress()).textOffset).toBeGreaterThan(100);
 });

@@ -55,7 +55,7 @@ test('an update adds a version and keeps a highlight in its chapter', async ({ a
   await expect(reader.text.locator('mark')).toHaveText(SECOND_CHAPTER.opening);
 });
 
-test("Restore reverts the chapters and lists a lost highlight under Couldn't place", async ({
+test("Restore reverts the chapters and lists an orphaned highlight under Couldn't place", async ({
   app,
   page,
 }) => {

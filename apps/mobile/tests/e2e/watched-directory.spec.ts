@@ -21,7 +21,7 @@ test('a new file is imported at launch', async ({ app, page }) => {
   await expect(page.getByRole('button', STORY_CARD)).toBeVisible();
 });
 
-test('lost access shows a banner until the folder is chosen again', async ({ app, page }) => {
+test('lost access shows a banner until the directory is chosen again', async ({ app, page }) => {
   const banner = page.getByRole('button', { name: 'Folder access lost — choose again' });
   await app.revokeAccess('Downloads');
   await app.returnToForeground();
@@ -35,7 +35,7 @@ test('lost access shows a banner until the folder is chosen again', async ({ app
   await expect(banner).toBeHidden();
 });
 
-test('Settings changes the folder', async ({ app, page }) => {
+test('Settings changes the directory', async ({ app, page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
 
   await page.getByRole('button', { name: 'Change folder' }).click();

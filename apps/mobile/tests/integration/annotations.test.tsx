@@ -131,7 +131,7 @@ describe('list', () => {
   it.each([
     ['a conflict copy', { isConflictCopy: true }, 'Conflict copy'],
     [
-      'a note whose highlight is gone',
+      'a note whose highlight is missing',
       { scope: 'highlight', highlightId: 'deleted' },
       'Its highlight was deleted',
     ],

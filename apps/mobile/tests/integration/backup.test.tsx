@@ -29,7 +29,7 @@ it('exports the records through the save dialog', async () => {
   expect(JSON.parse(bytes).stories).toMatchObject([{ title: 'The Borrowed Inheritance' }]);
 });
 
-it('offers the same folder for the next backup, and copies nothing twice', async () => {
+it('offers the same directory for the next backup, and copies nothing twice', async () => {
   const { device, pressButton } = await openSettings({ files: ['one-shot.epub'] });
   device.answerDirectoryPicker('Backups');
   await pressButton(/^Back up library/);
@@ -105,7 +105,7 @@ it('restores the backup that the user chooses among several', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says so when a folder has no backup', async () => {
+it('says so when a directory has no backup', async () => {
   const { device, pressButton } = await openSettings();
   fs.writeFileSync(`${device.answerDirectoryPicker('Photos')}/a.jpg`, '');
 

@@ -75,7 +75,7 @@ test('opens new content at its own initial position', async () => {
 test('answers a request from the section that it has preloaded', async () => {
   const { host, props } = await renderSurface();
 
-  host.emit({ type: 'segmentRequested', requestId: 7, query: INITIAL_POSITION });
+  host.emitEvent({ type: 'segmentRequested', requestId: 7, query: INITIAL_POSITION });
 
   const segment = props.content.sections[2].segments[0];
   await waitFor(() =>

@@ -150,7 +150,7 @@ it('shows an earlier version read-only, and records nothing', async () => {
 });
 
 describe('failures', () => {
-  it('says when the stored file has gone', async () => {
+  it('says when the stored file is missing', async () => {
     // With the index complete, the indexer cannot notice the missing file first.
     const seed = (seedContext) => updateTextIndex(seedContext);
     const { context, storyId, pressControl } = await renderStory({ seed });

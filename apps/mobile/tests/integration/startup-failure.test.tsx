@@ -48,7 +48,7 @@ describe.each([
     expect(fs.readFileSync(databasePath).equals(originalBytes)).toBe(true);
   });
 
-  it('can be saved to a folder with the EPUBs', async () => {
+  it('can be saved to a directory with the EPUBs', async () => {
     const { user, device, originalBytes } = await launchWithDatabase(createDatabase);
     const directory = device.answerDirectoryPicker('Rescue');
 

@@ -56,7 +56,7 @@ describe('in the library', () => {
     expect(await screen.findByText(/^Not searched: 1 story without/)).toBeOnTheScreen();
   });
 
-  it('names a matching story whose file has gone since indexing', async () => {
+  it('names a matching story whose file was deleted after indexing', async () => {
     await searchLibrary('zebra', async (context, storyIds) => {
       await updateTextIndex(context);
       await removeFirstFile(context, storyIds);

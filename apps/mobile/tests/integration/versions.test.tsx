@@ -9,7 +9,7 @@ import { renderApp } from '../support/render-app';
 /** Opens the details of a story of five chapters with one note, which `updateName` has updated. */
 async function renderUpdatedStory({
   updateName = 'wip-6-chapters.epub',
-  isFirstFileGone = false,
+  isFirstFileMissing = false,
 } = {}) {
   const { user } = await renderApp({
     files: ['wip-5-chapters.epub'],
@@ -17,7 +17,7 @@ async function renderUpdatedStory({
       const { filePath } = await findCurrentVersion(context.database, storyId);
       await writeNote(context, { storyId, noteId: null, target: { scope: 'story' }, body: 'Good' });
       await importPaths(context, [getFixturePath(updateName)]);
-      if (isFirstFileGone) await context.libraryFiles.removePath(filePath);
+      if (isFirstFileMissing) await context.libraryFiles.removePath(filePath);
     },
   });
   async function pressControls(...labels) {
@@ -51,7 +51,7 @@ it('restores a version after confirmation', async () => {
 });
 
 it('says why a version without its file cannot be restored', async () => {
-  const pressControls = await renderVersions({ isFirstFileGone: true });
+  const pressControls = await renderVersions({ isFirstFileMissing: true });
   await pressControls(/^Restore, /, 'Restore');
 
   expect(await screen.findByText(/file is not on this device. Import it again/)).toBeOnTheScreen();
@@ -101,7 +101,7 @@ it('tells a screen reader which words were removed and added', async () => {
 it('says why the edits cannot be shown without the earlier file', async () => {
   const pressControls = await renderVersions({
     updateName: 'wip-chapter-edited.epub',
-    isFirstFileGone: true,
+    isFirstFileMissing: true,
   });
   await pressControls(/^What changed/, /^Chapter 2.*, Edited/);
 

@@ -24,7 +24,7 @@ async function launchApp(device: TestDevice) {
   return view;
 }
 
-/** Launches the real app on `device`, and resolves once the splash screen has gone. */
+/** Launches the real app on `device`, and resolves once the splash screen is hidden. */
 export async function renderApp({
   device = createTestDevice(),
   files = [],

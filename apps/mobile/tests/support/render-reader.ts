@@ -36,7 +36,7 @@ export async function renderStory({ title = 'The Distant Harbour', ...options } 
       await pressControl(buttonName);
       await screen.findByRole('button', { name: 'Contents' });
     },
-    emitEvent: (event) => act(async () => readerHost.emit(event)),
+    emitEvent: (event) => act(async () => readerHost.emitEvent(event)),
     moveTo: (sectionIndex, textOffset, overrides = {}) =>
       act(async () => readerHost.moveTo({ sectionIndex, textOffset }, overrides)),
     expectProgress: (expected) =>

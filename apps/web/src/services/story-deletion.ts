@@ -4,15 +4,15 @@ import { deleteStories, purgeStoryRecords, undoStoryDeletion } from '@tuckleaf/c
 /** Each tab that still offers Undo holds this lock in shared mode. */
 const UNDO_LOCK_NAME = 'tuckleaf:deletion-undo';
 
-/** Hides a story, and then restores or purges it according to the result of `askForUndo`. */
+/** Hides a story, and then restores or purges it according to the result of `promptForUndo`. */
 export async function deleteStory(
   core: RecordContext,
   storyId: string,
-  askForUndo: () => Promise<boolean>,
+  promptForUndo: () => Promise<boolean>,
 ): Promise<void> {
   await navigator.locks.request(UNDO_LOCK_NAME, { mode: 'shared' }, async () => {
     await deleteStories(core, [storyId]);
-    const finishDeletion = (await askForUndo()) ? undoStoryDeletion : purgeStoryRecords;
+    const finishDeletion = (await promptForUndo()) ? undoStoryDeletion : purgeStoryRecords;
     await finishDeletion(core, [storyId]);
   });
 }

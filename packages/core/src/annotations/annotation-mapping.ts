@@ -7,7 +7,7 @@ import { saveNoteOrigins, type StoryOrigins, type VersionMapper } from '../versi
 
 interface MappedAnnotations {
   annotations: Annotations;
-  /** Lets a note whose chapter is gone return to it in a later version. */
+  /** Lets a note whose chapter was removed return to it in a later version. */
   noteOrigins?: StoryOrigins['notesById'];
 }
 

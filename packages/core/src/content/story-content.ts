@@ -21,7 +21,7 @@ export interface StoryContent {
 
 /**
  * The EPUB is read only when a section is not in the cache. Opening, and each method, rejects with
- * the `VersionError` code `fileMissing` if the stored file is gone.
+ * the `VersionError` code `fileMissing` if the stored file is missing.
  */
 export async function openContent(context: CoreContext, versionId: string): Promise<StoryContent> {
   const version = await findVersionDetails(context.database, versionId);

@@ -95,7 +95,7 @@ const changeSchema = z.object({
   movedCount: count,
   editedIndexes: z.array(count),
   hasTagChanges: z.boolean(),
-  isMostTextGone: z.boolean(),
+  isMostTextRemoved: z.boolean(),
   isOlderCopy: z.boolean(),
 });
 

@@ -62,6 +62,6 @@ export interface ImportJob {
 /** Returns the version that an older or much shorter copy replaced, while it can be restored. */
 export function getVersionIdToRestore({ details, previousVersionState }: ImportJob): string | null {
   if (details?.type !== 'activated' || previousVersionState !== 'restorable') return null;
-  const { isOlderCopy, isMostTextGone } = details.change;
-  return isOlderCopy || isMostTextGone ? details.previousVersionId : null;
+  const { isOlderCopy, isMostTextRemoved } = details.change;
+  return isOlderCopy || isMostTextRemoved ? details.previousVersionId : null;
 }

@@ -9,7 +9,7 @@ import { buildMatchExpression } from './search-syntax';
 /** Below this share of the library, reading the matching stories' tags is the faster plan. */
 const BY_STORY_MAX_SHARE = 0.055;
 /** A filter removes some of the library's popular tags, so more than `limit` are counted first. */
-const SPARE_POPULAR_COUNT = 16;
+const EXTRA_POPULAR_COUNT = 16;
 
 /** The order of the index `tag_by_link_count`, which also breaks ties between equal counts. */
 const POPULARITY_ORDER = sql`link_count DESC, name COLLATE NOCASE, id`;
@@ -97,7 +97,7 @@ export function selectTagCounts(
         popular AS MATERIALIZED (
           SELECT chosen.* FROM facet CROSS JOIN tag AS chosen ON chosen.id IN (
             SELECT id FROM tag WHERE tag.kind = facet.kind AND ${nameCondition}
-            ORDER BY ${POPULARITY_ORDER} LIMIT ${limit + SPARE_POPULAR_COUNT})),
+            ORDER BY ${POPULARITY_ORDER} LIMIT ${limit + EXTRA_POPULAR_COUNT})),
         counted AS MATERIALIZED (${buildCounts(matching, nameCondition, limit)})
       SELECT facet.kind AS facet, entry.value ->> 0 AS value, entry.value ->> 1 AS storyCount
       FROM facet CROSS JOIN json_each((

@@ -24,7 +24,7 @@ export interface PositionUpdate {
   isOverride: boolean;
 }
 
-/** Only a mapped position has an `origin`, which is `null` unless its text is gone. */
+/** Only a mapped position has an `origin`, which is `null` unless its text was removed. */
 type StoredPosition = MeasuredPosition & { origin?: PositionOrigin | null };
 
 /** Saves a position in `content`, which need not be the current version. */

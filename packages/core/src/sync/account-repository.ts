@@ -63,7 +63,7 @@ const ACCOUNT_TABLES = [
   'sync_pending_link',
 ];
 
-/** Forgets the account and its outbox. Every record keeps its value and its timestamps. */
+/** Deletes the account and its outbox. Every record keeps its value and its timestamps. */
 export async function removeSyncAccount(transaction: Transaction): Promise<void> {
   for (const table of ACCOUNT_TABLES) await transaction.execute(`DELETE FROM ${table}`);
   await transaction.execute(

@@ -33,24 +33,24 @@ async function orphanNotesBeyondEnd(
 }
 
 /**
- * Fits records from sync or a backup to the current version: places the orphaned highlights, and
+ * Fits records from sync or a backup to the current version: anchors the orphaned highlights, and
  * orphans the notes of chapters that the version lacks. Call it outside a transaction.
  */
 export async function anchorRecords(context: CoreContext, storyId: string): Promise<void> {
   const transition = await openCurrentVersion(context, storyId);
   if (!transition) return;
-  const placeOrphans = async (highlights: Highlight[]) => {
+  const anchorOrphans = async (highlights: Highlight[]) => {
     const orphans = highlights.filter((highlight) => highlight.orphaned);
     return (await mapHighlights(transition, orphans)).filter((highlight) => !highlight.orphaned);
   };
-  await placeOrphans(await listHighlights(context.database, [storyId]));
+  await anchorOrphans(await listHighlights(context.database, [storyId]));
 
   await context.database.runTransaction(async (transaction) => {
     const current = await findCurrentVersion(transaction, storyId);
     // The activation of another version has anchored these records already.
     if (current?.id !== transition.next.id) return;
-    const placedHighlights = await placeOrphans(await listHighlights(transaction, [storyId]));
-    if (placedHighlights.length > 0) await saveHighlights(transaction, placedHighlights);
+    const anchoredHighlights = await anchorOrphans(await listHighlights(transaction, [storyId]));
+    if (anchoredHighlights.length > 0) await saveHighlights(transaction, anchoredHighlights);
     await orphanNotesBeyondEnd(transaction, storyId, current.chapterCount);
   });
 }

@@ -9,7 +9,7 @@ interface NotePlacement extends Pick<Note, 'orphaned'> {
   originChapter?: ChapterFingerprint;
 }
 
-function placeNote(
+function anchorNote(
   { previous, next, successors, findChapterByText }: VersionTransition,
   { chapterIndex, orphaned, originChapter }: NotePlacement,
 ): NotePlacement {
@@ -43,7 +43,7 @@ export function mapNotes(
   const nextNotes = notes.map((note) => {
     if (note.scope !== 'chapter' || note.chapterIndex === null) return note;
     const origin = origins[note.id];
-    const { chapterIndex, orphaned, originChapter } = placeNote(transition, {
+    const { chapterIndex, orphaned, originChapter } = anchorNote(transition, {
       chapterIndex: note.chapterIndex,
       orphaned: note.orphaned,
       originChapter: origin?.substituteIndex === note.chapterIndex ? origin.chapter : undefined,

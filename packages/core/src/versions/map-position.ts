@@ -18,7 +18,7 @@ import {
 } from './version-transition';
 
 const PASSAGE_LENGTH = 80;
-/** Where text is looked for if the position's own is gone. Going back skips nothing unread. */
+/** Where to search if the position's own text was removed. Going back skips nothing unread. */
 const BACKWARD_DISTANCES = [100, 200, 400, 800, 1600, 3200];
 
 /** Returns `''` for a missing or damaged file, which must not prevent its own replacement. */

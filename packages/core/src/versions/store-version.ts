@@ -142,7 +142,7 @@ export async function commitVersion(
   const { previous, next, matches } = transition;
   const previousVersionId = previous?.id ?? null;
   const change = previous && summarizeComparison(compareVersions(previous, next, matches));
-  const cause = change?.isOlderCopy || change?.isMostTextGone ? 'regression' : 'update';
+  const cause = change?.isOlderCopy || change?.isMostTextRemoved ? 'regression' : 'update';
 
   // Importing a story whose deletion can still be undone brings it back with its records.
   await updateStoryState(transaction, [next.storyId], { deletedAt: null });

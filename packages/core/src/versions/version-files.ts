@@ -21,7 +21,7 @@ export async function removeVersionCaches(
   }
 }
 
-/** Rejects with `fileMissing` if the stored EPUB is gone, and records what it found. */
+/** Rejects with `fileMissing` if the stored EPUB does not exist, and records what it found. */
 export async function assertFileExists(context: CoreContext, version: EpubVersion): Promise<void> {
   const isFileMissing = (await context.libraryFiles.getSize(version.filePath)) === null;
   if (isFileMissing !== version.isFileMissing) {

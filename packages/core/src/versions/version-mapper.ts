@@ -15,7 +15,7 @@ import { createTransition } from './version-transition';
 
 /** Translates locations from one version of a story to another. */
 export interface VersionMapper {
-  /** If the text is gone, returns the nearest position and an `origin` for `savePositionOrigin`. */
+  /** For removed text, returns the nearest position and an `origin` for `savePositionOrigin`. */
   mapPosition(
     position: ChapterPosition,
   ): Promise<MeasuredPosition & { origin: PositionOrigin | null }>;

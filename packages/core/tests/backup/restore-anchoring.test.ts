@@ -57,7 +57,7 @@ describe.each([
     ]);
   });
 
-  test('keeps a highlight whose passage is gone as an orphan', async () => {
+  test('keeps a highlight whose passage was removed as an orphan', async () => {
     const { context, records } = await createVersionedStory([ONE, FOUR], LATER_DATE);
 
     await restore(context, await createAnnotatedSource());

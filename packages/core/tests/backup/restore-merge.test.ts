@@ -130,7 +130,7 @@ test('a story whose deletion can still be undone comes back and is not purged', 
   expect(await readExport(context)).toEqual(records);
 });
 
-test('a stored file that has gone is repaired', async () => {
+test('a missing stored file is repaired', async () => {
   const { context, storyId, restore } = await createBackedUpLibrary();
   const { filePath } = await findCurrentVersion(context.database, storyId);
   await context.libraryFiles.removePath(filePath);

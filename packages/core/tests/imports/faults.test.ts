@@ -152,7 +152,7 @@ test('a file that has stopped the app twice fails, and the queue continues', asy
   await expectConsistentLibrary(thirdLaunch);
 });
 
-test('an interrupted import finishes from its copy when the source has gone', async () => {
+test('an interrupted import finishes from its copy when the source is missing', async () => {
   const firstLaunch = await createTestContext();
   const [sourcePath] = await enqueueBytes(firstLaunch, readFixture('one-shot.epub'));
   const secondLaunch = await killWhileParsing(firstLaunch);

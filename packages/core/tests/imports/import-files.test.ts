@@ -122,7 +122,7 @@ test('importing a file again replaces a damaged stored copy of the same size', a
   await expectConsistentLibrary(context);
 });
 
-test('a story whose stored file has gone still takes an update', async () => {
+test('a story whose stored file is missing still takes an update', async () => {
   const context = await createTestContext();
   await importFixture(context, 'wip-5-chapters.epub');
   await context.libraryFiles.removePath('epubs');

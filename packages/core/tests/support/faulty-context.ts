@@ -64,9 +64,9 @@ export async function createFaultyContext({ kind, writeNumber, ...options }) {
     return async (...parameters) => {
       const filePath = parameters.find((parameter) => typeof parameter === 'string');
       const callMethod = () => store[method](...parameters);
-      const verdict = checkCall(`${method} ${filePath}`, { isWrite, needsSpace });
-      if (verdict === 'allowed') return callMethod();
-      if (verdict === 'interrupted' && needsSpace) {
+      const callOutcome = checkCall(`${method} ${filePath}`, { isWrite, needsSpace });
+      if (callOutcome === 'allowed') return callMethod();
+      if (callOutcome === 'interrupted' && needsSpace) {
         await writePartially(store, filePath, method === 'appendText', callMethod);
       }
       throw new FileError(kind === 'storageFull' ? kind : 'inputOutput', FAULT_MESSAGES[kind]);

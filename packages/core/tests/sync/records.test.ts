@@ -136,7 +136,7 @@ test('annotations made offline and others made online end up on both devices', a
   }
 });
 
-test('a highlight deleted on one of three devices is gone everywhere and stays gone', async () => {
+test('a highlight deleted on one of three devices stays deleted on all of them', async () => {
   const { server, first, second, storyId } = await createSyncedPair({ fileCount: 1 });
   const third = await createSignedInDevice(server);
   const highlightId = await highlightPassage(first, storyId);

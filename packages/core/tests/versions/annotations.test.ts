@@ -39,7 +39,7 @@ test.each([
   },
 );
 
-test('a highlight and a note stay orphaned while their chapter is gone', async () => {
+test('a highlight and a note stay orphaned while their chapter is missing', async () => {
   const { context, records } = await createAnnotatedStory();
   await importVersion(context, [ONE, THREE]);
   await importVersion(context, [ONE, THREE, FOUR]);
@@ -64,13 +64,13 @@ test('orphans are placed again by an update that brings their chapter back elsew
 });
 
 test('a deleted passage is not matched to its repetition in an unchanged chapter', async () => {
-  const refrain = 'And the tide came in, and the tide went out, and nobody ever came home.';
+  const repeatedLine = 'And the tide came in, and the tide went out, and nobody ever came home.';
   const { context, records } = await createVersionedStory([
-    `${ONE}\n${refrain}`,
-    `${refrain}\n${TWO}`,
+    `${ONE}\n${repeatedLine}`,
+    `${repeatedLine}\n${TWO}`,
   ]);
-  await records.addHighlight(1, `${refrain}\n${TWO}`, 0);
-  await importVersion(context, [`${ONE}\n${refrain}`, TWO]);
+  await records.addHighlight(1, `${repeatedLine}\n${TWO}`, 0);
+  await importVersion(context, [`${ONE}\n${repeatedLine}`, TWO]);
 
   expect(await records.listHighlights()).toMatchObject([{ orphaned: true }]);
 });

@@ -75,7 +75,7 @@ test('a position in a removed chapter moves to the start of the next', async () 
   expect(await records.getProgress()).toMatchObject({ chapterIndex: 1, textOffset: 0 });
 });
 
-test('a position in an edited chapter keeps its ratio if the previous file is gone', async () => {
+test('a position in an edited chapter keeps its ratio if the previous file is missing', async () => {
   const { context, records, versionId } = await createStoryAt(1, PARAGRAPH_OFFSET);
   await context.libraryFiles.removePath((await findVersion(context.database, versionId)).filePath);
   await importVersion(context, [ONE, INSERTION + TWO, THREE]);

@@ -42,7 +42,7 @@ test('Restore reverts the metadata and clears the badge', async () => {
   });
 });
 
-test('a version whose file is gone is not restored', async () => {
+test('a version whose file is missing is not restored', async () => {
   const { context, versionId, filePath } = await createTwoVersions();
   await context.libraryFiles.removePath(filePath);
 

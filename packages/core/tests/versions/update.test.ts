@@ -110,7 +110,7 @@ test('a much shorter download is flagged, and the longer copy is kept', async ()
   await importVersion(context, [ONE], { updatedAt: '2026-07-01' });
 
   expect(await listVersions(context.database, [storyId])).toMatchObject([
-    { chapterCount: 1, change: { isMostTextGone: true, removedCount: 3 } },
+    { chapterCount: 1, change: { isMostTextRemoved: true, removedCount: 3 } },
     { chapterCount: 4, change: null },
   ]);
 });

@@ -2,7 +2,10 @@ import { formatCount, formatNumber } from '../format/numbers';
 import type { ChapterChange, VersionComparison } from './compare-versions';
 
 /** The part of a `VersionComparison` that is stored with a version. */
-export interface ChangeSummary extends Pick<VersionComparison, 'isMostTextGone' | 'isOlderCopy'> {
+export interface ChangeSummary extends Pick<
+  VersionComparison,
+  'isMostTextRemoved' | 'isOlderCopy'
+> {
   addedCount: number;
   removedCount: number;
   movedCount: number;
@@ -16,7 +19,7 @@ export interface HighlightCounts {
 }
 
 export function summarizeComparison(comparison: VersionComparison): ChangeSummary {
-  const { chapterChanges, tagChanges, isMostTextGone, isOlderCopy } = comparison;
+  const { chapterChanges, tagChanges, isMostTextRemoved, isOlderCopy } = comparison;
   const countChanges = (kind: ChapterChange['kind']) =>
     chapterChanges.filter((change) => change.kind === kind).length;
 
@@ -28,7 +31,7 @@ export function summarizeComparison(comparison: VersionComparison): ChangeSummar
       change.kind === 'edited' ? change.toIndex : [],
     ),
     hasTagChanges: tagChanges.length > 0,
-    isMostTextGone,
+    isMostTextRemoved,
     isOlderCopy,
   };
 }
@@ -38,9 +41,9 @@ export function describeChange(summary: ChangeSummary): string {
   const { addedCount, removedCount, movedCount, editedIndexes } = summary;
   const [firstEditedIndex = 0] = editedIndexes;
   const text = [
-    summary.isMostTextGone && 'more than half the words are gone',
+    summary.isMostTextRemoved && 'more than half the words are gone',
     // What replaces a story that was taken down is a notice, and no news of a chapter.
-    addedCount > 0 && !summary.isMostTextGone && formatCount(addedCount, 'new chapter'),
+    addedCount > 0 && !summary.isMostTextRemoved && formatCount(addedCount, 'new chapter'),
     removedCount > 0 && `${formatCount(removedCount, 'chapter')} removed`,
     editedIndexes.length === 1 && `chapter ${formatNumber(firstEditedIndex + 1)} edited`,
     editedIndexes.length > 1 && `${formatCount(editedIndexes.length, 'chapter')} edited`,

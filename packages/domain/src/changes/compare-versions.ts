@@ -20,7 +20,7 @@ export interface VersionComparison {
   /** A chapter that was both moved and edited has two entries. */
   chapterChanges: ChapterChange[];
   tagChanges: TagChange[];
-  isMostTextGone: boolean;
+  isMostTextRemoved: boolean;
   isOlderCopy: boolean;
 }
 
@@ -89,7 +89,7 @@ export function compareVersions(
   return {
     chapterChanges: compareChapters(from.chapters, to.chapters, matches),
     tagChanges: compareTags(from.metadata, to.metadata),
-    isMostTextGone: countWords(to) < countWords(from) / 2,
+    isMostTextRemoved: countWords(to) < countWords(from) / 2,
     isOlderCopy: isOlderCopy(getArchiveState(to), getArchiveState(from)),
   };
 }

@@ -1,6 +1,6 @@
 import {
   formatCalendarDate,
-  formatChapterTally,
+  formatChapterCounts,
   formatCompactNumber,
   formatNumber,
 } from '../format';
@@ -21,7 +21,7 @@ export interface TagSection {
 export function describeStoryLength(story: LengthFields): string {
   const words = `${formatCompactNumber(story.words)} ${story.words === 1 ? 'word' : 'words'}`;
   if (story.isComplete === null) return words;
-  return `${words} · ${story.isComplete ? 'Complete' : formatChapterTally(story)}`;
+  return `${words} · ${story.isComplete ? 'Complete' : formatChapterCounts(story)}`;
 }
 
 /** Returns a line of authors and a line of fandoms, leaving out what the story does not state. */
@@ -54,7 +54,7 @@ export function listTagSections(story: StoryMetadata): TagSection[] {
 /** Returns the chapters, the words and, if the story states one, its latest date. */
 export function listStoryFigures(story: StoryMetadata): { label: string; value: string }[] {
   const figures = [
-    { label: 'Chapters', value: formatChapterTally(story) },
+    { label: 'Chapters', value: formatChapterCounts(story) },
     { label: 'Words', value: formatNumber(story.words) },
   ];
   const latestDate = story.updatedAt ?? story.publishedAt;

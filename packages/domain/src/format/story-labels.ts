@@ -11,7 +11,7 @@ export const STATUS_LABELS: Record<ReadingStatus, string> = {
 };
 
 /** Returns `12/20`, `41/?`, or only `12` when the file does not state whether more will follow. */
-export function formatChapterTally(
+export function formatChapterCounts(
   story: Pick<StoryMetadata, 'chaptersPublished' | 'chaptersTotal' | 'isComplete'>,
 ): string {
   const published = formatNumber(story.chaptersPublished);

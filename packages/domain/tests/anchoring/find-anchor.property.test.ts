@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createSeededRandom } from '../../dev/seeded-random';
 import { findAnchor } from '../../src';
-import { createEditTrial, isMisplaced, isPlaced } from './support/edit-trial';
+import { createEditTrial, isAnchoredIncorrectly, isAnchoredCorrectly } from './support/edit-trial';
 import { createChineseProse, createEnglishProse } from './support/prose';
 
 const STORY_COUNT = Number(process.env.ANCHOR_STORY_COUNT ?? 150);
@@ -27,17 +27,19 @@ describe('after stories are edited as authors edit them', () => {
     ).flat();
   }, STORY_COUNT * 2_000);
 
-  test('at least 99% of the highlights whose passage survives land on it', () => {
+  test('at least 99% of the highlights whose passage survives anchor to it', () => {
     const survivors = results.filter((result) => result.survivingRange !== null);
 
-    expect(survivors.filter(isPlaced).length / survivors.length).toBeGreaterThanOrEqual(0.99);
+    expect(survivors.filter(isAnchoredCorrectly).length / survivors.length).toBeGreaterThanOrEqual(
+      0.99,
+    );
   });
 
-  test('no highlight lands on another passage', () => {
-    const misplaced = results
-      .filter(isMisplaced)
+  test('no highlight anchors to another passage', () => {
+    const incorrectAnchors = results
+      .filter(isAnchoredIncorrectly)
       .map(({ seed, query, anchor }) => ({ seed, query, anchor }));
 
-    expect(misplaced).toEqual([]);
+    expect(incorrectAnchors).toEqual([]);
   });
 });

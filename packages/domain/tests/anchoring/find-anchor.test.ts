@@ -10,8 +10,8 @@ const OTHER_CLOSING = 'By morning every window in the house had frozen shut.';
 const SENTENCE =
   'Gideon had not expected to recieve the cracked compass in teh middle of the night.';
 
-const surround = (line) => `${OPENING}\n${line}\n${CLOSING}`;
-const surroundElsewhere = (line) => `${OTHER_OPENING}\n${line}\n${OTHER_CLOSING}`;
+const surroundLine = (line) => `${OPENING}\n${line}\n${CLOSING}`;
+const surroundWithOtherContext = (line) => `${OTHER_OPENING}\n${line}\n${OTHER_CLOSING}`;
 const removeMarks = (text) => text.replace(/[[\]]/g, '');
 
 /** The highlighted range is the one between `[` and `]`. */
@@ -33,23 +33,34 @@ function expectAnchor(original, ...editedChapters) {
 
 describe('an unedited passage', () => {
   test('is found in its own chapter before any other', () => {
-    expectAnchor(surround('[I know.]'), surround('[I know.]'), surround('I know.'));
+    expectAnchor(surroundLine('[I know.]'), surroundLine('[I know.]'), surroundLine('I know.'));
   });
 
   test('is found in another chapter', () => {
-    expectAnchor(surround('[I know.]'), surroundElsewhere('I know.'), surround('[I know.]'));
+    expectAnchor(
+      surroundLine('[I know.]'),
+      surroundWithOtherContext('I know.'),
+      surroundLine('[I know.]'),
+    );
   });
 
   test('is found without its context if the quote is distinctive', () => {
-    expectAnchor(surround(`[${SENTENCE}]`), surround(''), surroundElsewhere(`[${SENTENCE}]`));
+    expectAnchor(
+      surroundLine(`[${SENTENCE}]`),
+      surroundLine(''),
+      surroundWithOtherContext(`[${SENTENCE}]`),
+    );
   });
 
   test('is found by one side of its context after an insertion', () => {
-    expectAnchor(surround('[I know.]'), surround(`${OTHER_OPENING}\n[I know.]`), 'I know.');
+    expectAnchor(surroundLine('[I know.]'), surroundLine(`${OTHER_OPENING}\n[I know.]`), 'I know.');
   });
 
   test('is found by one side although a word beside its other side resembles it', () => {
-    expectAnchor(surround('["What?"]'), surround(`["What?"]\n${OTHER_OPENING} She took his hat.`));
+    expectAnchor(
+      surroundLine('["What?"]'),
+      surroundLine(`["What?"]\n${OTHER_OPENING} She took his hat.`),
+    );
   });
 
   test('is told from an identical one by its previous offset', () => {
@@ -81,13 +92,13 @@ test.each([
   ['a replaced Chinese name', '那天[魏婴]走了。魏婴没回头。', '那天[蓝湛]走了。蓝湛没回头。'],
   ['an emoji at its edge', '"[See you soon 🌊]"', '“[See you soon 🌊]”'],
 ])('a passage is found after %s', (_edit, original, edited) => {
-  expectAnchor(surround(original), surround(edited));
+  expectAnchor(surroundLine(original), surroundLine(edited));
 });
 
 test('an edited passage is found many chapters away', () => {
   const edited = SENTENCE.replace('recieve', 'receive');
 
-  expectAnchor(surround(`[${SENTENCE}]`), ...Array(9).fill(OTHER_OPENING), `[${edited}]`);
+  expectAnchor(surroundLine(`[${SENTENCE}]`), ...Array(9).fill(OTHER_OPENING), `[${edited}]`);
 });
 
 test('a quote of several paragraphs is found after an edit in its middle', () => {
@@ -98,7 +109,7 @@ test('a quote of several paragraphs is found after an edit in its middle', () =>
     OTHER_CLOSING,
     'Nobody in the village could remember a colder year, or a quieter one.',
   ];
-  const original = surround(`[${paragraphs.join('\n')}]`);
+  const original = surroundLine(`[${paragraphs.join('\n')}]`);
 
   expectAnchor(original, original.replace('He waited.', 'He waited for hours.'));
 });
@@ -107,30 +118,33 @@ describe('a highlight is orphaned', () => {
   test.each(['I know.', 'Nobody said anything for a while.'])(
     'when its line "%s" was deleted and occurs once elsewhere',
     (line) => {
-      expectAnchor(surround(`[${line}]`), `${OPENING}\n${CLOSING}\n${surroundElsewhere(line)}`);
+      expectAnchor(
+        surroundLine(`[${line}]`),
+        `${OPENING}\n${CLOSING}\n${surroundWithOtherContext(line)}`,
+      );
     },
   );
 
   test('when its whole scene was deleted and the line occurs once elsewhere', () => {
-    expectAnchor(surround('[I know.]'), surroundElsewhere('I know.'));
+    expectAnchor(surroundLine('[I know.]'), surroundWithOtherContext('I know.'));
   });
 
   test('when its line was deleted and a typo at the end of the line before resembles it', () => {
-    expectAnchor(surround('It was teh winter.\n["Yes."]'), surround('It was the winter.'));
+    expectAnchor(surroundLine('It was teh winter.\n["Yes."]'), surroundLine('It was the winter.'));
   });
 
   test('when the only context that agrees is a line that the story repeats', () => {
-    const refrain = 'Nobody said anything for a while.';
+    const repeatedLine = 'Nobody said anything for a while.';
 
     expectAnchor(
-      surround(`["Yes."]\n${refrain}`),
-      surroundElsewhere(`"Yes."\n${refrain}`),
-      refrain,
+      surroundLine(`["Yes."]\n${repeatedLine}`),
+      surroundWithOtherContext(`"Yes."\n${repeatedLine}`),
+      repeatedLine,
     );
   });
 
   test('when its line was replaced by another', () => {
-    expectAnchor(surround('["I know."]'), surround('"Go away."'));
+    expectAnchor(surroundLine('["I know."]'), surroundLine('"Go away."'));
   });
 
   test('when a longer Chinese line that resembles it now precedes its suffix', () => {
@@ -143,26 +157,32 @@ describe('a highlight is orphaned', () => {
   });
 
   test('when the next paragraph starts with the same word as its deleted one', () => {
-    expectAnchor(surround('[Fenna] laughed at the gulls on the roof.'), `${OPENING}\n${CLOSING}`);
+    expectAnchor(
+      surroundLine('[Fenna] laughed at the gulls on the roof.'),
+      `${OPENING}\n${CLOSING}`,
+    );
   });
 
-  test('when its context is gone and the quote occurs twice', () => {
-    expectAnchor(surround(`[${SENTENCE}]`), surroundElsewhere(SENTENCE), SENTENCE);
+  test('when its context was removed and the quote occurs twice', () => {
+    expectAnchor(surroundLine(`[${SENTENCE}]`), surroundWithOtherContext(SENTENCE), SENTENCE);
   });
 
   test('when the passage occurs twice with the same context', () => {
-    expectAnchor(surround('[I know.]'), `${surround('I know.')}\n${surround('I know.')}`);
+    expectAnchor(
+      surroundLine('[I know.]'),
+      `${surroundLine('I know.')}\n${surroundLine('I know.')}`,
+    );
   });
 
   test('when its context now encloses the line twice', () => {
-    expectAnchor(surround('["No."]'), surround('"No."\n"No."'));
+    expectAnchor(surroundLine('["No."]'), surroundLine('"No."\n"No."'));
   });
 
   test('when the story has no chapters', () => {
-    expectAnchor(surround('[I know.]'));
+    expectAnchor(surroundLine('[I know.]'));
   });
 
   test('when its quote is empty', () => {
-    expectAnchor(surround('[]'), surround(''));
+    expectAnchor(surroundLine('[]'), surroundLine(''));
   });
 });

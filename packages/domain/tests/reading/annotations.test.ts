@@ -57,7 +57,7 @@ describe('groupAnnotations', () => {
     });
   });
 
-  it('lists notes whose highlight or chapter is gone as orphans', () => {
+  it('lists notes whose highlight or chapter is missing as orphans', () => {
     const notes = [highlightNote, { scope: 'chapter', chapterIndex: 4, orphaned: true }];
 
     expect(groupAnnotations({ highlights: [], notes }).orphanedNotes).toEqual(notes);

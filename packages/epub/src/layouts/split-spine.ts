@@ -48,7 +48,7 @@ async function locateEntries(book: Book, path: string, entries: TocEntry[]): Pro
     }
   }
 
-  // Of entries with one target the last is the most specific. A dead fragment counts only if the
+  // Of entries with one target the last is the most specific. A broken fragment counts only if the
   // document has no other entry.
   const liveEntries = entries.filter(({ fragment }) => offsetsByFragment.has(fragment));
   const entriesByOffset = new Map(

@@ -53,9 +53,9 @@ export class LinkIndex {
   ): void {
     for (const { anchor, path, segmentIndex, textOffset } of anchors) {
       const indexedAnchor = { path, sectionIndex, segmentIndex, textOffset };
-      const namesakes = this.anchorsByFragment.get(`#${anchor}`);
+      const fragmentAnchors = this.anchorsByFragment.get(`#${anchor}`);
       if (anchor === '') this.documentStartsByPath.set(path, indexedAnchor);
-      else if (namesakes) namesakes.push(indexedAnchor);
+      else if (fragmentAnchors) fragmentAnchors.push(indexedAnchor);
       else this.anchorsByFragment.set(`#${anchor}`, [indexedAnchor]);
     }
     for (const href of hrefs) {
@@ -86,20 +86,20 @@ export class LinkIndex {
     const { path: hrefPath, fragment } = splitFragment(href);
     const path = hrefPath.slice(1);
     // Ids repeat between chapters. Unless the link names the document, the next one is meant.
-    const namesakes = this.anchorsByFragment.get(`#${fragment}`) ?? [];
+    const fragmentAnchors = this.anchorsByFragment.get(`#${fragment}`) ?? [];
     const element =
-      namesakes.find((candidate) => candidate.path === path) ??
-      namesakes.find((candidate) => candidate.sectionIndex >= linkSectionIndex) ??
-      namesakes.at(-1);
+      fragmentAnchors.find((candidate) => candidate.path === path) ??
+      fragmentAnchors.find((candidate) => candidate.sectionIndex >= linkSectionIndex) ??
+      fragmentAnchors.at(-1);
     const target = element ?? this.documentStartsByPath.get(path);
-    // A dead footnote link must not move the reader to the start of the same section.
+    // A broken footnote link must not move the reader to the start of the same section.
     if (!target || (!element && target.sectionIndex === linkSectionIndex)) return null;
     const { sectionIndex, segmentIndex, textOffset } = target;
     return { sectionIndex, segmentIndex, textOffset, anchor: element ? fragment : null };
   }
 }
 
-/** Returns the target of the `data-href` value `href` in a section, or `null` for a dead link. */
+/** Returns the target of the `data-href` value `href` in a section, or `null` for a broken link. */
 export function resolveLink(
   outline: Outline,
   sectionIndex: number,

@@ -71,7 +71,7 @@ export class ZipReader {
     return this.getEntry(path).size;
   }
 
-  /** Resolves `href`, which occurs in the entry at `basePath`, or returns `null` if it is dead. */
+  /** Resolves `href`, which occurs in the entry at `basePath`, or returns `null` if it is broken. */
   resolveHref(basePath: string, href: string): Reference | null {
     const { path: relativePath, fragment } = splitFragment(href.trim());
     if (relativePath === '') return { path: basePath, fragment };

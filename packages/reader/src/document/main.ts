@@ -14,7 +14,7 @@ function getPresentation(): Presentation {
 }
 
 listenToApp((instruction) => {
-  const decorate = controller?.decorate ?? updateSegmentOptions;
+  const updateDecorations = controller?.updateDecorations ?? updateSegmentOptions;
   switch (instruction.type) {
     case 'open':
       controller = openStory(instruction.story, instruction.position, getPresentation);
@@ -26,11 +26,11 @@ listenToApp((instruction) => {
       else void loadFontFaces(presentation.font, null);
       return;
     case 'setHighlights':
-      return decorate({ highlights: instruction.highlights });
+      return updateDecorations({ highlights: instruction.highlights });
     case 'setTransientMark':
-      return decorate({ transientMark: instruction.range });
+      return updateDecorations({ transientMark: instruction.range });
     case 'setNameReplacements':
-      return decorate({ nameReplacements: instruction.replacements });
+      return updateDecorations({ nameReplacements: instruction.replacements });
     default:
       return controller?.performAction(instruction);
   }

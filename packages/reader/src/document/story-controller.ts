@@ -15,7 +15,7 @@ import { createTaskQueue } from './task-queue';
 
 export interface StoryController {
   performAction(action: ActionCommand): void;
-  decorate(changes: Partial<Decorations>): void;
+  updateDecorations(changes: Partial<Decorations>): void;
   /** Lays the text out again if the presentation or the window's size requires it. */
   updateLayout(): void;
 }
@@ -34,7 +34,7 @@ export function openStory(
 ): StoryController {
   const navigator = createStoryNavigator(story, getPresentation);
   const tableSwipe = createTableSwipe();
-  const { enqueue, enqueueLatest } = createTaskQueue();
+  const { enqueueTask, enqueueLatestTask } = createTaskQueue();
   let layoutKey = '';
 
   async function updateLayout() {
@@ -51,7 +51,7 @@ export function openStory(
     await navigator.reflow();
   }
 
-  async function decorate(changes: Partial<Decorations>) {
+  async function updateDecorations(changes: Partial<Decorations>) {
     const heights = measureSegmentHeights();
     updateSegmentOptions(changes);
     // A mark can also move a line break, since WebKit does not kern across elements.
@@ -59,32 +59,34 @@ export function openStory(
   }
 
   function turnPage(direction: TurnDirection) {
-    enqueue(() => navigator.getLayout().turnPage(direction));
+    enqueueTask(() => navigator.getLayout().turnPage(direction));
   }
 
   function performAction(action: ActionCommand) {
     switch (action.type) {
       case 'goTo':
-        return enqueueLatest('jump', () => navigator.goTo(action.position));
+        return enqueueLatestTask('jump', () => navigator.goTo(action.position));
       case 'goToLinkTarget':
-        return enqueueLatest('jump', () => navigator.goToLinkTarget(action.address, action.anchor));
+        return enqueueLatestTask('jump', () =>
+          navigator.goToLinkTarget(action.address, action.anchor),
+        );
       case 'revealRange':
-        return enqueueLatest('reveal', () => navigator.revealRange(action.range));
+        return enqueueLatestTask('reveal', () => navigator.revealRange(action.range));
       case 'turnPage':
         clearSelection();
         return turnPage(action.direction);
       case 'moveSwipe':
         if (getSelectedDomRange() || tableSwipe.consumeSwipe(action.swipe)) return;
-        return enqueueLatest('swipe', () => navigator.getLayout().moveSwipe?.(action.swipe));
+        return enqueueLatestTask('swipe', () => navigator.getLayout().moveSwipe?.(action.swipe));
       case 'endSwipe': {
         if (tableSwipe.consumeSwipe(action.swipe)) return;
         const isCancelled = action.isCancelled || getSelectedDomRange() !== null;
-        return enqueue(() => navigator.getLayout().endSwipe?.(action.swipe, isCancelled));
+        return enqueueTask(() => navigator.getLayout().endSwipe?.(action.swipe, isCancelled));
       }
       case 'clearSelection':
         return clearSelection();
       case 'focusText':
-        return enqueue(() => {
+        return enqueueTask(() => {
           const viewport = navigator.getViewport();
           if (viewport) resumeFocus(viewport.anchor);
         });
@@ -100,18 +102,18 @@ export function openStory(
     hasSideZones: () => getEffectiveMode(getPresentation()) === 'paged',
     onSidePress: (side) => turnPage(side === forwardSide ? 'forward' : 'backward'),
     onDisclosurePress: (details) =>
-      enqueue(() => {
+      enqueueTask(() => {
         toggleDisclosure(details);
         return navigator.reflow();
       }),
   });
-  window.addEventListener('resize', () => enqueue(updateLayout));
-  enqueue(updateLayout);
-  enqueue(() => navigator.goTo(position));
+  window.addEventListener('resize', () => enqueueTask(updateLayout));
+  enqueueTask(updateLayout);
+  enqueueTask(() => navigator.goTo(position));
 
   return {
     performAction,
-    decorate: (changes) => enqueue(() => decorate(changes)),
-    updateLayout: () => enqueue(updateLayout),
+    updateDecorations: (changes) => enqueueTask(() => updateDecorations(changes)),
+    updateLayout: () => enqueueTask(updateLayout),
   };
 }

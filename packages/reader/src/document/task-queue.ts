@@ -7,15 +7,15 @@ export function createTaskQueue() {
   const latestTasks = new Map<string, Task>();
   let tail: Promise<void> = Promise.resolve();
 
-  function enqueue(task: Task): void {
+  function enqueueTask(task: Task): void {
     tail = tail.then(task).catch(reportFailure);
   }
 
   /** Skips `task` if another with the same `key` is enqueued before it starts. */
-  function enqueueLatest(key: string, task: Task): void {
+  function enqueueLatestTask(key: string, task: Task): void {
     latestTasks.set(key, task);
-    enqueue(() => (latestTasks.get(key) === task ? task() : undefined));
+    enqueueTask(() => (latestTasks.get(key) === task ? task() : undefined));
   }
 
-  return { enqueue, enqueueLatest };
+  return { enqueueTask, enqueueLatestTask };
 }

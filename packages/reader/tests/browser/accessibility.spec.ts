@@ -72,7 +72,7 @@ test.describe('with a screen reader', () => {
     await expect(nextHeading).not.toBeInViewport();
   });
 
-  test('focus lands on the heading of a chosen chapter', async ({ reader, page }) => {
+  test('focus moves to the heading of a chosen chapter', async ({ reader, page }) => {
     const story = await generateStory({ chapterCount: 5 });
     await reader.open(story, options);
 
@@ -81,7 +81,7 @@ test.describe('with a screen reader', () => {
     await expect(page.getByRole('heading', { name: story.chapters[3].title })).toBeFocused();
   });
 
-  test('focus lands on the target of a footnote link', async ({ reader, page }) => {
+  test('focus moves to the target of a footnote link', async ({ reader, page }) => {
     await reader.open(await createFootnoteStory(), options);
 
     await page.getByRole('link', { name: '[1]' }).press('Enter');

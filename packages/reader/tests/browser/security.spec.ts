@@ -27,7 +27,7 @@ const test = base.extend({
   },
 });
 
-function createHostileMarkup(origin: string) {
+function createMaliciousMarkup(origin: string) {
   return [
     '<script>window.hasRun = true</script>',
     `<script src="${origin}/script"></script>`,
@@ -40,16 +40,16 @@ function createHostileMarkup(origin: string) {
   ].join('');
 }
 
-async function tapEverything(page) {
+async function tapEveryElement(page) {
   for (const target of await page.getByText(/^(Handler|Script link|Submit)$/).all()) {
     await target.tap();
   }
 }
 
-test('a hostile story runs nothing and requests nothing', async ({ reader, page, server }) => {
-  await reader.open(await createStory(createHostileMarkup(server.origin)), { mode: 'scroll' });
+test('a malicious story runs nothing and requests nothing', async ({ reader, page, server }) => {
+  await reader.open(await createStory(createMaliciousMarkup(server.origin)), { mode: 'scroll' });
 
-  await tapEverything(page);
+  await tapEveryElement(page);
 
   await expect(page.getByText('Script link')).toBeVisible();
   expect(await page.evaluate(() => window.hasRun)).toBeUndefined();
@@ -63,10 +63,10 @@ test('the same markup is harmless even if it is not sanitised', async ({
   server,
 }) => {
   const story = await createStory('<p>Text.</p>');
-  story.chapters[0].segments[0].markup += createHostileMarkup(server.origin);
+  story.chapters[0].segments[0].markup += createMaliciousMarkup(server.origin);
   await reader.open(story, { mode: 'scroll' });
 
-  await tapEverything(page);
+  await tapEveryElement(page);
 
   await expect(page.getByRole('button', { name: 'Submit' })).toBeVisible();
   expect(await page.evaluate(() => window.hasRun)).toBeUndefined();

@@ -1,6 +1,6 @@
 import type { Field, MergeState } from '../records';
 
-const MAX_REMEMBERED_CLIENTS = 16;
+const MAX_TRACKED_CLIENTS = 16;
 
 /** Orders two edits by timestamp. A tie is decided by value, so arrival order does not matter. */
 export function isLaterEdit<Value>(incoming: Field<Value>, stored: Field<Value>): boolean {
@@ -68,6 +68,6 @@ export class FieldMerger {
     const clients = [...this.previousState.clients];
     const index = clients.findIndex((entry) => entry.clientId === this.clientId);
     clients[index === -1 ? clients.length : index] = client;
-    return { ...this.previousState, ...update, clients: clients.slice(-MAX_REMEMBERED_CLIENTS) };
+    return { ...this.previousState, ...update, clients: clients.slice(-MAX_TRACKED_CLIENTS) };
   }
 }

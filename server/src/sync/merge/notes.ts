@@ -30,7 +30,7 @@ function acceptNewBody(merger: FieldMerger, change: NoteChange): Field<string> |
 }
 
 /** The author of the stored text knows it even when the reply with its revision was lost. */
-function knowsStoredText(
+function isBasedOnStoredText(
   merger: FieldMerger,
   stored: Note,
   baseRevision: string | undefined,
@@ -79,7 +79,12 @@ function updateNote(
   }
 
   const revision = getRevision(body.value);
-  const isConcurrent = !knowsStoredText(merger, stored, change.baseRevision, change.body.updatedAt);
+  const isConcurrent = !isBasedOnStoredText(
+    merger,
+    stored,
+    change.baseRevision,
+    change.body.updatedAt,
+  );
   if (isConcurrent && records.isFull) return 'account_full';
   if (isConcurrent && !isLaterEdit(body, stored.body)) {
     records.saveRecord(note, merger.getState({ pastRevisions: addPastRevision(merger, revision) }));
@@ -153,7 +158,7 @@ export function deleteNote(records: RecordSet, merger: FieldMerger, change: Tomb
   const stored = records.findRecord('note', change.id);
   const isTextUnseen =
     stored?.type === 'note' &&
-    !knowsStoredText(merger, stored, change.baseRevision, change.updatedAt);
+    !isBasedOnStoredText(merger, stored, change.baseRevision, change.updatedAt);
   if (stored && (isTextUnseen || !isDeletedBy(stored, tombstone))) {
     records.saveRecord(stored, merger.getState());
     return;

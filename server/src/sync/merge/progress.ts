@@ -14,7 +14,11 @@ function selectFurthest(merger: FieldMerger, stored: Position, incoming: Positio
   return difference > 0 ? accepted : stored;
 }
 
-function knowsCurrentOverride(merger: FieldMerger, stored: Progress, change: Progress): boolean {
+function isBasedOnCurrentOverride(
+  merger: FieldMerger,
+  stored: Progress,
+  change: Progress,
+): boolean {
   // The author of a clamped override sends the unclamped timestamp until a reply reaches it.
   const isOwnOverride =
     merger.isAuthor && change.overriddenAt === merger.getPreviousTimestamp('override');
@@ -51,7 +55,7 @@ export function mergeProgress(
       merger.getState({ authorId: merger.clientId }),
     );
   } else if (
-    knowsCurrentOverride(merger, stored, change) ||
+    isBasedOnCurrentOverride(merger, stored, change) ||
     isLatestReading(merger, stored, change)
   ) {
     const position = selectFurthest(merger, stored.position, change.position);

@@ -1,6 +1,6 @@
 /** Pages with the structure of the archive's, and invented content. */
 import type { StoryMetadata } from '@tuckleaf/domain';
-import { formatChapterTally, formatNumber } from '@tuckleaf/domain/format';
+import { formatChapterCounts, formatNumber } from '@tuckleaf/domain/format';
 import { generateMetadata } from '@tuckleaf/epub/dev/generate-metadata';
 import { generateChapters } from '@tuckleaf/epub/dev/generate-prose';
 
@@ -60,7 +60,7 @@ function renderStats(metadata: StoryMetadata): string {
   return `<dl class="stats"><dt>Published:</dt><dd class="published">${metadata.publishedAt}</dd>
     ${metadata.chaptersPublished > 1 ? updateDate : ''}
     <dt>Words:</dt><dd class="words">${formatNumber(metadata.words)}</dd>
-    <dt>Chapters:</dt><dd class="chapters">${formatChapterTally(metadata)}</dd></dl>`;
+    <dt>Chapters:</dt><dd class="chapters">${formatChapterCounts(metadata)}</dd></dl>`;
 }
 
 function renderFields(metadata: StoryMetadata): string {

@@ -87,12 +87,18 @@ export function buildAnnotationRows(
   const addRows = chapterIndex === null ? [] : [toAddRow({ scope: 'chapter', chapterIndex })];
   addGroup('Chapter notes', [...addRows, ...toNoteRows(groups.chapterNotes)]);
 
-  const unplacedRows = toHighlightRows(groups.orphanedHighlights);
-  const orphanRows = [...(hasFile ? unplacedRows : []), ...toNoteRows(groups.orphanedNotes)];
+  const orphanedHighlightRows = toHighlightRows(groups.orphanedHighlights);
+  const orphanRows = [
+    ...(hasFile ? orphanedHighlightRows : []),
+    ...toNoteRows(groups.orphanedNotes),
+  ];
   // Before the highlights, where a thousand rows cannot hide them.
   if (orphanRows.length > 0) addGroup("Couldn't place", orphanRows, ORPHANS_DESCRIPTION);
 
-  const highlightRows = [...toHighlightRows(groups.highlights), ...(hasFile ? [] : unplacedRows)];
+  const highlightRows = [
+    ...toHighlightRows(groups.highlights),
+    ...(hasFile ? [] : orphanedHighlightRows),
+  ];
   if (highlightRows.length > 0)
     addGroup(`Highlights · ${formatNumber(highlightRows.length)}`, highlightRows);
   else addGroup('Highlights', [], 'Select text as you read to highlight it.');

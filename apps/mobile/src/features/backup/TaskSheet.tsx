@@ -13,7 +13,7 @@ import { layout } from '../../theme/layout';
 import { getTaskPercent, PHASE_LABELS, type TaskOutcome } from './task-text';
 import type { Task } from './useTask';
 
-/** A stray tap beside the sheet must not cancel a long restore. */
+/** An accidental tap beside the sheet must not cancel a long restore. */
 function explainCancellation() {
   showToast({ message: 'Still working. Use Cancel to stop.' });
 }

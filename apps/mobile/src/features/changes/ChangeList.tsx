@@ -48,7 +48,7 @@ export function ChangeList({ pair, changes, onSelect }: ChangeListProps) {
     return <ChapterChangeCard storyId={storyId} pair={pair} change={row} />;
   }
 
-  // Tags come first: a reader wants to know of a new warning before opening a new chapter.
+  // Tags come first, so that a new warning is read before a new chapter is opened.
   return (
     <FlashList
       data={[

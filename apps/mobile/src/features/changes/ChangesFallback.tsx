@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollContent } from '../../components/Screen';
 
-/** Like `QueryFallback`, but offers no retry for a version or file that is gone. */
+/** Like `QueryFallback`, but offers no retry for a missing version or file. */
 export function ChangesFallback({ query }: { query: UseQueryResult }) {
   if (!(query.error instanceof VersionError)) {
     return <QueryFallback query={query} errorTitle="Couldn't compare these versions" />;

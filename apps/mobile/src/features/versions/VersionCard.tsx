@@ -57,7 +57,7 @@ export function VersionCard({
       <AppText variant="small" tone="textMuted">
         {formatVersionDetails(version)}
       </AppText>
-      <AppText variant="small" tone={version.change?.isMostTextGone ? 'warning' : 'text'}>
+      <AppText variant="small" tone={version.change?.isMostTextRemoved ? 'warning' : 'text'}>
         {describeVersionChange(version)}
       </AppText>
       {version.isFileMissing && (

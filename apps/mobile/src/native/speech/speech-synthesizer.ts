@@ -53,7 +53,7 @@ function openSession({ voiceId, speed, onInterrupted }: SpeechSessionOptions): S
   return {
     async speak(text, onProgress) {
       if (!isConfigured) {
-        // It rejects if the voice has gone, so no text reaches a default voice that may be online.
+        // It rejects for a missing voice, so no text reaches a default voice that may be online.
         await Tts.setDefaultVoice(voiceId);
         await Tts.setDefaultRate(toPlatformRate(speed), true);
         isConfigured = true;

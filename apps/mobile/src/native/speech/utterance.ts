@@ -26,7 +26,7 @@ export async function speakUtterance(
       let hasStarted = false;
 
       // An event can arrive before `speak` has replied with the id.
-      function subscribe(eventName: string, listener: (event: UtteranceEvent) => void) {
+      function addUtteranceListener(eventName: string, listener: (event: UtteranceEvent) => void) {
         const subscription = Tts.addListener(eventName, (event: UtteranceEvent) => {
           void pendingId.then((id) => {
             if (id === event.utteranceId) listener(event);
@@ -35,16 +35,20 @@ export async function speakUtterance(
         subscriptions.push(subscription);
       }
 
-      subscribe('tts-start', () => (hasStarted = true));
-      subscribe('tts-progress', ({ start, location }) => onProgress?.(start ?? location ?? 0));
-      subscribe('tts-finish', () => resolve('finished'));
+      addUtteranceListener('tts-start', () => (hasStarted = true));
+      addUtteranceListener('tts-progress', ({ start, location }) =>
+        onProgress?.(start ?? location ?? 0),
+      );
+      addUtteranceListener('tts-finish', () => resolve('finished'));
       // Android's id is a hash of the text, so it also matches an earlier, stopped utterance.
-      subscribe('tts-cancel', () => {
+      addUtteranceListener('tts-cancel', () => {
         if (hasStarted) handleStop();
       });
       // The iOS module reports an error for an event that it does not declare.
       if (Platform.OS === 'android')
-        subscribe('tts-error', () => reject(new Error('The speech engine failed an utterance.')));
+        addUtteranceListener('tts-error', () =>
+          reject(new Error('The speech engine failed an utterance.')),
+        );
 
       signal.addEventListener('abort', handleStop);
       subscriptions.push({ remove: () => signal.removeEventListener('abort', handleStop) });

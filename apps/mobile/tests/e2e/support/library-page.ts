@@ -20,7 +20,7 @@ export class LibraryPage {
     return this.app.page.getByRole('button', { name: `${title}, by ` });
   }
 
-  /** Presses a button that closes the open sheet, and waits until the sheet has gone. */
+  /** Presses a button that closes the open sheet, and waits until the sheet is hidden. */
   async closeSheetWith(buttonName: string | RegExp) {
     await this.sheet.getByRole('button', { name: buttonName, exact: true }).click();
     await expect(this.sheet).toBeHidden();

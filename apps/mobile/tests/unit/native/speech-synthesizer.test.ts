@@ -88,7 +88,7 @@ describe.each([
     expect(onProgress).toHaveBeenCalledWith(3);
   });
 
-  test('sends no text to the engine if the chosen voice has gone', async () => {
+  test('sends no text to the engine if the chosen voice is missing', async () => {
     nativeModule.setDefaultVoice.mockRejectedValue(createError('not_found'));
 
     const { onReject } = await startSpeaking();

@@ -18,7 +18,7 @@ export function StoryActions({ story }: { story: Story }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const returnToLibrary = () => void (isFromLibrary ? navigate(-1) : navigate(PATHS.library));
 
-  async function askForUndo(): Promise<boolean> {
+  async function promptForUndo(): Promise<boolean> {
     const drafts = removeStoryDrafts([story.id]);
     returnToLibrary();
     const isUndone = await new Promise<boolean>((resolve) =>
@@ -31,7 +31,7 @@ export function StoryActions({ story }: { story: Story }) {
     if (isUndone) drafts.forEach(saveDraft);
     return isUndone;
   }
-  const deletion = useLocalMutation((core) => deleteStory(core, story.id, askForUndo));
+  const deletion = useLocalMutation((core) => deleteStory(core, story.id, promptForUndo));
 
   function confirmDeletion() {
     setIsConfirming(false);

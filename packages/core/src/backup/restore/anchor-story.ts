@@ -13,7 +13,7 @@ interface AnchoringRequest {
   versions: readonly EpubVersion[];
 }
 
-/** A file that has gone must not fail the restore: its chapters are still aligned by their hashes. */
+/** A missing file must not fail the restore: its chapters are still aligned by their hashes. */
 async function loadAvailableVersion(reader: SqlReader, libraryFiles: FileStore, versionId: string) {
   const version = await loadVersion(reader, libraryFiles, versionId);
   const hasFile = (await libraryFiles.getSize(version.filePath)) === version.fileSize;

@@ -38,9 +38,9 @@ export async function applyNotes(
     const { id, storyId, target, body, isDeleted, revision } = record;
     const received: Note = { id, storyId, ...target.value, orphaned: false, ...getText(record) };
     const local = localNotes.get(id);
-    const isDeletedHere = !batch.acceptField(record, 'isDeleted', isDeleted.updatedAt) && !local;
+    const isDeletedLocally = !batch.acceptField(record, 'isDeleted', isDeleted.updatedAt) && !local;
 
-    if (!isDeletedHere && batch.acceptField(record, 'body', body.updatedAt)) {
+    if (!isDeletedLocally && batch.acceptField(record, 'body', body.updatedAt)) {
       batch.acceptField(record, 'target', target.updatedAt);
       if (!local) {
         added.push(received);

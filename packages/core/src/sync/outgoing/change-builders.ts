@@ -23,7 +23,7 @@ import {
 
 type Tombstone = ChangeOf<'tombstone'>;
 
-/** Returns `undefined` if the record is gone and there is no deletion to send. */
+/** Returns `undefined` if the record does not exist and there is no deletion to send. */
 type BuildChange = (key: RecordKey, fields: RecordFields) => SyncChange | undefined;
 
 type LoadBuilder = (

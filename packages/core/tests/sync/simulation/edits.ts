@@ -21,7 +21,7 @@ import { highlightPassage, purgeStories, readToChapter, saveStoryNote } from '..
 
 const TAG_NAMES = ['comfort', 'angst', 'reread'];
 
-/** Each takes `{ device, story, random, ledger }`. `ledger` tracks the texts that must survive. */
+/** Each takes `{ device, story, random, textTracker }`. `textTracker` tracks the texts that must survive. */
 const EDITS = {
   setStatus: ({ device, story, random }) =>
     setStoryStatus(device, [story.id], random.pickItem(READING_STATUSES)),
@@ -29,8 +29,8 @@ const EDITS = {
     setUserRating(device, story.id, random.nextInteger(0, 5)),
   addTag: ({ device, story, random }) =>
     addPersonalTag(device, [story.id], random.pickItem(TAG_NAMES)),
-  addNote: ({ device, story, ledger }) =>
-    saveStoryNote(device, story.id, ledger.createText(story.id)),
+  addNote: ({ device, story, textTracker }) =>
+    saveStoryNote(device, story.id, textTracker.createText(story.id)),
   excludeStory: ({ device, story }) => excludeStories(device, [story.id]),
 
   async includeStory({ device, story }) {
@@ -47,18 +47,18 @@ const EDITS = {
     ])();
   },
 
-  async editNote({ device, story, random, ledger }) {
+  async editNote({ device, story, random, textTracker }) {
     const notes = await listNotes(device.database, [story.id]);
     if (notes.length === 0) return;
     const note = random.pickItem(notes.sort((left, right) => left.body.localeCompare(right.body)));
     if (random.nextBoolean(0.7)) {
-      ledger.releaseText(note.body);
-      await saveStoryNote(device, story.id, ledger.createText(story.id), note.id);
+      textTracker.releaseText(note.body);
+      await saveStoryNote(device, story.id, textTracker.createText(story.id), note.id);
       return;
     }
     const deleted = await deleteNote(device, note.id);
     if (random.nextBoolean()) await restoreAnnotations(device, deleted);
-    else ledger.releaseText(note.body);
+    else textTracker.releaseText(note.body);
   },
 
   async editHighlight({ device, story, random }) {
@@ -82,8 +82,8 @@ const EDITS = {
     });
   },
 
-  async deleteStory({ device, story, ledger }) {
-    ledger.releaseStory(story.id);
+  async deleteStory({ device, story, textTracker }) {
+    textTracker.releaseStory(story.id);
     await purgeStories(device, [story.id]);
   },
 };
@@ -110,7 +110,7 @@ export function applyRandomEdit(input) {
 }
 
 /** A text is released when a user who sees it replaces or deletes it, or deletes its story. */
-export function createTextLedger() {
+export function createTextTracker() {
   const storyIdsByText = new Map();
   const deletedStoryIds = new Set();
   let textCount = 0;

@@ -15,7 +15,7 @@ import { readExportText, restoreJson } from '../../support/backups';
 import { createTestContext, saveTestStory } from '../../support/context';
 import { importChapters } from '../../support/reading';
 import { connectDevice, DECLINED_OFFER, getStory, synchronizeInOrder } from '../../support/sync';
-import { applyRandomEdit, createTextLedger } from './edits';
+import { applyRandomEdit, createTextTracker } from './edits';
 import { createUnreliableNetwork } from './network';
 
 const STEP_COUNT = 120;
@@ -51,7 +51,7 @@ export async function runSimulation(server, clock, seed) {
   clock.time = START_TIME;
   const random = createSeededRandom(seed);
   const network = createUnreliableNetwork(server, random);
-  const ledger = createTextLedger();
+  const textTracker = createTextTracker();
 
   async function createDevice(deviceId) {
     const offsetMs = random.pickItem(CLOCK_OFFSETS_MS);
@@ -74,7 +74,7 @@ export async function runSimulation(server, clock, seed) {
 
   async function editRandomStory(device) {
     const story = await getStory(device, random.pickItem(storyIds));
-    if (story) await applyRandomEdit({ device, story, random, ledger });
+    if (story) await applyRandomEdit({ device, story, random, textTracker });
   }
 
   async function editWhileSignedOut(device) {
@@ -133,6 +133,6 @@ export async function runSimulation(server, clock, seed) {
   return {
     deviceStates: await Promise.all(devices.map((device) => readSyncedState(device, storyIds))),
     restoredState: await readSyncedState(newDevice, storyIds),
-    lostTexts: ledger.listRequiredTexts().filter((text) => !keptTexts.has(text)),
+    lostTexts: textTracker.listRequiredTexts().filter((text) => !keptTexts.has(text)),
   };
 }

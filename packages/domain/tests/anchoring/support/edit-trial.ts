@@ -34,7 +34,7 @@ export function createEditTrial(random, { writeParagraph, renamedTokens }) {
   return { chapterTexts: edited.chapterTexts, highlights };
 }
 
-export function isPlaced({ anchor, survivingRange }) {
+export function isAnchoredCorrectly({ anchor, survivingRange }) {
   return (
     anchor !== null &&
     isOverlapping(anchor, survivingRange) &&
@@ -43,6 +43,6 @@ export function isPlaced({ anchor, survivingRange }) {
   );
 }
 
-export function isMisplaced({ anchor, tokenRanges }) {
+export function isAnchoredIncorrectly({ anchor, tokenRanges }) {
   return anchor !== null && !tokenRanges.some((range) => isOverlapping(anchor, range));
 }

@@ -13,13 +13,13 @@ interface Fold {
 }
 
 /** `turnedRatio` is 0 for a flat page and 1 for a page that is folded at the spine. */
-function getFold(turnedRatio: number, gripRatio: number, isRightToLeft: boolean): Fold {
+function getFold(turnedRatio: number, touchYRatio: number, isRightToLeft: boolean): Fold {
   const { innerWidth: width, innerHeight: height } = window;
   const spineDistance = width * (1 - turnedRatio);
   // The fold never crosses the spine, where the page is bound, and is upright on a flat page.
   const maxTilt = Math.min(MAX_TILT, Math.atan(spineDistance / height), turnedRatio * 6);
-  const tilt = maxTilt * (2 * gripRatio - 1);
-  const y = height * gripRatio;
+  const tilt = maxTilt * (2 * touchYRatio - 1);
+  const y = height * touchYRatio;
   return isRightToLeft
     ? { x: width - spineDistance, y, angle: Math.PI - tilt }
     : { x: spineDistance, y, angle: tilt };
@@ -56,9 +56,9 @@ export function startCurl(
   screenRoot.append(originCopy, shadow, flap);
 
   return {
-    draw(progress, gripRatio) {
+    draw(progress, touchYRatio) {
       const turnedRatio = isForward ? progress : 1 - progress;
-      const fold = getFold(turnedRatio, gripRatio, isRightToLeft);
+      const fold = getFold(turnedRatio, touchYRatio, isRightToLeft);
       const toFold = `translate(${fold.x}px, ${fold.y}px) rotate(${fold.angle}rad)`;
       const fromFold = `rotate(${-fold.angle}rad) translate(${-fold.x}px, ${-fold.y}px)`;
       front.style.clipPath = flap.style.clipPath = getFlatArea(fold, isRightToLeft);

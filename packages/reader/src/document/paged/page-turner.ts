@@ -12,7 +12,7 @@ const MIN_TURN_DISTANCE = 48;
 /** The swipe distance over which the page catches up with the finger. */
 const CATCH_UP_DISTANCE = 70;
 /** A tap lifts the page by its bottom corner. */
-const TAP_GRIP_RATIO = 0.95;
+const TAP_TOUCH_Y_RATIO = 0.95;
 
 export interface PreparedTurn {
   displayTarget(): void;
@@ -26,7 +26,7 @@ interface ActiveTurn extends PreparedTurn {
   transition: Transition;
   state: 'dragged' | 'committed' | 'cancelled';
   progress: number;
-  gripRatio: number;
+  touchYRatio: number;
 }
 
 /** Runs the transition of a page turn, either by itself or following a swipe. */
@@ -56,9 +56,9 @@ export function createPageTurner(
     const transition = isMotionReduced()
       ? startFade(originCopy)
       : startCurl(originCopy, direction, isRightToLeft);
-    const gripRatio = TAP_GRIP_RATIO;
-    transition.draw(0, gripRatio);
-    activeTurn = { ...turn, direction, transition, state: 'dragged', progress: 0, gripRatio };
+    const touchYRatio = TAP_TOUCH_Y_RATIO;
+    transition.draw(0, touchYRatio);
+    activeTurn = { ...turn, direction, transition, state: 'dragged', progress: 0, touchYRatio };
     return activeTurn;
   }
 
@@ -74,7 +74,7 @@ export function createPageTurner(
       const elapsed = performance.now() - startTime;
       if (elapsed >= duration) return finishTurn();
       const eased = Math.sin((elapsed / duration) * (Math.PI / 2));
-      turn.transition.draw(turn.progress + remainingProgress * eased, turn.gripRatio);
+      turn.transition.draw(turn.progress + remainingProgress * eased, turn.touchYRatio);
       frameId = requestAnimationFrame(drawFrame);
     }
     frameId = requestAnimationFrame(drawFrame);
@@ -93,9 +93,9 @@ export function createPageTurner(
     const spineDistance = isRightToLeft ? 1 - xRatio : xRatio;
     // Forward, the finger holds the page's edge, which moves twice as far as the fold. Backward, it
     // holds the fold.
-    const fingerProgress = direction === 'forward' ? (1 - spineDistance) / 2 : spineDistance;
+    const dragProgress = direction === 'forward' ? (1 - spineDistance) / 2 : spineDistance;
     const catchUp = getDistanceAlong(direction, swipe.translationX) / CATCH_UP_DISTANCE;
-    return clampRatio(fingerProgress) * clampRatio(catchUp);
+    return clampRatio(dragProgress) * clampRatio(catchUp);
   }
 
   async function moveSwipe(swipe: Swipe) {
@@ -104,8 +104,8 @@ export function createPageTurner(
     }
     if (activeTurn?.state !== 'dragged') return;
     activeTurn.progress = getSwipeProgress(activeTurn.direction, swipe);
-    activeTurn.gripRatio = clampRatio(swipe.y / window.innerHeight);
-    activeTurn.transition.draw(activeTurn.progress, activeTurn.gripRatio);
+    activeTurn.touchYRatio = clampRatio(swipe.y / window.innerHeight);
+    activeTurn.transition.draw(activeTurn.progress, activeTurn.touchYRatio);
   }
 
   return {
@@ -124,8 +124,8 @@ export function createPageTurner(
       const draggedTurn = activeTurn?.state === 'dragged' ? activeTurn : null;
       const direction = draggedTurn?.direction ?? getSwipeDirection(swipe);
       const projectedX = swipe.translationX + swipe.velocityX * PROJECTION_SECONDS;
-      const isFarEnough = getDistanceAlong(direction, projectedX) >= MIN_TURN_DISTANCE;
-      const isCommitted = isFarEnough && !isCancelled;
+      const isPastThreshold = getDistanceAlong(direction, projectedX) >= MIN_TURN_DISTANCE;
+      const isCommitted = isPastThreshold && !isCancelled;
       if (draggedTurn) releaseTurn(draggedTurn, isCommitted);
       else if (isCommitted) onBlockedTurn(direction);
     },

@@ -45,7 +45,7 @@ export function createPagedLayout(options: LayoutOptions): Layout {
   }
 
   /** Lays out the adjacent pages, then counts the pages of their sections. */
-  async function prepareSurroundings(page: LoadedPage, viewport: Viewport) {
+  async function prepareAdjacentContent(page: LoadedPage, viewport: Viewport) {
     const nearbyPages = [page];
     for (const direction of ['forward', 'backward'] as const) {
       if (!(await waitUntilIdle(page))) return;
@@ -82,7 +82,7 @@ export function createPagedLayout(options: LayoutOptions): Layout {
     currentPage = page;
     story.setCurrentPage(page);
     options.onMove(viewport, cause);
-    runInBackground(() => prepareSurroundings(page, viewport));
+    runInBackground(() => prepareAdjacentContent(page, viewport));
   }
 
   async function prepareTurn(direction: TurnDirection): Promise<PreparedTurn | null> {

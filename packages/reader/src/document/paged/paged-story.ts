@@ -40,7 +40,7 @@ export function createPagedStory(sectionCount: number) {
       return isForward ? section.loadFirstPage() : section.loadLastPage();
     },
 
-    /** Keeps the page breaks around `page`, and forgets the sections that are not next to it. */
+    /** Keeps the page breaks around `page`, and evicts the sections that are not next to it. */
     setCurrentPage({ sectionIndex, sequence }: LoadedPage): void {
       sections.get(sectionIndex)?.setDisplayedSequence(sequence);
       for (const index of sections.keys()) {

@@ -3,8 +3,8 @@ import { createDiv, flow, screenRoot, textArea } from '../elements';
 
 /** The visual change between a copy of the origin page and the live sheet with the target page. */
 export interface Transition {
-  /** `progress` runs from 0 to 1. `gripRatio` is where the page is held: 0 at its top, 1 at its bottom. */
-  draw(progress: number, gripRatio: number): void;
+  /** `progress` runs from 0 to 1. `touchYRatio` is where the page is held: 0 at its top, 1 at its bottom. */
+  draw(progress: number, touchYRatio: number): void;
   remove(): void;
 }
 

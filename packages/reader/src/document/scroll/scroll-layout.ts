@@ -61,7 +61,7 @@ export function createScrollLayout({ sectionCount, onMove, onBlockedTurn }: Layo
     column.stopAtStoryStart();
   }
 
-  function prepareSurroundings() {
+  function prepareAdjacentContent() {
     column.trim(RETAINED_SCREEN_COUNT);
     runInBackground(() => column.extendDown(MOUNTED_SCREEN_COUNT));
     runInBackground(() => column.extendUp(MOUNTED_SCREEN_COUNT));
@@ -74,7 +74,7 @@ export function createScrollLayout({ sectionCount, onMove, onBlockedTurn }: Layo
 
   function handleTimer() {
     timerId = undefined;
-    prepareSurroundings();
+    prepareAdjacentContent();
     if (hasUnreportedScroll) {
       hasUnreportedScroll = false;
       reportViewport(null, 'scroll');

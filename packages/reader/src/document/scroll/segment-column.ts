@@ -32,8 +32,8 @@ function measureInScreens(view: SegmentView) {
 
 /**
  * Keeps consecutive segments mounted around the scroll position. WebKit has no scroll anchoring,
- * and setting `scrollTop` stops its momentum. So a spacer above the segments gives up, or takes
- * back, the height of each segment that is mounted or unmounted there, and `scrollTop` stays.
+ * and setting `scrollTop` stops its momentum. So a spacer above the segments shrinks or grows
+ * by the height of each segment that is mounted or unmounted there, and `scrollTop` stays.
  */
 export function createSegmentColumn(sectionCount: number, scrollTo: (scrollTop: number) => void) {
   let spacerHeight = 0;

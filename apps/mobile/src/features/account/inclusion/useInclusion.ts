@@ -21,9 +21,9 @@ export function useInclusion(): (edit: InclusionEdit) => void {
     const result = isIncluded ? await includeStories(core, storyIds) : null;
 
     if (result && result.refusedCount > 0) {
-      const tally = `: ${formatNumber(result.includedCount)} included, ${formatNumber(result.refusedCount)} left out`;
+      const countsText = `: ${formatNumber(result.includedCount)} included, ${formatNumber(result.refusedCount)} left out`;
       showToast({
-        message: FREE_LIMIT_MESSAGE + (result.includedCount > 0 ? tally : ''),
+        message: FREE_LIMIT_MESSAGE + (result.includedCount > 0 ? countsText : ''),
         action: { label: 'See Unlimited', onPress: () => navigation.navigate('Upgrade') },
       });
     } else if (message) {

@@ -17,7 +17,7 @@ interface PageOverlayProps {
   children: ReactNode;
 }
 
-/** Places everything that floats over the text in `children`. */
+/** Positions the overlays above the text in `children`. */
 export function PageOverlay({ notices, children }: PageOverlayProps) {
   const { palette } = useTheme();
   const [pageHeight, setPageHeight] = useState(0);

@@ -35,7 +35,7 @@ export function Scrubber({ isCompact = false }: ScrubberProps) {
   const isLandscape = width > height;
   const isLargeText = useIsLargeText();
   const position = useReaderState((state) => state.position);
-  // The dragged value applies until `position` changes, so the thumb stays put while a jump lands.
+  // The dragged value applies until `position` changes, so the thumb does not reset mid-jump.
   const [drag, setDrag] = useState<{ position: typeof position; percent: number } | null>(null);
 
   const { sectionIndex } = position;

@@ -63,19 +63,19 @@ function NamesForm({ initialRows, onClosed }: NamesFormProps) {
     (core, { replacements }: ReplacementForm) => setNameReplacements(core, storyId, replacements),
     { onSuccess: sheet.onClose },
   );
-  const submit = () => void handleSubmit((form) => save.mutate(form))();
+  const submitForm = () => void handleSubmit((form) => save.mutate(form))();
 
   return (
     <Sheet
       title="Replace names"
       isOpen={sheet.isOpen}
       // After a failed save, closing discards the form: otherwise a full disk would hold it open.
-      onClose={save.isError ? sheet.onClose : submit}
+      onClose={save.isError ? sheet.onClose : submitForm}
       onClosed={() => {
         onClosed();
         sheet.onClosed?.();
       }}
-      footer={<Button label="Done" isBusy={save.isPending} onPress={submit} />}
+      footer={<Button label="Done" isBusy={save.isPending} onPress={submitForm} />}
     >
       <AppText variant="small" tone="textMuted">
         Changes how this story is shown and read aloud. Its file and your highlights stay as they

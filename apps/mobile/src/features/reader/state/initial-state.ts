@@ -35,11 +35,11 @@ export function createInitialState(
   const { content, savedPosition, isReadOnly } = opened;
   const isPreviewing = target?.type === 'passage' && !isReadOnly;
   const resumePosition = savedPosition ?? STORY_START;
-  const hasWayBack = isPreviewing || (target !== undefined && savedPosition !== null);
+  const hasJumpOrigin = isPreviewing || (target !== undefined && savedPosition !== null);
   return {
     position: target ? getTargetPosition(content.sections, target) : resumePosition,
     location: null,
-    jumpOrigin: hasWayBack ? startJump(null, resumePosition) : null,
+    jumpOrigin: hasJumpOrigin ? startJump(null, resumePosition) : null,
     isPreviewing,
     mark: target?.type === 'passage' ? toSectionRange(content.sections, target.range) : null,
     spokenRange: null,

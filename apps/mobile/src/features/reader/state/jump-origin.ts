@@ -9,7 +9,7 @@ import type { ReaderLocation } from '@tuckleaf/reader';
 
 import type { JumpOrigin, JumpTrigger } from './reader-state';
 
-/** After reading this far from where a jump landed, the reader means to stay. */
+/** Reading this far from a jump's destination discards its origin. */
 const MAX_WORDS_FROM_DESTINATION = 1_000;
 
 function isSequentialMove({ cause }: ReaderLocation): boolean {
@@ -38,7 +38,7 @@ export function updateJumpOrigin(
   location: ReaderLocation,
 ): JumpOrigin | null {
   const { position, visibleEnd, cause } = location;
-  // Until the jump lands, a late report can still describe the page that it left.
+  // Until the jump completes, a late report can still describe the page that it left.
   if (origin.destination === null && cause !== 'jump' && cause !== 'open') return origin;
 
   const order = comparePositions(position, origin.position);

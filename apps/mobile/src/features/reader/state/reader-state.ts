@@ -9,7 +9,7 @@ export type JumpTrigger = 'control' | 'link';
 /** Where the reader was before a jump. */
 export interface JumpOrigin {
   position: SectionPosition;
-  /** Where the latest jump landed; `null` until it has. */
+  /** The latest jump's destination; `null` until the jump completes. */
   destination: SectionPosition | null;
   /** The reader has turned a page or scrolled since the jump. */
   hasReadOn: boolean;

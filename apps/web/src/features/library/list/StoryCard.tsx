@@ -21,7 +21,7 @@ export const StoryCard = memo(function StoryCard({
   cardKey,
   story,
   layout,
-  rememberLink,
+  saveOpenedLink,
   restoreFocus,
 }: StoryCardProps) {
   const isTile = layout === 'grid';
@@ -35,7 +35,7 @@ export const StoryCard = memo(function StoryCard({
             to={generatePath(PATHS.story, { storyId: story.id })}
             state="fromLibrary"
             className={styles.title}
-            onClick={() => rememberLink(cardKey)}
+            onClick={() => saveOpenedLink(cardKey)}
             onKeyDown={moveStoryFocus}
           >
             {story.title}

@@ -24,7 +24,7 @@ export function useStoryFocus() {
   const locationKey = useLocation().key;
   const originRef = useRef<string | null>(null);
 
-  const rememberLink = useCallback(
+  const saveOpenedLink = useCallback(
     (cardKey: string) => {
       originRef.current = locationKey + cardKey;
     },
@@ -40,5 +40,5 @@ export function useStoryFocus() {
     [locationKey],
   );
 
-  return { rememberLink, restoreFocus };
+  return { saveOpenedLink, restoreFocus };
 }
