@@ -32,7 +32,7 @@ export interface ReaderListeners {
   onError: (error: unknown) => void;
 }
 
-/** A loaded reader document and whoever listens to it. */
+/** A loaded reader document and its listeners. */
 export interface ReaderConnection {
   postMessage: (message: string) => void;
   listeners: ReaderListeners;

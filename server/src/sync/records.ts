@@ -14,7 +14,7 @@ export interface Field<Value> {
   updatedAt: number;
 }
 
-/** What the server remembers about a record in order to merge it. Clients never receive it. */
+/** The state that the server needs to merge a record. Clients never receive it. */
 export interface MergeState {
   /** The highest unclamped timestamp that each recent client sent for each field. */
   clients: { clientId: string; timestamps: Record<string, number> }[];

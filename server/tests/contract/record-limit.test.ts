@@ -45,7 +45,7 @@ function defineTests(server) {
     expect(await tablet.pullType('tombstone')).toEqual([]);
   });
 
-  it('has room for as many records as a deleted story had', async () => {
+  it('has capacity for as many records as a deleted story had', async () => {
     await phone.deleteStory(STORY_ID, 5);
     const { body } = await phone.push(...createStories(3));
     expect(body.rejections).toMatchObject([{ index: 2 }]);

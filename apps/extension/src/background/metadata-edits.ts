@@ -46,7 +46,7 @@ export function applyPageMetadata(entry: StoryEntry, account: Account, page: Wor
   entry.beforeListing = undefined;
 }
 
-/** Queues a listing's higher chapter count, so that the phone learns that its file is behind. */
+/** Queues a listing's higher chapter count, so that the phone detects that its file is stale. */
 export function applyListedCounts(
   entry: StoryEntry,
   account: Account,

@@ -63,7 +63,7 @@ export function getCurrentStory(entry: StoryEntry): CurrentStory | undefined {
   return { metadata: { ...metadata, value }, status, userRating, lastOpenedAt };
 }
 
-/** Returns the unsent progress, unless the server's has since overtaken or overridden it. */
+/** Returns the unsent progress, unless the server's has since superseded or overridden it. */
 export function getCurrentProgress({
   progress,
   outbox,

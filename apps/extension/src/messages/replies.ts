@@ -16,14 +16,14 @@ export interface Overview {
   hasSyncFailed: boolean;
   /** The stories whose changes the next sync will send. */
   queuedStoryCount: number;
-  /** The stories whose changes stay in this browser until the account has room. */
+  /** The stories whose changes stay in this browser until the account has capacity. */
   refusedStoryCount: number;
 }
 
 /** `stopped`: by "Stop tracking". `removed`: another device took the story out of the account. */
 export type StopReason = 'stopped' | 'removed';
 
-/** Why the server has no room for a story's changes. */
+/** Why the server has no capacity for a story's changes. */
 export type RefusalReason = 'limit_reached' | 'account_full';
 
 export interface StoryState {

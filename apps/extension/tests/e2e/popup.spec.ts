@@ -41,7 +41,7 @@ test('markup in a title, author, tag or summary stays text', async ({
   await expect.poll(() => otherDevice.getMetadata(work.metadata)).toMatchObject(metadata);
 });
 
-test('at the free limit, the work waits in the browser until there is room', async ({
+test('at the free limit, the work waits in the browser until a slot is free', async ({
   extension,
   tab,
   otherDevice,

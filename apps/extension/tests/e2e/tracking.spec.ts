@@ -6,7 +6,7 @@ test.use({ hasManualClock: true });
 
 const work = createWork();
 
-test('a glance records nothing', async ({ extension, tab, otherDevice }) => {
+test('a visit below the threshold records nothing', async ({ extension, tab, otherDevice }) => {
   await tab.openChapter(work, 0);
   await tab.scrollToParagraph(0);
   await tab.read(29, 20);

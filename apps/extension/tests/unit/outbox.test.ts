@@ -90,7 +90,7 @@ test("reading goes on from another device's re-read", async () => {
   expect(await otherDevice.getPosition(WORK)).toMatchObject({ chapterIndex: 0, offsetRatio: 0.2 });
 });
 
-test('only a click brings back a story that another device removed', async () => {
+test('only a click restores a story that another device removed', async () => {
   const { readTo, sendRequest, synchronize, otherDevice } = await startBackground();
   await otherDevice.addStories(WORK);
   await otherDevice.deleteStory(WORK);

@@ -25,7 +25,7 @@ import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
 
-/** In a shorter window, as in landscape, a header would take all the room above the keyboard. */
+/** In a shorter window, as in landscape, a header would fill the space above the keyboard. */
 const MIN_HEADER_WINDOW_HEIGHT = 500;
 
 export interface SheetProps {

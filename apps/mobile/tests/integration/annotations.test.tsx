@@ -90,7 +90,7 @@ describe('note editor', () => {
     expect(await listNotes(context.database, [storyId])).toEqual([]);
   });
 
-  it('brings back a discarded draft on Undo', async () => {
+  it('restores a discarded draft on Undo', async () => {
     const { user, pressControl } = await renderRecord();
     await pressControl('Add story note');
     await user.paste(await screen.findByLabelText('Your note'), 'Half a thought');
@@ -104,7 +104,7 @@ describe('note editor', () => {
     ).toBeOnTheScreen();
   });
 
-  it('brings back a deleted note on Undo', async () => {
+  it('restores a deleted note on Undo', async () => {
     const { pressControl } = await renderRecord(seedNote({}));
     await pressControl('Reread, edit note');
     await pressControl('Delete note');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { signInClient, stampValue } from '@tuckleaf/api-client/dev/signed-in-client';
 
-/** Another client of the account, which talks to `server` without an app. */
+/** Another client of the account, which calls `server` without an app. */
 export async function connectRemoteDevice(server, email: string) {
   const { api, sync, pullRecords } = await signInClient(server, email);
 

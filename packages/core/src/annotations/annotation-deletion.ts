@@ -34,7 +34,7 @@ export function deleteNote(context: RecordContext, noteId: string): Promise<Anno
 }
 
 async function insertAnnotations(transaction: Transaction, deleted: Annotations): Promise<void> {
-  // Sync brings back a deleted note that another device edited, and that text is the newer one.
+  // Sync restores a deleted note that another device edited, and that text is the newer one.
   const existingNotes = await listNotesByIds(
     transaction,
     deleted.notes.map((note) => note.id),

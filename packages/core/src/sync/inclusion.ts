@@ -30,7 +30,7 @@ interface OfferAnswer {
   includesNewImports: boolean;
 }
 
-/** Returns how many local-only stories the account has room for. */
+/** Returns how many local-only stories the account has capacity for. */
 export function countIncludableStories(
   { storyLimit }: SyncAccount,
   { storyCount, syncedStoryCount }: SyncCounts,
@@ -61,7 +61,7 @@ async function writeInclusions(
   };
 }
 
-/** Turns sync on for as many of `storyIds`, in order, as the account has room for. */
+/** Turns sync on for as many of `storyIds`, in order, as the account has capacity for. */
 export function includeStories(
   { database }: RecordContext,
   storyIds: readonly string[],

@@ -161,7 +161,7 @@ test('a cancelled run stops between files, and the next one continues', async ()
   expect(fileCounts).toEqual({ copied: 2, present: 1 });
 });
 
-test('a backup in the watched directory does not bring back a deleted story', async () => {
+test('a backup in the watched directory does not reimport a deleted story', async () => {
   const { context, directory, importDirectory } = await createWatchedLibrary();
   const { storyId } = await importFixture(context, 'one-shot.epub');
   await backUpLibrary(context, createTarget(directory));

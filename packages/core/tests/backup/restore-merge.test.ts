@@ -119,7 +119,7 @@ test('a second restore after conflicts changes no row', async () => {
   expect(await dumpDatabase(context)).toEqual(dump);
 });
 
-test('a story whose deletion can still be undone comes back and is not purged', async () => {
+test('a story whose deletion can still be undone is restored and is not purged', async () => {
   const { context, storyId, restore } = await createBackedUpLibrary();
   const records = await readExport(context);
   await deleteStories(context, [storyId]);

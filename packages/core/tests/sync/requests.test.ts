@@ -93,7 +93,7 @@ test('a record that a full account refuses stays on the device, and blocks no ed
   expect(await getStory(otherDevice, storyId)).toMatchObject({ userRating: 4 });
 });
 
-test('a refused record is sent once the account has room', async () => {
+test('a refused record is sent once the account has capacity', async () => {
   const { device, otherDevice, storyId, otherId } = await createFullAccount();
   await device.synchronize();
 

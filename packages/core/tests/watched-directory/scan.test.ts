@@ -115,7 +115,7 @@ test.each([
   ['unchanged', 'a.epub', 1000],
   ['touched', 'a.epub', 2000],
   ['moved', 'read/b.epub', 1000],
-])('a deleted story does not come back while its file is %s', async (_, newPath, modifiedAt) => {
+])('a deleted story is not reimported while its file is %s', async (_, newPath, modifiedAt) => {
   const library = await createWatchedLibrary();
   await library.writeFile('a.epub', STORY, 1000);
   const [{ storyId }] = await library.importDirectory();

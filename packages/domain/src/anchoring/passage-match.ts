@@ -20,7 +20,7 @@ export interface PassageMatch extends Match {
 
 interface LocationMatch {
   match: PassageMatch | undefined;
-  /** The score of prefix and suffix, if both are there and the quote is gone from between them. */
+  /** The score of prefix and suffix, if both match and the quote between them was removed. */
   vacancyScore: number;
 }
 

@@ -43,7 +43,7 @@ function getChangeKind([fromText, toText]: PassagePair) {
   return toText === '' ? 'removed' : 'edited';
 }
 
-/** Also straightens quotation marks: an editor that curls them all would bury the real edits. */
+/** Also straightens quotation marks: an editor that curls them all would hide the real edits. */
 function splitParagraphs(text: string): string[] {
   return text
     .replace(/[“”]/g, '"')

@@ -12,7 +12,7 @@ const FONT_OBFUSCATION_ALGORITHMS = [
   'http://ns.adobe.com/pdf/enc#RC',
 ];
 
-/** The container is below the zip's root when someone has zipped the book's directory. */
+/** The container is below the zip's root if the book's directory itself was zipped. */
 function findContainerPath(zip: ZipReader): string | undefined {
   const paths = zip.listPaths().filter((path) => CONTAINER_PATH_PATTERN.test(path));
   return paths.sort((left, right) => left.length - right.length)[0];

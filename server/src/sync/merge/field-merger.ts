@@ -38,7 +38,7 @@ export class FieldMerger {
     return this.previousTimestamps[fieldName] ?? -1;
   }
 
-  /** Remembers `field` as received, and returns it with a clamped timestamp. */
+  /** Records `field` as received, and returns it with a clamped timestamp. */
   acceptField<Value>(fieldName: string, field: Field<Value>): Field<Value> {
     this.timestamps[fieldName] = Math.max(field.updatedAt, this.getPreviousTimestamp(fieldName));
     return { value: field.value, updatedAt: Math.min(field.updatedAt, this.now) };

@@ -29,7 +29,7 @@ function acceptNewBody(merger: FieldMerger, change: NoteChange): Field<string> |
   return merger.previousState.pastRevisions?.includes(change.baseRevision) ? undefined : body;
 }
 
-/** The author of the stored text knows it even when the reply with its revision was lost. */
+/** True for the stored text's author even when the reply with its revision was lost. */
 function isBasedOnStoredText(
   merger: FieldMerger,
   stored: Note,

@@ -109,7 +109,7 @@ export function deletePersonalTag(
   const stored = records.findRecord('personalTag', change.id);
   const tombstone = acceptTombstone(merger, change);
   if (!tombstone || !isDeletedBy(stored, tombstone)) return;
-  // The tag stays if its links have nowhere to go, as when two tags are merged into each other.
+  // The tag stays if its links have no target, as when two tags are merged into each other.
   const replacement = followReplacements(records, tombstone);
   if (stored?.type === 'personalTag' && (!replacement || replacement === stored)) return;
   records.saveRecord(

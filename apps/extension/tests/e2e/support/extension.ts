@@ -45,7 +45,7 @@ export class Extension {
     await popup.close();
   }
 
-  /** Returns what the content script tells the popup about the active tab. */
+  /** Returns the content script's reply to the popup about the active tab. */
   async describePage() {
     const [worker] = this.context.serviceWorkers();
     let reply;

@@ -14,7 +14,7 @@ const ROUTES = [
   { key: 'record', title: 'Your record' },
 ];
 
-/** A title and authors longer than this would leave a pinned header too little room under it. */
+/** A title and authors longer than this would leave a pinned header too little space under it. */
 const MAX_PINNED_TEXT_LENGTH = 90;
 
 /** The header is pinned above the tabs where it fits, and otherwise scrolls inside the Story tab. */

@@ -55,7 +55,7 @@ export const SYNC_TABLES = [
   `CREATE TRIGGER personal_tag_sync_insert AFTER INSERT ON personal_tag BEGIN
     UPDATE sync_tag SET replaced_by = NULL WHERE id = new.id;
   END`,
-  // Received links to a tag that this device has deleted. They apply if the tag comes back.
+  // Received links to a tag that this device has deleted. They apply if the tag is restored.
   `CREATE TABLE sync_pending_link (
     story_id TEXT NOT NULL REFERENCES story (id) ON DELETE CASCADE ON UPDATE CASCADE,
     personal_tag_id TEXT NOT NULL,

@@ -1,6 +1,6 @@
 import type { VerticalBounds } from '@tuckleaf/reader';
 
-/** Room for a selection handle, the system's menu and the toolbar, in points. */
+/** Space for a selection handle, the system's menu and the toolbar, in points. */
 const MIN_CLEARANCE = 200;
 
 /** The system draws its menu beside the selection, so the toolbar takes an edge away from it. */

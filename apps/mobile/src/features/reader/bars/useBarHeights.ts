@@ -12,7 +12,7 @@ const MIN_TWO_LINE_WINDOW_HEIGHT = 500;
 interface BarHeights {
   topBarHeight: number;
   footerHeight: number;
-  /** Each bar has room for one line of text, not two. */
+  /** Each bar fits one line of text, not two. */
   isSingleLine: boolean;
 }
 

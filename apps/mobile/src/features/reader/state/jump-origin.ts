@@ -31,7 +31,7 @@ export function startJump(
   };
 }
 
-/** Returns `null` once the way back is no longer needed. */
+/** Returns `null` once the origin is no longer needed. */
 export function updateJumpOrigin(
   sections: readonly Section[],
   origin: JumpOrigin,
