@@ -1,7 +1,7 @@
 import type { Section, TextDirection } from '@tuckleaf/domain';
 
 /** Names the markup around a section's text, which tells headings and notes from the text. */
-export type TemplateName = 'archive' | 'fanficfare' | 'titled' | 'generic';
+export type TemplateName = 'archive' | 'fanficfare' | 'work-page' | 'titled' | 'generic';
 
 /** A range of a document's source, in UTF-16 code units. Without offsets, all of it. */
 export interface DocumentPart {

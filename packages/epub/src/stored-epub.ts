@@ -4,13 +4,9 @@ import { translateErrors } from './errors';
 import type { Outline } from './outline';
 import { openContainer } from './package/container';
 import { DocumentStore } from './package/document-store';
-import { getImageMediaType } from './sections/images';
+import { readDataImage } from './sections/data-images';
+import { getImageMediaType, type EpubImage } from './sections/images';
 import { SectionReader } from './sections/section-reader';
-
-export interface EpubImage {
-  bytes: Uint8Array;
-  mediaType: string;
-}
 
 export interface StoredEpub {
   /** Returns the same text and segments that import gave for the section. */
@@ -22,7 +18,8 @@ export interface StoredEpub {
 /** Opens an imported file without reading its package document or its table of contents. */
 export async function openStoredEpub(bytes: Uint8Array, outline: Outline): Promise<StoredEpub> {
   const zip = await translateErrors(() => openContainer(bytes, createTimeSlicer()));
-  const reader = new SectionReader(new DocumentStore(zip));
+  const documents = new DocumentStore(zip);
+  const reader = new SectionReader(documents);
 
   return {
     async prepareSection(sectionIndex, slicer = createTimeSlicer()) {
@@ -37,7 +34,10 @@ export async function openStoredEpub(bytes: Uint8Array, outline: Outline): Promi
     },
 
     async readImage(path) {
-      const mediaType = zip.hasEntry(path) ? getImageMediaType(path) : null;
+      if (!zip.hasEntry(path)) {
+        return translateErrors(() => readDataImage(documents, path, createTimeSlicer()));
+      }
+      const mediaType = getImageMediaType(path);
       if (mediaType === null) return null;
       return {
         bytes: await translateErrors(() => zip.readBytes(path, createTimeSlicer())),

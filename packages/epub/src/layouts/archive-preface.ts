@@ -35,9 +35,10 @@ export function readTagList(tree: Document): Map<string, Element> {
 }
 
 /** Summaries and notes link to other works, so only the last link of the message counts. */
-function readWorkUrl(tree: Document): string | undefined {
+function readWorkId(tree: Document): string | null {
   const message = findByClass(tree, 'p', 'message');
-  return message && findElements(message, 'a').at(-1)?.attribs.href;
+  const link = message && findElements(message, 'a').at(-1);
+  return parseWorkId(link?.attribs.href ?? '');
 }
 
 function readSeries(value: Element | undefined): SeriesEntry[] {
@@ -49,7 +50,10 @@ function readSeries(value: Element | undefined): SeriesEntry[] {
 
 function readAuthors(byline: Element): string[] {
   return parseByline(
-    byline.children.map((node) => ({ text: getInlineText(node), isLink: isTag(node) })),
+    byline.children.map((node) => ({
+      text: getInlineText(node),
+      isLink: isTag(node) && node.name === 'a',
+    })),
   );
 }
 
@@ -75,7 +79,7 @@ export function readPreface(
   };
 
   const packageMetadata = readPackageMetadata(packageElements);
-  const workUrl = readWorkUrl(tagsTree);
+  const warnings = listTags('Archive Warning', 'Archive Warnings').map(normalizeWarning);
   const byline = findByClass(titleTree, 'div', 'byline');
   const authors = byline ? readAuthors(byline) : [];
   const summary = byline ? readSummary(byline) : '';
@@ -85,13 +89,14 @@ export function readPreface(
   const publishedAt = stats.publishedAt ?? null;
 
   return {
-    sourceWorkId: workUrl === undefined ? packageMetadata.sourceWorkId : parseWorkId(workUrl),
+    sourceWorkId: readWorkId(tagsTree) ?? packageMetadata.sourceWorkId,
     title: getInlineText(findElements(titleTree, 'h1')[0]) || packageMetadata.title,
     authors: authors.length > 0 ? authors : packageMetadata.authors,
     // A summary that contains a heading continues in another document. The package has all of it.
     summary: packageMetadata.summary.startsWith(summary) ? packageMetadata.summary : summary,
     rating: selectRating(listTags('Rating', 'Ratings')),
-    warnings: [...new Set(listTags('Archive Warning', 'Archive Warnings').map(normalizeWarning))],
+    // Every work has a warning, but old downloads obeyed the preference that hides them.
+    ...(warnings.length > 0 && { warnings: [...new Set(warnings)] }),
     categories: listTags('Category', 'Categories'),
     fandoms: listTags('Fandom', 'Fandoms'),
     relationships: listTags('Relationship', 'Relationships'),

@@ -1,12 +1,13 @@
-import type { DocumentPart } from '../outline';
+import type { DocumentPart, SectionSource } from '../outline';
 import type { TocEntry } from '../package/navigation';
 import { readPreface, readTagList } from './archive-preface';
-import { findFrontPage, readPart, type Book, type BookContent } from './book';
+import { findFrontPage, readPart, type Book, type BookContent, type FrontPage } from './book';
 import { createGenericSections } from './generic';
 import { createSections, listMatterEntries } from './matter';
 import { createEntry, splitSpine } from './split-spine';
 
-const TAG_LIST_PATTERN = />\s*Stats:\s*<\/dt>/;
+/** A conversion for Kobo puts all text in `span` elements. */
+const TAG_LIST_PATTERN = />\s*Stats:\s*(?:<\/span>\s*)?<\/dt>/;
 const BYLINE_PATTERN = /<div\s[^<>]*class=["']byline/;
 const HEADING_PATTERN = /<h2\s[^<>]*class=["'](?:toc-)?heading/;
 /** A chapter's heading or text. The empty `div#chapters` of the preface has the text's class. */
@@ -29,7 +30,7 @@ async function isChapter(book: Book, parts: readonly DocumentPart[]): Promise<bo
   return false;
 }
 
-/** Finds the sections by their headings, for a file whose table of contents has been lost. */
+/** Lists the documents that start a section, judging by their markup alone. */
 async function listHeadingEntries(book: Book): Promise<TocEntry[]> {
   const entries: TocEntry[] = [];
   let wasInChapter = false;
@@ -43,21 +44,42 @@ async function listHeadingEntries(book: Book): Promise<TocEntry[]> {
   return entries;
 }
 
-/** Reads a download from the archive, of any year. Returns `null` for another layout. */
-export async function readArchiveLayout(book: Book): Promise<BookContent | null> {
-  const tagsPage = await findFrontPage(book, TAG_LIST_PATTERN);
-  if (!tagsPage || !readTagList(tagsPage.tree).has('Stats')) return null;
-  const titlePage = (await findFrontPage(book, BYLINE_PATTERN)) ?? tagsPage;
-
-  const entries = book.tocEntries.length > 1 ? book.tocEntries : await listHeadingEntries(book);
+async function splitIntoSections(book: Book, entries: readonly TocEntry[]) {
   const ranges = await splitSpine(book, [...listMatterEntries(book), ...entries]);
-  const sections = await createSections(book, ranges, 'archive', ({ parts }) =>
-    isChapter(book, parts),
-  );
-  const hasChapter = sections.some(({ kind }) => kind === 'chapter');
+  return createSections(book, ranges, 'archive', ({ parts }) => isChapter(book, parts));
+}
+
+function countChapters(sections: readonly SectionSource[]): number {
+  return sections.filter(({ kind }) => kind === 'chapter').length;
+}
+
+/** A conversion can lose or replace the table of contents, so `statedCount` verifies it. */
+async function findSections(book: Book, statedCount: number | undefined): Promise<SectionSource[]> {
+  const tocSections =
+    book.tocEntries.length > 1 ? await splitIntoSections(book, book.tocEntries) : [];
+  if (countChapters(tocSections) === statedCount) return tocSections;
+  const headingSections = await splitIntoSections(book, await listHeadingEntries(book));
+  return tocSections.length === 0 || countChapters(headingSections) === statedCount
+    ? headingSections
+    : tocSections;
+}
+
+export function isArchivePreface(source: string): boolean {
+  return TAG_LIST_PATTERN.test(source);
+}
+
+/** Reads a download from the archive, of any year. Returns `null` for another layout. */
+export async function readArchiveLayout(
+  book: Book,
+  tagsPage: FrontPage,
+): Promise<BookContent | null> {
+  if (!readTagList(tagsPage.tree).has('Stats')) return null;
+  const titlePage = await findFrontPage(book, (source) => BYLINE_PATTERN.test(source));
+  const metadata = readPreface(tagsPage.tree, (titlePage ?? tagsPage).tree, book.metadataElements);
+  const sections = await findSections(book, metadata.chaptersPublished);
   return {
-    metadata: readPreface(tagsPage.tree, titlePage.tree, book.metadataElements),
+    metadata,
     // An editor may have removed the classes that mark a chapter.
-    sections: hasChapter ? sections : await createGenericSections(book),
+    sections: countChapters(sections) > 0 ? sections : await createGenericSections(book),
   };
 }

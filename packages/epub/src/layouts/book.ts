@@ -19,8 +19,9 @@ export interface BookContent {
   sections: SectionSource[];
 }
 
-interface FrontPage {
+export interface FrontPage {
   path: string;
+  source: string;
   tree: Document;
 }
 
@@ -28,16 +29,16 @@ interface FrontPage {
 const MAX_FRONT_PAGE_COUNT = 5;
 const MAX_FRONT_PAGE_BYTES = 512 * 1024;
 
-/** Returns the first page near the start of the book whose source matches `pattern`. */
+/** Returns the first page near the start of the book whose source satisfies `predicate`. */
 export async function findFrontPage(
   { spinePaths, documents, slicer }: Book,
-  pattern: RegExp,
+  predicate: (source: string) => boolean,
 ): Promise<FrontPage | null> {
   for (const path of spinePaths.slice(0, MAX_FRONT_PAGE_COUNT)) {
     if (documents.zip.getSize(path) > MAX_FRONT_PAGE_BYTES) continue;
     const source = await documents.readDocument(path, slicer);
-    if (!pattern.test(source)) continue;
-    return { path, tree: await parseTree(source.slice(findBodyOffset(source)), slicer) };
+    if (!predicate(source)) continue;
+    return { path, source, tree: await parseTree(source.slice(findBodyOffset(source)), slicer) };
   }
   return null;
 }

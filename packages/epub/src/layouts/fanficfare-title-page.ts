@@ -8,32 +8,11 @@ import {
   parseCount,
   parseWorkId,
 } from '@tuckleaf/domain/archive';
-import { isTag, type AnyNode, type Document } from 'domhandler';
+import type { Document } from 'domhandler';
 
 import { findElements, getBlockText, getInlineText } from '../package/dom';
-import { parseCompletion } from './stated-values';
-
-function isLabel(node: AnyNode): boolean {
-  return isTag(node) && node.name === 'b' && getInlineText(node).endsWith(':');
-}
-
-/** Returns the value of each `<b>Label:</b> value` line or table row, by its label in lower case. */
-function readFields(tree: Document): Map<string, AnyNode[]> {
-  const fields = new Map<string, AnyNode[]>();
-  const labels = findElements(tree, 'b').filter(isLabel);
-  for (const label of labels) {
-    const cell =
-      label.parent && isTag(label.parent) && label.parent.name === 'td' ? label.parent : null;
-    // A label with another parent is part of the summary.
-    if (!cell && label.parent !== labels[0]?.parent) continue;
-    const value: AnyNode[] = [];
-    for (let node = (cell ?? label).next; node && !isLabel(node); node = node.next)
-      value.push(node);
-    const name = getInlineText(label).slice(0, -1).toLowerCase();
-    if (!fields.has(name)) fields.set(name, value);
-  }
-  return fields;
-}
+import { omitEmptyTags, parseCompletion, readSubjectTags } from './stated-values';
+import { listFields } from './title-page-fields';
 
 /** Splits a comma-joined list. A tag that contains a comma is recognised among the `subjects`. */
 function splitList(list: string, subjects: readonly string[]): string[] {
@@ -55,37 +34,46 @@ function parseSeries(text: string): SeriesEntry {
 }
 
 export function readTitlePage(tree: Document, subjects: readonly string[]): Partial<StoryMetadata> {
-  const fields = readFields(tree);
-  const getValue = (label: string) => getInlineText(fields.get(label));
+  const fields = listFields(tree);
+  const findValue = (label: string) => fields.find((field) => field.label === label)?.value;
+  const getText = (label: string) => getInlineText(findValue(label));
   const listTags = (...labels: string[]) => [
-    ...new Set(labels.flatMap((label) => splitList(getValue(label), subjects))),
+    ...new Set(labels.flatMap((label) => splitList(getText(label), subjects))),
   ];
 
   const genres = classifyTags(
     listTags('genre', 'additional tags', 'freeform tags', 'ao3 categories', 'categories'),
   );
   const warnings = listTags('warnings', 'archive warnings').map(normalizeWarning);
-  const publishedAt = parseCalendarDate(getValue('published'));
-  const updatedAt = parseCalendarDate(getValue('updated'));
-  const words = parseCount(getValue('words'));
-  const summary = fields.get('summary');
-
-  return {
-    rating: getValue('rating') || genres.rating,
+  // Users can remove or rename any line, so a missing line does not mean that there is no such tag.
+  const tags = omitEmptyTags({
+    rating: getText('rating') || genres.rating,
     warnings: [...new Set([...warnings, ...genres.warnings])],
     categories: genres.categories,
     fandoms: listTags('category', 'fandom', 'fandoms'),
     relationships: listTags('relationships', 'relationship', 'ships', 'pairings'),
     characters: listTags('characters'),
     freeformTags: genres.freeformTags,
+  });
+  const series = fields
+    .filter(({ label }) => label === 'series' || label === 'additional series')
+    .map(({ value }) => getInlineText(value));
+  const language = normalizeLanguage(getText('language'));
+  const publishedAt = parseCalendarDate(getText('published'));
+  const updatedAt = parseCalendarDate(getText('updated'));
+  const words = parseCount(getText('words'));
+  const summary = findValue('summary');
+
+  return {
+    ...(Object.keys(tags).length > 0 ? tags : readSubjectTags(subjects)),
     ...(summary && { summary: getBlockText(summary) }),
-    ...(fields.has('series') && { series: [parseSeries(getValue('series'))] }),
-    ...(fields.has('language') && { language: normalizeLanguage(getValue('language')) }),
+    ...(series.length > 0 && { series: [...new Set(series)].map(parseSeries) }),
+    ...(language !== '' && { language }),
     ...(publishedAt !== null && { publishedAt }),
     ...(updatedAt !== null && { updatedAt }),
     ...(words !== null && { words }),
-    ...parseCompletion(getValue('status')),
-    ...parseChapterCounts(getValue('chapters')),
+    ...parseCompletion(getText('status')),
+    ...parseChapterCounts(getText('chapters/total chapters') || getText('chapters')),
   };
 }
 

@@ -3,13 +3,13 @@ import { normalizeLanguage, parseStats, parseWorkId } from '@tuckleaf/domain/arc
 
 import { findElements, getInlineText } from '../package/dom';
 import { readPackageMetadata } from '../package/package-metadata';
-import { findFrontPage, type Book, type BookContent } from './book';
+import type { Book, BookContent, FrontPage } from './book';
 import { createSections, getDeclaredMatterTitle, splitSpineByDocument } from './matter';
 import { parseCompletion } from './stated-values';
 
 const INTRODUCTION_PATTERN = /Original source:[^]{0,2000}href=["']https?:\/\/fichub\.net/;
 
-/** Maps `Label: value` items by label. The last wins, since the summary precedes the real ones. */
+/** Maps `Label: value` items by label. */
 function parseLabelledValues(items: readonly string[]): Map<string, string> {
   const valuesByLabel = new Map<string, string>();
   for (const item of items) {
@@ -32,15 +32,20 @@ function parseSiteLine(line: string): Partial<StoryMetadata> {
   };
 }
 
-/** Reads a file made by FicHub. Returns `null` for another layout. */
-export async function readFicHubLayout(book: Book): Promise<BookContent | null> {
-  const introduction = await findFrontPage(book, INTRODUCTION_PATTERN);
-  if (!introduction) return null;
+/** The fields start at `Status`. The summary precedes them, and can have lines of the same form. */
+function listFieldLines({ tree }: FrontPage): string[] {
+  const lines = findElements(tree, 'p').map(getInlineText);
+  const statusIndex = lines.map((line) => line.startsWith('Status:')).lastIndexOf(true);
+  return lines.slice(Math.max(0, statusIndex));
+}
 
+export function isFicHubIntroduction(source: string): boolean {
+  return INTRODUCTION_PATTERN.test(source);
+}
+
+export async function readFicHubLayout(book: Book, introduction: FrontPage): Promise<BookContent> {
   const { title, authors, summary } = readPackageMetadata(book.metadataElements);
-  const valuesByLabel = parseLabelledValues(
-    findElements(introduction.tree, 'p').map(getInlineText),
-  );
+  const valuesByLabel = parseLabelledValues(listFieldLines(introduction));
   const getLine = (label: string) => `${label}: ${valuesByLabel.get(label) ?? ''}`;
   const stats = parseStats(['Published', 'Updated', 'Words'].map(getLine).join('\n'));
   const publishedAt = stats.publishedAt ?? null;

@@ -1,6 +1,11 @@
 import type { SectionSource } from '../outline';
 import { findBodyOffset } from '../package/document-store';
-import { listSeries, listValues, readPackageMetadata } from '../package/package-metadata';
+import {
+  hasContributor,
+  listSeries,
+  listValues,
+  readPackageMetadata,
+} from '../package/package-metadata';
 import { countWords } from '../text';
 import { readPart, type Book, type BookContent } from './book';
 import {
@@ -75,10 +80,13 @@ export async function createGenericSections(book: Book): Promise<SectionSource[]
 export async function readGenericLayout(book: Book): Promise<BookContent> {
   const elements = book.metadataElements;
   const series = listSeries(elements);
+  const { publishedAt, ...packageMetadata } = readPackageMetadata(elements);
 
   return {
     metadata: {
-      ...readPackageMetadata(elements),
+      ...packageMetadata,
+      // WebToEpub's date is the time at which it ran.
+      ...(!hasContributor(elements, /webtoepub/i) && { publishedAt }),
       ...(series.length > 0 && { series }),
       ...readSubjectTags(
         listValues(elements, 'subject').filter((name) => name !== ARCHIVE_SUBJECT),

@@ -7,6 +7,7 @@ import { createEntry, splitSpine, type SpineRange } from './split-spine';
 const NAME_PATTERNS_BY_TITLE = Object.entries({
   Cover: /^(?:front|back)?cover(?:page|image)?$/,
   'Title Page': /^(?:(?:half)?titlepage|halftitle|jacket)$/,
+  Information: /^0000information$/,
   Contents: /^(?:toc|tocpage|nav|contents|tableofcontents)$/,
   Copyright: /^(?:(?:un)?copyright(?:page)?|imprint|colophon|thefullprojectgutenberglicense)$/,
   Dedication: /^dedication$/,
@@ -15,7 +16,7 @@ const NAME_PATTERNS_BY_TITLE = Object.entries({
   Preface: /^preface$/,
   Afterword: /^afterword$/,
   Acknowledgements: /^acknowledge?ments$/,
-  Notes: /^(?:end|foot|rear)notes$/,
+  Notes: /^(?:end|foot|rear)?notes$/,
   'About the Author': /^abouttheauthors?$/,
   'Update Log': /^(?:logpage|updatelog)$/,
   'Back Matter': /^backmatter$/,

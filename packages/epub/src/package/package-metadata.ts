@@ -21,6 +21,10 @@ export function listValues(elements: Elements, name: string): string[] {
   return listTexts(filterByName(elements, name));
 }
 
+export function hasContributor(elements: Elements, namePattern: RegExp): boolean {
+  return listValues(elements, 'contributor').some((name) => namePattern.test(name));
+}
+
 /** Returns the value of the EPUB 3 `meta` element that gives `element` the `property`. */
 function getRefinement(
   elements: Elements,
@@ -92,14 +96,12 @@ export function listSeries(elements: Elements): SeriesEntry[] {
   return (collections.length > 0 ? collections : [calibreSeries]).filter(({ name }) => name !== '');
 }
 
-/** Returns the id of the archive work that a source or an identifier names. */
+/** Returns the id of the archive work that the sources and identifiers name, if they name one only. */
 function getSourceWorkId(elements: Elements): string | null {
-  for (const value of [...listValues(elements, 'source'), ...listValues(elements, 'identifier')]) {
-    // Calibre prefixes an identifier with its scheme in EPUB 3.
-    const workId = parseWorkId(value.replace(/^ur[il]:/i, ''));
-    if (workId !== null) return workId;
-  }
-  return null;
+  const values = [...listValues(elements, 'source'), ...listValues(elements, 'identifier')];
+  // Calibre prefixes an identifier with its scheme in EPUB 3.
+  const workIds = values.flatMap((value) => parseWorkId(value.replace(/^ur[il]:/i, '')) ?? []);
+  return new Set(workIds).size > 1 ? null : (workIds[0] ?? null);
 }
 
 /** Returns the fields that every package document can state. */

@@ -1,3 +1,8 @@
+export interface EpubImage {
+  bytes: Uint8Array;
+  mediaType: string;
+}
+
 const MEDIA_TYPES_BY_EXTENSION = new Map([
   ['avif', 'image/avif'],
   ['bmp', 'image/bmp'],

@@ -2,17 +2,19 @@ import type { TextDirection, TimeSlicer } from '@tuckleaf/domain';
 
 import type { SectionSource } from '../outline';
 import { findBodyOffset, type DocumentStore } from '../package/document-store';
+import { MAX_ATTRIBUTE_LENGTH } from '../text/attributes';
 import { escapeText, MarkupWriter, type WrittenSection } from '../text/markup-writer';
 import { Sanitizer } from '../text/sanitizer';
 import { createChunkTokenizer } from '../text/tokenize';
 import { collapseWhitespace } from '../text/whitespace';
 import { hasScheme } from '../zip/paths';
+import { createDataImageLocator } from './data-images';
 import { getDeclaredDirection } from './direction';
 import { getImageMediaType } from './images';
 import { rewriteLink, type DocumentAnchor } from './links';
 import { removeRedundantClasses } from './redundant-classes';
 import { StylesheetLoader } from './stylesheets';
-import { createRoleClassifier } from './templates';
+import { createRoleClassifier, removeLandmarkHeading } from './templates';
 
 export interface SanitizedSection extends WrittenSection {
   /** The text of the section's own title element; `''` if it has none. */
@@ -50,6 +52,7 @@ export class SectionReader {
         source.slice(0, bodyOffset),
         slicer,
       );
+      const locateDataImage = createDataImageLocator(path, source);
       const sanitizer = new Sanitizer(writer, {
         getRole: createRoleClassifier(section.template),
         getFormat,
@@ -59,13 +62,18 @@ export class SectionReader {
           return rewrittenHref;
         },
         findImage(href) {
-          const imagePath = hasScheme(href) ? undefined : zip.resolveHref(path, href)?.path;
+          if (hasScheme(href)) return locateDataImage(href);
+          if (href.length > MAX_ATTRIBUTE_LENGTH) return null;
+          const imagePath = zip.resolveHref(path, href)?.path;
           return imagePath !== undefined && getImageMediaType(imagePath) ? imagePath : null;
         },
       });
 
       if (startOffset === undefined) writer.recordAnchor('');
-      const body = source.slice(startOffset ?? bodyOffset, endOffset);
+      const body = removeLandmarkHeading(
+        section.template,
+        source.slice(startOffset ?? bodyOffset, endOffset),
+      );
       const tokenizeChunk = createChunkTokenizer(
         await removeRedundantClasses(body, getFormat, slicer),
         sanitizer,

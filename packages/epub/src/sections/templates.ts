@@ -5,6 +5,7 @@ import type { Attributes } from '../text/tokenize';
 
 const MAX_HEADING_COUNT = 3;
 const FANFICFARE_NOTES_CLASSES = ['fff_chapter_notes', 'fff_head_notes', 'fff_foot_notes'];
+const LANDMARK_HEADING_PATTERN = /<h3 class="landmark heading" id="work">[^<]*<\/h3>/;
 
 /** The first heading names the chapter. Any later one is the author's. */
 const getTitledRole: RoleClassifier = ({ name, isBeforeText, isBeforeTitle }) =>
@@ -29,6 +30,26 @@ const getFanFicFareRole: RoleClassifier = (element) => {
   return name === 'div' && hasClass(attributes, 'userstuff') ? 'story' : getTitledRole(element);
 };
 
+/** Downloaders copy a chapter from the work's web page, whole or in pieces. */
+const getWorkPageRole: RoleClassifier = (element) => {
+  const { name, attributes, parentAttributes } = element;
+  if (hasClass(parentAttributes, 'notes') || hasClass(parentAttributes, 'summary')) {
+    return HEADING_TAGS.has(name) ? 'notes-label' : 'notes';
+  }
+  if (name === 'h4' && hasClass(attributes, 'byline')) return 'heading';
+  // Before 2020, FanFicFare put the notes beside the story text, in no container of their own.
+  if (hasClass(parentAttributes, 'story')) {
+    if (name === 'b') return 'notes-label';
+    if (name === 'blockquote' || name === 'ul' || hasClass(attributes, 'children')) return 'notes';
+  }
+  return getFanFicFareRole(element);
+};
+
+/** Removes the web page's invisible "Chapter Text" heading, which is inside the story text. */
+export function removeLandmarkHeading(template: TemplateName, source: string): string {
+  return template === 'work-page' ? source.replace(LANDMARK_HEADING_PATTERN, '') : source;
+}
+
 /** Calibre merges classes that have the same style, as these two can. */
 export function isChapterByline(attributes: Attributes): boolean {
   return hasClass(attributes, 'byline') || hasClass(attributes, 'message');
@@ -39,8 +60,11 @@ function createArchiveClassifier(): RoleClassifier {
   let notesParentAttributes: Attributes | null = null;
 
   return ({ name, attributes, parentAttributes, isBeforeTitle }) => {
-    if (name === 'h2' && (hasClass(attributes, 'heading') || hasClass(attributes, 'toc-heading'))) {
-      if (hasClass(attributes, 'heading')) notesParentAttributes = parentAttributes;
+    // Before October 2011, a chapter's heading had no class.
+    const isChapterHeading =
+      name === 'h2' && (hasClass(attributes, 'heading') || hasClass(parentAttributes, 'meta'));
+    if (isChapterHeading) notesParentAttributes = parentAttributes;
+    if (isChapterHeading || (name === 'h2' && hasClass(attributes, 'toc-heading'))) {
       return isBeforeTitle ? 'title' : 'heading';
     }
     if (name === 'div' && attributes.id !== 'chapters' && hasClass(attributes, 'userstuff')) {
@@ -64,6 +88,8 @@ export function createRoleClassifier(template: TemplateName): RoleClassifier {
       return createArchiveClassifier();
     case 'fanficfare':
       return getFanFicFareRole;
+    case 'work-page':
+      return getWorkPageRole;
     case 'titled':
       return getTitledRole;
     case 'generic':

@@ -62,20 +62,20 @@ export function formatLinkAttributes(href: string): string {
   return `${formatAttribute('data-href', href)} role="link" tabindex="0"`;
 }
 
-/** Returns an image without a source, or a placeholder if `findImage` finds no zip entry. */
+/** Returns an image without a source, or a placeholder if `findImage` finds none in the file. */
 export function formatImage(
   attributes: Attributes,
   findImage: (source: string) => string | null,
 ): string {
   const source = (attributes.src ?? attributes['xlink:href'] ?? attributes.href ?? '').trim();
   const alt = (attributes.alt ?? '').trim().slice(0, MAX_ATTRIBUTE_LENGTH);
-  const isUsable = source !== '' && source.length <= MAX_ATTRIBUTE_LENGTH;
-  const path = isUsable ? findImage(source) : null;
+  const path = source === '' ? null : findImage(source);
   if (path !== null) {
     return `<img${formatAttribute('data-image', path)}${formatAttribute('alt', alt)}>`;
   }
+  const isRemote = source.length <= MAX_ATTRIBUTE_LENGTH && /^https?:\/\//i.test(source);
   const placeholderAttributes = [
-    formatAttribute('data-remote-image', isUsable && /^https?:\/\//i.test(source) ? source : ''),
+    formatAttribute('data-remote-image', isRemote ? source : ''),
     formatAttribute('data-alt', alt),
     formatAttribute('role', 'img'),
     formatAttribute('aria-label', alt || 'Image not included in this file'),

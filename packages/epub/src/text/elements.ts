@@ -23,7 +23,7 @@ const RULES_BY_NAME = new Map([
   ...defineRules('inline', 'dfn', 'i'),
   ...defineRules('line-break', 'br'),
   ...defineRules('separator', 'hr'),
-  ...defineRules('image', 'img image', 'img'),
+  ...defineRules('image', 'img image svg:image', 'img'),
   // The content of a hidden element is removed. An ignored tag leaves no trace and has no content.
   ...defineRules('hidden', 'script style title template iframe noembed noframes', ''),
   ...defineRules('hidden', 'select textarea datalist annotation annotation-xml desc defs', ''),

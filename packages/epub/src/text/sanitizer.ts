@@ -19,7 +19,7 @@ interface DocumentContext {
   getFormat: FormatResolver;
   /** Returns the `data-href` value for a link, or `null` if the link leads nowhere. */
   rewriteLink(href: string): string | null;
-  /** Returns the path of the zip entry for an image source, or `null` if there is none. */
+  /** Returns the `data-image` value for an image source, or `null` if the file lacks the image. */
   findImage: (source: string) => string | null;
 }
 

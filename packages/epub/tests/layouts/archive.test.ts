@@ -54,6 +54,12 @@ describe('sections', () => {
     },
   );
 
+  it('are found when the table of contents omits a chapter', async () => {
+    const name = 'wip-layout-pre-2019.epub';
+    const epub = await parseEditedFixture(name, /<content src="chapter3[^>]*>/, '');
+    expect(listChapterTexts(epub)).toEqual(listChapterTexts(await parseFixture(name)));
+  });
+
   it('are found when an editor has removed every class', async () => {
     const epub = await parseEditedFixture('split-chapter.epub', / class="[^"]*"/g, '');
     expect(listSectionNames(epub)).toEqual(
@@ -113,6 +119,12 @@ describe('a chapter', () => {
     );
   });
 
+  it('leaves its heading and notes out of its text when the heading has no class', async () => {
+    const name = 'wip-layout-pre-2019.epub';
+    const epub = await parseEditedFixture(name, '<h2 class="heading">', '<h2>');
+    expect(listChapterTexts(epub)).toEqual(listChapterTexts(await parseFixture(name)));
+  });
+
   it('keeps text that imitates the template', async () => {
     const html = '<h2 class="heading">One</h2><div id="endnotes1"><p>Two</p></div>';
     expect(listChapterTexts(await parseGeneratedEpub({ chapters: [{ html }] }))).toEqual([
@@ -145,6 +157,24 @@ describe('metadata', () => {
     const { metadata } = await parseFixture('wip-5-chapters.epub');
     expect(unpackFixture('wip-5-chapters.epub')['content.opf']).not.toContain('959870431');
     expect(metadata.sourceWorkId).toBe('959870431');
+  });
+
+  it('has the work id of the package when the preface links to a proxy', async () => {
+    const { metadata } = await parseEditedFixture(
+      'wip-layout-pre-2019.epub',
+      /href="https?:\/\/[^/]+/g,
+      'href="http://proxy.example',
+    );
+    expect(metadata.sourceWorkId).toBe('959870431');
+  });
+
+  it("does not state warnings that the downloader's preferences hid", async () => {
+    const { metadata } = await parseEditedFixture(
+      'wip-layout-pre-2019.epub',
+      /<dt>Archive Warning:[^]*?<\/dd>/,
+      '',
+    );
+    expect(metadata).not.toHaveProperty('warnings');
   });
 
   it('has no work id for another site that runs the same software', async () => {

@@ -13,6 +13,7 @@ import {
 
 describe('a FanFicFare file', () => {
   const NAME = 'wip-layout-fanficfare.epub';
+  const NOTES_CONTAINER_PATTERN = /<div class="fff_chapter_notes[^>]*>([^]*?)<\/div>/g;
 
   it('is the archive work that its package names, even without a title page', async () => {
     const { metadata, chapters } = await parseEditedFixture(
@@ -58,6 +59,48 @@ describe('a FanFicFare file', () => {
     expect(metadata).toEqual((await parseFixture(NAME)).metadata);
   });
 
+  it('reads a summary that spans both columns of a table', async () => {
+    const row = '<table><tr><td colspan="2">$1</td></tr></table>';
+    const { metadata } = await parseEditedFixture(NAME, /(<b>Summary:[^]*?)<br \/>/, row);
+    expect(metadata.summary).toBe((await parseFixture(NAME)).metadata.summary);
+  });
+
+  it('reads additional series', async () => {
+    const lines = '<b>Additional Series:</b> Fog [1]<br/><b>Additional Series:</b> Rain [3]<br/>';
+    const { metadata } = await parseEditedFixture(NAME, '<b>Category:', `${lines}$&`);
+    expect(metadata.series.slice(1)).toEqual([
+      { name: 'Fog', part: 1 },
+      { name: 'Rain', part: 3 },
+    ]);
+  });
+
+  it('reads the optional total of chapters', async () => {
+    const line = '<b>Chapters/Total Chapters:</b> 5/9<br/>';
+    const { metadata } = await parseEditedFixture(NAME, '<b>Words:', `${line}$&`);
+    expect(metadata.chaptersTotal).toBe(9);
+  });
+
+  it('does not state a kind of tag that the title page leaves out', async () => {
+    const { metadata } = await parseEditedFixture(NAME, /<b>Warnings:.*/, '');
+    expect(metadata).not.toHaveProperty('warnings');
+  });
+
+  it('takes its tags from the subjects when the labels are translated', async () => {
+    const { metadata } = await parseEditedFixture(NAME, /<b>\w+:/g, '<b>Feld:');
+    expect(metadata.freeformTags).toContain('Road Trips');
+  });
+
+  it('leaves out of the text the notes that old versions put in no container', async () => {
+    const epub = await parseEditedFixture(NAME, NOTES_CONTAINER_PATTERN, '$1');
+    expect(listChapterTexts(epub)).toEqual(listChapterTexts(await parseFixture(NAME)));
+  });
+
+  it('keeps bold text and quotations in the text of a story from another site', async () => {
+    const files = replaceInFiles(unpackFixture(NAME), /archiveofourown\.org/g, 'stories.example');
+    const { chapters } = await parseFiles(replaceInFiles(files, NOTES_CONTAINER_PATTERN, '$1'));
+    expect(chapters[1].text).toMatch(/^Notes for the Chapter:\nPosted in a hurry/);
+  });
+
   it('does not count its cover, contents and log pages as chapters', async () => {
     const files = ['log_page', 'toc_page', 'cover'].reduce(
       (previousFiles, name) => prependPage(previousFiles, `${name}.xhtml`, '<p>Page</p>'),
@@ -101,6 +144,11 @@ describe('a FicHub file', () => {
       language: 'Español',
       characters: ['Ana R.', 'Bo', 'Cy'],
     });
+  });
+
+  it('does not take a rating from the summary', async () => {
+    const { metadata } = await parseEditedFixture(NAME, '<p>Status:', '<p>Rated: T for fog</p>$&');
+    expect(metadata).not.toHaveProperty('rating');
   });
 
   it('ignores a line of the summary that resembles a field', async () => {

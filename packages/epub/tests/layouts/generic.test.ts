@@ -73,8 +73,20 @@ describe('metadata', () => {
       '<dc:source>https://archiveofourown.org/works/5</dc:source>',
       { sourceWorkId: '5' },
     ],
+    [
+      'no work id from the sources of several works',
+      '<dc:source>https://ao3.org/works/5</dc:source><dc:source>https://ao3.org/works/6</dc:source>',
+      { sourceWorkId: null },
+    ],
   ])('reads %s', async (_, metadataXml, expected) => {
     expect(await parseMetadata(metadataXml)).toMatchObject(expected);
+  });
+
+  it('does not take the time at which WebToEpub ran for the publication date', async () => {
+    const metadata = await parseMetadata(
+      '<dc:date>2026-01-02T03:04:05Z</dc:date><dc:contributor>WebToEpub (ver. 1)</dc:contributor>',
+    );
+    expect(metadata).not.toHaveProperty('publishedAt');
   });
 
   it('comes from the first rootfile that exists', async () => {
@@ -101,6 +113,14 @@ describe('sections', () => {
       'chapter: One',
       'back: Copyright',
     ]);
+  });
+
+  it("do not count WebToEpub's information page as a chapter", async () => {
+    const pages = [
+      { path: '0000_Information.xhtml', label: 'Information', body: 'a' },
+      { path: '0001_One.xhtml', label: 'One', body: 'b' },
+    ];
+    expect(listChapterTexts(await parsePlainBook({ pages }))).toEqual(['b']);
   });
 
   it('join an unlisted document to the chapter before it', async () => {
