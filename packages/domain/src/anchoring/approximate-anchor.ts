@@ -4,7 +4,7 @@ import { createAnchorPattern, type AnchorPattern } from './anchor-pattern';
 import { keepLikelyTexts, listCandidates, type Candidate } from './candidates';
 import { listOccurrences, type AnchorQuery } from './exact-anchor';
 import type { IndexedStory } from './indexed-story';
-import { getMaxScore, hasClearLead, isConvincing } from './match-confidence';
+import { getMaxScore, hasScoreMargin, isConfidentMatch } from './match-confidence';
 import { getSourceOffset, normalizeText, type NormalizedText } from './normalized-text';
 import { matchPassage, type PassageMatch } from './passage-match';
 import { listRenamedQuotes } from './replaced-names';
@@ -27,16 +27,16 @@ function searchTexts(pattern: AnchorPattern, texts: readonly string[], minSeedFr
     chapterIndex,
     ...matchPassage(pattern, texts[chapterIndex] ?? '', offset),
   }));
-  // If the quote's old location is vacant, a weaker match elsewhere is a repetition and no move.
-  const vacancyScore = Math.max(0, ...locations.map((location) => location.vacancyScore));
+  // If the quote was deleted from its context, a weaker match elsewhere is only a repetition.
+  const deletionScore = Math.max(0, ...locations.map((location) => location.deletionScore));
   const matches = locations
     .flatMap(({ chapterIndex, match }) => (match ? { ...match, chapterIndex } : []))
-    .filter(({ score }) => score * pattern.characterWeight > vacancyScore)
+    .filter(({ score }) => score * pattern.characterWeight > deletionScore)
     .sort((left, right) => right.score - left.score);
   return { candidate: candidates[0], matches };
 }
 
-/** Returns the range of the best of `matches`, if it is convincing and no other comes close. */
+/** Returns the range of the best of `matches`, if it is confident and no other comes close. */
 function selectRange(
   query: AnchorQuery,
   pattern: AnchorPattern,
@@ -46,28 +46,28 @@ function selectRange(
   const isRepeated = (passage: string) =>
     chapters.flatMap(({ text }) => listOccurrences(text, passage)).length > 1;
 
-  function getConvincingRange({ chapterIndex, ...match }: LocatedMatch): TextRange | null {
+  function getConfidentRange({ chapterIndex, ...match }: LocatedMatch): TextRange | null {
     const chapter = chapters[chapterIndex];
     if (!chapter) return null;
     const { startOffset, endOffset } = getSourceRange(chapter, match, query);
     const found = createAnchorPattern(extractQuote(chapter.source, startOffset, endOffset));
-    return isConvincing(pattern, match, found, isRepeated)
+    return isConfidentMatch(pattern, match, found, isRepeated)
       ? { chapterIndex, startOffset, endOffset }
       : null;
   }
-  const isContender = (match: LocatedMatch) =>
+  const isCandidate = (match: LocatedMatch) =>
     match.errors < pattern.quote.length * MIN_COINCIDENCE_ERROR_RATE ||
-    getConvincingRange(match) !== null;
+    getConfidentRange(match) !== null;
 
-  const best = matches.find(isContender);
+  const best = matches.find(isCandidate);
   if (!best) return null;
-  const rival = matches
+  const runnerUp = matches
     .filter(
       ({ chapterIndex, start, end }) =>
         chapterIndex !== best.chapterIndex || start >= best.end || end <= best.start,
     )
-    .find(isContender);
-  return rival && !hasClearLead(pattern, best, rival) ? null : getConvincingRange(best);
+    .find(isCandidate);
+  return runnerUp && !hasScoreMargin(pattern, best, runnerUp) ? null : getConfidentRange(best);
 }
 
 /** Returns `original` with a replaced name, if that agrees better with the text at `candidate`. */

@@ -18,7 +18,7 @@ const MAX_CANDIDATE_COUNT = 6;
 /** Seeds on both sides of a corrected typo still count for one candidate. */
 const MAX_TYPO_SHIFT = 3;
 
-/** Cuts evenly spaced pieces from the pattern. A passage with few edits has one of them intact. */
+/** Cuts evenly spaced substrings from the pattern. A passage with few edits has one intact. */
 function listSeeds(
   { prefix, quote, suffix, characterWeight }: AnchorPattern,
   { letterCount, maxCount }: typeof LOCATION_SEEDS,
@@ -50,7 +50,7 @@ export function keepLikelyTexts(
 }
 
 /**
- * Lists the likeliest locations of `pattern` by exact searches for its pieces, because approximate
+ * Lists the likeliest locations of `pattern` by exact searches for substrings, because approximate
  * matching is too slow for a whole story.
  */
 export function listCandidates(

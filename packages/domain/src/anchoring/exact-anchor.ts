@@ -54,9 +54,9 @@ export function findExactAnchor(
   }
   // A search is several times faster if it starts with a rare character, such as a capital.
   const tail = passage.slice(Math.max(passage.search(/[A-Z]/), 0));
-  const [range, rival] =
+  const [range, runnerUp] =
     localRanges.length > 0
       ? localRanges
       : otherIndexes.filter((index) => chapterTexts[index]?.includes(tail)).flatMap(listRanges);
-  return range && !rival ? range : null;
+  return range && !runnerUp ? range : null;
 }

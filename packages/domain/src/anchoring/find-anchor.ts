@@ -57,7 +57,7 @@ function findChangedAnchor(
 /**
  * Locates a highlight in any version of its story. The quote with its context is searched for in
  * its own chapter, then in the whole text. After that the quote may stand alone or differ a little,
- * if the match is convincing and no other comes close. A doubtful match gives `null`, because a
+ * if the match is confident and no other comes close. A doubtful match gives `null`, because a
  * highlight on the wrong words is worse than an orphan.
  */
 export function findAnchor(query: AnchorQuery, chapterTexts: readonly string[]): TextRange | null {

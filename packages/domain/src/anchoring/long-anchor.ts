@@ -7,7 +7,7 @@ import { normalizeText } from './normalized-text';
 
 /** The length of the start and of the end by which a long quote is located. */
 const EDGE_LENGTH = 120;
-const PIECE_LENGTH = 8;
+const CHUNK_LENGTH = 8;
 const MIN_KEPT_FRACTION = 0.5;
 /** A range that has grown more than this holds mostly text that the reader did not highlight. */
 const MAX_GROWTH = 2;
@@ -18,12 +18,12 @@ export function isLongQuote(quote: string): boolean {
 }
 
 function isMostlyKept(quote: string, passage: string): boolean {
-  const pieceCount = Math.floor(quote.length / PIECE_LENGTH);
-  const keptPieces = Array.from({ length: pieceCount }, (_, index) =>
-    quote.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH),
-  ).filter((piece) => passage.includes(piece));
+  const chunkCount = Math.floor(quote.length / CHUNK_LENGTH);
+  const keptChunks = Array.from({ length: chunkCount }, (_, index) =>
+    quote.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+  ).filter((chunk) => passage.includes(chunk));
   return (
-    keptPieces.length >= pieceCount * MIN_KEPT_FRACTION &&
+    keptChunks.length >= chunkCount * MIN_KEPT_FRACTION &&
     passage.length <= quote.length * MAX_GROWTH
   );
 }

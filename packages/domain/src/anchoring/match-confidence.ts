@@ -9,10 +9,10 @@ const MIN_ENCLOSED_AGREEMENT = 0.65;
 const MIN_REPEATED_CONTEXT_AGREEMENT = 0.8;
 const MIN_ONE_SIDED_AGREEMENT = 0.7;
 const MIN_UNSUPPORTED_AGREEMENT = 0.8;
-const MIN_LEAD = 4;
-/** In repetitive prose several passages agree roughly, so a rough match needs a longer lead. */
-const LEAD_PER_LOST_POINT = 0.4;
-const LEAD_PER_ERROR = 6;
+const MIN_MARGIN = 4;
+/** In repetitive prose several passages agree roughly, so a rough match needs a wider margin. */
+const MARGIN_PER_LOST_POINT = 0.4;
+const MARGIN_PER_ERROR = 6;
 /** How many letters a typo may add to the rest of a sentence. */
 const LENGTH_TOLERANCE = 2;
 const MAX_QUOTE_GROWTH = 1.5;
@@ -42,7 +42,7 @@ function isInSameSentence(pattern: AnchorPattern, match: PassageMatch, found: An
  * Whether `match` is the highlighted passage. `found` is the pattern of the text that it covers, and
  * `isRepeated` tells whether the story has a normalised passage more than once.
  */
-export function isConvincing(
+export function isConfidentMatch(
   pattern: AnchorPattern,
   match: PassageMatch,
   found: AnchorPattern,
@@ -77,18 +77,18 @@ export function isConvincing(
   return isSelfSufficient || agreeingSides.some(isSupportedBy);
 }
 
-export function hasClearLead(
+export function hasScoreMargin(
   pattern: AnchorPattern,
   best: PassageMatch,
-  rival: PassageMatch,
+  runnerUp: PassageMatch,
 ): boolean {
   const lostScore = getMaxScore(pattern) - best.score;
   const errorCount = best.prefix.errors + best.errors + best.suffix.errors;
-  const requiredLead = Math.max(
-    MIN_LEAD,
-    lostScore * LEAD_PER_LOST_POINT,
-    errorCount * LEAD_PER_ERROR,
+  const requiredMargin = Math.max(
+    MIN_MARGIN,
+    lostScore * MARGIN_PER_LOST_POINT,
+    errorCount * MARGIN_PER_ERROR,
   );
-  // Twice the rival's score is always enough.
-  return best.score - rival.score >= Math.min(requiredLead, best.score / 2);
+  // Twice `runnerUp.score` is always enough.
+  return best.score - runnerUp.score >= Math.min(requiredMargin, best.score / 2);
 }

@@ -21,7 +21,7 @@ export interface PassageMatch extends Match {
 interface LocationMatch {
   match: PassageMatch | undefined;
   /** The score of prefix and suffix, if both match and the quote between them was removed. */
-  vacancyScore: number;
+  deletionScore: number;
 }
 
 /** How far edits may shift one part of a passage against another. */
@@ -173,5 +173,5 @@ export function matchPassage(pattern: AnchorPattern, text: string, offset: numbe
     .sort((left, right) => right.score - left.score);
   const contextScore =
     before && after ? getScore(prefix.length + suffix.length, before.errors + after.errors) : 0;
-  return { match, vacancyScore: match ? 0 : contextScore };
+  return { match, deletionScore: match ? 0 : contextScore };
 }
