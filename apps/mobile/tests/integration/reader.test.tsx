@@ -73,13 +73,20 @@ describe('position', () => {
 });
 
 describe('controls', () => {
-  it('hides them on a page turn, and shows them on a tap in the centre', async () => {
-    const { moveTo, emitEvent } = await renderReader();
+  it('hides them on a page turn', async () => {
+    const { moveTo } = await renderReader();
 
     await moveTo(1, 0);
+
     expect(screen.queryByRole('button', { name: 'Contents' })).toBeNull();
+  });
+
+  it('shows them again on a tap in the centre', async () => {
+    const { moveTo, emitEvent } = await renderReader();
+    await moveTo(1, 0);
 
     await emitEvent({ type: 'centerPressed' });
+
     expect(screen.getByRole('button', { name: 'Contents' })).toBeOnTheScreen();
   });
 

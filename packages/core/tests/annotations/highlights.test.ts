@@ -71,7 +71,7 @@ it.each([
   },
 );
 
-it('deletes a highlight with its note, and restores both', async () => {
+async function createNotedHighlight() {
   const { context, storyId, content } = await openTestStory();
   const highlightId = await createHighlight(context, content, RANGE);
   await writeNote(context, {
@@ -80,12 +80,24 @@ it('deletes a highlight with its note, and restores both', async () => {
     target: { scope: 'highlight', highlightId },
     body: 'Oh.',
   });
-  const expectedAnnotations = await listAnnotationsInVersion(context, content);
+  return { context, content, highlightId };
+}
 
-  const deleted = await deleteHighlight(context, highlightId);
+it('deletes a highlight with its note', async () => {
+  const { context, content, highlightId } = await createNotedHighlight();
+
+  await deleteHighlight(context, highlightId);
+
   expect(await listAnnotationsInVersion(context, content)).toEqual({ highlights: [], notes: [] });
+});
+
+it('restores a deleted highlight with its note', async () => {
+  const { context, content, highlightId } = await createNotedHighlight();
+  const expectedAnnotations = await listAnnotationsInVersion(context, content);
+  const deleted = await deleteHighlight(context, highlightId);
 
   await restoreAnnotations(context, deleted);
+
   expect(await listAnnotationsInVersion(context, content)).toEqual(expectedAnnotations);
 });
 

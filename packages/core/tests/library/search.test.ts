@@ -1,5 +1,5 @@
 import { EMPTY_QUERY } from '@tuckleaf/domain/filters';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { generateStories } from '../../dev/generate-library';
 import { seedLibrary } from '../../dev/seed-library';
@@ -117,31 +117,58 @@ it('follows a change of metadata', async () => {
   expect(await searchTitles(context, 'angst')).toEqual([]);
 });
 
-it('follows a note as it is written, edited and deleted', async () => {
-  const { context, storyIds } = await createLibrary({ Story: {} });
-  const draft = { storyId: storyIds.Story, noteId: null, target: { scope: 'story' } };
-  await updateSearchIndex(context);
+describe('the search index of notes', () => {
+  async function createNotedStory() {
+    const { context, storyIds } = await createLibrary({ Story: {} });
+    const draft = { storyId: storyIds.Story, noteId: null, target: { scope: 'story' } };
+    await updateSearchIndex(context);
+    const note = await writeNote(context, { ...draft, body: 'lighthouse' });
+    return { context, draft: { ...draft, noteId: note.id } };
+  }
 
-  const note = await writeNote(context, { ...draft, body: 'lighthouse' });
-  expect(await searchTitles(context, 'lighthouse')).toEqual(['Story']);
+  it('includes a new note', async () => {
+    const { context } = await createNotedStory();
 
-  await writeNote(context, { ...draft, noteId: note.id, body: 'orchard' });
-  await writeNote(context, { ...draft, noteId: note.id, body: 'windmill' });
-  expect(await searchTitles(context, 'lighthouse')).toEqual([]);
-  expect(await searchTitles(context, 'windmill')).toEqual(['Story']);
+    expect(await searchTitles(context, 'lighthouse')).toEqual(['Story']);
+  });
 
-  await deleteNote(context, note.id);
-  expect(await searchTitles(context, 'windmill')).toEqual([]);
+  it('has only the latest text of an edited note', async () => {
+    const { context, draft } = await createNotedStory();
+    await updateSearchIndex(context);
+
+    await writeNote(context, { ...draft, body: 'orchard' });
+    await writeNote(context, { ...draft, body: 'windmill' });
+
+    expect(await searchTitles(context, 'lighthouse')).toEqual([]);
+    expect(await searchTitles(context, 'windmill')).toEqual(['Story']);
+  });
+
+  it('excludes a deleted note', async () => {
+    const { context, draft } = await createNotedStory();
+    await updateSearchIndex(context);
+
+    await deleteNote(context, draft.noteId);
+
+    expect(await searchTitles(context, 'lighthouse')).toEqual([]);
+  });
 });
 
-it('follows a personal tag as it is added and deleted', async () => {
+it('finds a story by a personal tag that was added after indexing', async () => {
   const { context, storyIds } = await createLibrary({ Story: {} });
   await updateSearchIndex(context);
 
   await addPersonalTag(context, [storyIds.Story], 'comfort');
+
   expect(await searchTitles(context, 'comfort')).toEqual(['Story']);
+});
+
+it('does not find a story by a deleted personal tag', async () => {
+  const { context, storyIds } = await createLibrary({ Story: {} });
+  await addPersonalTag(context, [storyIds.Story], 'comfort');
+  await updateSearchIndex(context);
 
   await deletePersonalTag(context, (await listPersonalTags(context.database))[0].id);
+
   expect(await searchTitles(context, 'comfort')).toEqual([]);
 });
 
