@@ -2,7 +2,7 @@ import type { EnumFacet, Facet } from '@tuckleaf/domain/filters';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { ENUM_FACET_EXPRESSIONS } from './filter-sql';
+import { ENUM_FACET_EXPRESSIONS } from './filter-repository';
 import { querySql } from './fragment-sql';
 
 /** Below this share of the library, seeking each key is cheaper than scanning an index. */

@@ -22,7 +22,7 @@ import {
   selectValueCounts,
   type MatchingStories,
 } from './facet-repository';
-import { buildStoryCondition } from './filter-sql';
+import { buildStoryCondition } from './filter-repository';
 import { prepareSearch } from './search-index';
 import { selectTagCounts } from './tag-count-repository';
 

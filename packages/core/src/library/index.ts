@@ -1,5 +1,5 @@
 export { getFacetSizes, listFacetCounts, type FacetCountRequest } from './facets';
-export { buildStoryCondition } from './filter-sql';
+export { buildStoryCondition } from './filter-repository';
 export * from './groups';
 export * from './record-edits';
 export { updateSearchIndex } from './search-index';

@@ -6,7 +6,7 @@ import {
 } from '@tuckleaf/domain/filters';
 
 import type { RecordContext } from '../context';
-import { buildStoryCondition } from './filter-sql';
+import { buildStoryCondition } from './filter-repository';
 import { prepareSearch } from './search-index';
 import {
   selectLibrarySize,

@@ -4,7 +4,7 @@ import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
 import { NEW_CHAPTER_COUNT_SQL } from '../versions/chapter-repository';
-import { UPDATE_DATE } from './filter-sql';
+import { UPDATE_DATE } from './filter-repository';
 import { querySql } from './fragment-sql';
 
 /** What a card in the library shows of a story. */
