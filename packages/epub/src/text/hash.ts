@@ -40,7 +40,3 @@ export class TextHasher {
     return `${this.text.length.toString(16)}-${(this.state >>> 0).toString(16)}`;
   }
 }
-
-export function hashText(text: string): string {
-  return new TextHasher(text).getDigest();
-}

@@ -1,4 +1,3 @@
-export { hashText } from './hash';
 export { extractText, prepareHtml } from './prepare-html';
 export { collapseWhitespace } from './whitespace';
 export { countWords } from './words';

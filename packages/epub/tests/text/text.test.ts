@@ -1,8 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { generateChapters } from '../../dev/generate-prose';
-import { countWords, extractText, hashText } from '../../src/text';
+import { countWords, extractText } from '../../src/text';
+import { TextHasher } from '../../src/text/hash';
 import { parseGeneratedEpub } from '../support/books';
+
+const hashText = (text) => new TextHasher(text).getDigest();
 
 describe('extractText', () => {
   it.each([
