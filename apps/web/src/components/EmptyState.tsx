@@ -1,11 +1,10 @@
-import { Button } from '@tuckleaf/web-ui';
-import { TriangleAlert, type LucideIcon } from 'lucide-react';
+import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import styles from './EmptyState.module.css';
 import { PageHeading } from './PageHeading';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;
@@ -26,22 +25,5 @@ export function EmptyState({ icon: Icon, title, message, isPage, children }: Emp
       <p className="text-muted">{message}</p>
       <div className={styles.actions}>{children}</div>
     </div>
-  );
-}
-
-interface ErrorStateProps extends Pick<EmptyStateProps, 'title' | 'isPage'> {
-  message?: string;
-  onRetry: () => unknown;
-}
-
-export function ErrorState({
-  message = 'Nothing was lost. Try again.',
-  onRetry,
-  ...props
-}: ErrorStateProps) {
-  return (
-    <EmptyState icon={TriangleAlert} message={message} {...props}>
-      <Button onClick={() => void onRetry()}>Try again</Button>
-    </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import { useStoryDetails } from '@tuckleaf/state/library/useStoryDetails';
 import { useParams } from 'react-router';
 
-import { ErrorState } from '../components/EmptyState';
+import { ErrorState } from '../components/ErrorState';
 import { Skeleton } from '../components/Skeleton';
 import { useSyncState } from '../features/account/useAccount';
 import { AnnotationList } from '../features/annotations/AnnotationList';

@@ -13,7 +13,7 @@ import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { Button } from '@tuckleaf/web-ui';
 import { useState } from 'react';
 
-import { ErrorState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { HighlightCard } from './HighlightCard';

@@ -1,7 +1,8 @@
 import { Button } from '@tuckleaf/web-ui';
 import { Library, RefreshCw } from 'lucide-react';
 
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { useSyncState } from '../account/useAccount';
 

@@ -6,7 +6,8 @@ import { createStatsQuery } from '@tuckleaf/state/stats-query';
 import { Notice, ProgressBar } from '@tuckleaf/web-ui';
 import { ChartColumn, Lock } from 'lucide-react';
 
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Figures } from '../../components/Figures';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';

@@ -7,7 +7,8 @@ import { Button } from '@tuckleaf/web-ui';
 import { SearchX } from 'lucide-react';
 import { useEffect, useEffectEvent } from 'react';
 
-import { EmptyState, ErrorState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
 import type { LibraryControls } from '../useLibraryState';
 import { GroupHeader } from './GroupHeader';
