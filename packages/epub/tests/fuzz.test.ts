@@ -1,5 +1,5 @@
 import { createSeededRandom } from '@tuckleaf/domain/dev/seeded-random';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { buildZip } from '../dev/build-zip';
 import { readFixture } from '../dev/fixtures';
@@ -9,6 +9,8 @@ import { LAYOUT_FIXTURES, listChapterTexts, parseFixture, unpackFixture } from '
 import { expectSegmentsToDisplayText } from './support/html-parser';
 
 const RUN_COUNT = 25;
+/** Inflated bytes are outside the heap, so the heap limit of this file does not bound them. */
+const MAX_INFLATED_BYTES = 256 * 1024;
 const INSERTIONS = [
   '',
   '<',
@@ -26,6 +28,20 @@ const INSERTIONS = [
   '<__proto__>',
 ];
 
+const inflation = vi.hoisted(() => ({ byteCount: 0 }));
+
+vi.mock('../src/zip/decompress', async (importOriginal) => {
+  const { decompressEntry } = await importOriginal();
+  return {
+    *decompressEntry(entry, data) {
+      for (const chunk of decompressEntry(entry, data)) {
+        inflation.byteCount += chunk.length;
+        yield chunk;
+      }
+    },
+  };
+});
+
 function mutateText(random, text) {
   const startOffset = random.nextInteger(0, text.length);
   const endOffset = startOffset + random.pickItem([0, 1, 20, 500]);
@@ -34,11 +50,14 @@ function mutateText(random, text) {
 
 /** Returns `null` if parsing fails with an `EpubError`, and rethrows any other error. */
 async function parseUnlessInvalid(bytes) {
+  inflation.byteCount = 0;
   try {
     return await parseWholeEpub(bytes);
   } catch (error) {
     if (error instanceof EpubError) return null;
     throw error;
+  } finally {
+    expect(inflation.byteCount).toBeLessThanOrEqual(MAX_INFLATED_BYTES);
   }
 }
 

@@ -1,48 +1,13 @@
-import fs from 'node:fs';
-
-import { createSeededRandom } from '@tuckleaf/domain/dev/seeded-random';
 import { expect, test, vi } from 'vitest';
 
 import { describeFile } from '../../dev/node-files';
 import { restoreLibrary } from '../../src/backup';
-import { ExportError, MAX_EXPORT_BYTES, parseExport } from '../../src/export';
-import {
-  dumpDatabase,
-  parseRecords,
-  readExport,
-  readExportText,
-  restoreJson,
-} from '../support/backups';
-import { expectConsistentLibrary, listStoredPaths } from '../support/consistency';
+import { MAX_EXPORT_BYTES } from '../../src/export';
+import { dumpDatabase, parseRecords, readExport, restoreJson } from '../support/backups';
+import { listStoredPaths } from '../support/consistency';
 import { createTestContext } from '../support/context';
-import { getFixturePath, importFixture, writeSourceFile } from '../support/imports';
-
-const TEXT = fs.readFileSync(
-  new URL('../releases/fixtures/1.0.0/export.json', import.meta.url),
-  'utf8',
-);
-const FUZZ_VALUES = [
-  null,
-  true,
-  -1,
-  0,
-  0.5,
-  7,
-  2 ** 40,
-  1e300,
-  '',
-  '\ud800\0',
-  '../x',
-  [],
-  {},
-  undefined,
-];
-
-function editExport(edit) {
-  const document = JSON.parse(TEXT);
-  edit(document);
-  return JSON.stringify(document);
-}
+import { getFixturePath, writeSourceFile } from '../support/imports';
+import { editExport, EXPORT_TEXT } from '../support/sample-export';
 
 function reverseKeys(_key, value) {
   return value?.constructor === Object
@@ -50,33 +15,24 @@ function reverseKeys(_key, value) {
     : value;
 }
 
-/** Lists each property of `container` and its descendants as `[owner, key]`. */
-function listProperties(container) {
-  if (typeof container !== 'object' || container === null) return [];
-  return Object.keys(container).flatMap((key) => [
-    [container, key],
-    ...(key === 'textSketch' ? [] : listProperties(container[key])),
-  ]);
-}
-
 test.each([
-  ['a byte order mark', `\ufeff${TEXT}`],
-  ['CRLF line endings', TEXT.replaceAll('\n', '\r\n')],
-  ['no whitespace', JSON.stringify(JSON.parse(TEXT))],
-  ['tabs and reordered keys', JSON.stringify(JSON.parse(TEXT), reverseKeys, '\t')],
+  ['a byte order mark', `\ufeff${EXPORT_TEXT}`],
+  ['CRLF line endings', EXPORT_TEXT.replaceAll('\n', '\r\n')],
+  ['no whitespace', JSON.stringify(JSON.parse(EXPORT_TEXT))],
+  ['tabs and reordered keys', JSON.stringify(JSON.parse(EXPORT_TEXT), reverseKeys, '\t')],
 ])('a file saved with %s gives the same records', async (_name, content) => {
   const context = await createTestContext();
 
   await restoreJson(context, content);
 
-  expect(await readExport(context)).toEqual(parseRecords(TEXT));
+  expect(await readExport(context)).toEqual(parseRecords(EXPORT_TEXT));
 });
 
 test.each([
   ['an empty file', '', { code: 'emptyFile' }],
-  ['a truncated file', TEXT.slice(0, -20), { code: 'invalidJson' }],
-  ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), { code: 'notUtf8' }],
-  ['Latin-1', Buffer.from(TEXT, 'latin1'), { code: 'notUtf8' }],
+  ['a truncated file', EXPORT_TEXT.slice(0, -20), { code: 'invalidJson' }],
+  ['UTF-16', Buffer.from(`\ufeff${EXPORT_TEXT}`, 'utf16le'), { code: 'notUtf8' }],
+  ['Latin-1', Buffer.from(EXPORT_TEXT, 'latin1'), { code: 'notUtf8' }],
   ["another app's JSON", '{"stories":[]}', { code: 'notAnExport' }],
   ['a newer format', '{"format":"tuckleaf-export","formatVersion":2}', { code: 'newerFormat' }],
   [
@@ -99,7 +55,10 @@ test.each([
 });
 
 test('a file that is reported at the size limit is read', async () => {
-  const recordsFile = { ...describeFile(await writeSourceFile(TEXT)), size: MAX_EXPORT_BYTES };
+  const recordsFile = {
+    ...describeFile(await writeSourceFile(EXPORT_TEXT)),
+    size: MAX_EXPORT_BYTES,
+  };
 
   const result = await restoreLibrary(await createTestContext(), { recordsFile, files: [] });
 
@@ -113,7 +72,7 @@ test.each([
   const context = await createTestContext();
   vi.spyOn(context.cacheFiles, 'getSize').mockResolvedValue(MAX_EXPORT_BYTES + 1);
   const readBytes = vi.spyOn(context.cacheFiles, 'readBytes');
-  const recordsFile = { ...describeFile(await writeSourceFile(TEXT)), size };
+  const recordsFile = { ...describeFile(await writeSourceFile(EXPORT_TEXT)), size };
 
   await expect(restoreLibrary(context, { recordsFile, files: [] })).rejects.toMatchObject({
     code: 'tooLarge',
@@ -134,38 +93,5 @@ test('paths and file names in the JSON are never followed', async () => {
   await restoreJson(context, content);
 
   expect(await listStoredPaths(context.libraryFiles)).toEqual([]);
-  expect(await readExport(context)).toEqual(parseRecords(TEXT));
+  expect(await readExport(context)).toEqual(parseRecords(EXPORT_TEXT));
 });
-
-test('mutated bytes either parse or give an ExportError', async () => {
-  const random = createSeededRandom(1);
-  for (let trial = 0; trial < 300; trial += 1) {
-    const bytes = Buffer.from(TEXT);
-    const offset = random.nextInteger(0, bytes.length - 1);
-    bytes[offset] = random.nextInteger(0, 255);
-    const input = random.nextBoolean(0.2) ? bytes.subarray(0, offset) : bytes;
-
-    await parseExport(input).catch((error) => expect(error).toBeInstanceOf(ExportError));
-  }
-});
-
-test('mutated values either restore to a library that exports again, or give an ExportError', async () => {
-  const random = createSeededRandom(2);
-  const context = await createTestContext();
-  await importFixture(context, 'wip-chapter-inserted.epub');
-
-  for (let trial = 0; trial < 200; trial += 1) {
-    for (const table of ['highlight', 'note', 'progress', 'detached_version']) {
-      await context.database.query(`DELETE FROM ${table}`);
-    }
-    const content = editExport((document) => {
-      const [owner, key] = random.pickItem(listProperties(document));
-      owner[key] = FUZZ_VALUES[random.nextInteger(0, FUZZ_VALUES.length - 1)];
-    });
-
-    await restoreJson(context, content).catch((error) => expect(error).toBeInstanceOf(ExportError));
-
-    await expect(parseExport(Buffer.from(await readExportText(context)))).resolves.toBeDefined();
-  }
-  await expectConsistentLibrary(context);
-}, 60_000);
