@@ -32,7 +32,7 @@ export async function indexStoryBatch(transaction: Transaction): Promise<void> {
     `SELECT story.key AS storyKey, (
        SELECT json_group_array(field) FROM (
          SELECT story.title AS field
-         UNION ALL SELECT story.summary
+         UNION ALL SELECT summary FROM story_details WHERE story_details.story_key = story.key
          UNION ALL SELECT name FROM story_tag JOIN tag ON tag.id = tag_id
            WHERE story_tag.story_key = story.key
          UNION ALL SELECT name FROM story_personal_tag

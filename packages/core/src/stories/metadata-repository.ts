@@ -24,7 +24,6 @@ export async function saveStoryMetadata(
     metadata.title,
     getNameSortKey(metadata.title),
     new Set(metadata.fandoms).size,
-    metadata.summary,
     metadata.words,
     metadata.chaptersPublished,
     metadata.chaptersTotal,
@@ -35,16 +34,15 @@ export async function saveStoryMetadata(
   ]);
   const savedRows = await transaction.query<{ id: string; key: number }>(
     `INSERT INTO story (id, source_work_id, title_author_key, title, sort_title, fandom_count,
-       summary, words, chapters_published, chapters_total, is_complete, published_at, updated_at,
-       added_at)
+       words, chapters_published, chapters_total, is_complete, published_at, updated_at, added_at)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
        value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11,
-       value ->> 12, value ->> 13
+       value ->> 12
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET
        source_work_id = excluded.source_work_id, title_author_key = excluded.title_author_key,
        title = excluded.title, sort_title = excluded.sort_title,
-       fandom_count = excluded.fandom_count, summary = excluded.summary, words = excluded.words,
+       fandom_count = excluded.fandom_count, words = excluded.words,
        chapters_published = excluded.chapters_published, chapters_total = excluded.chapters_total,
        is_complete = excluded.is_complete, published_at = excluded.published_at,
        updated_at = excluded.updated_at
@@ -57,6 +55,10 @@ export async function saveStoryMetadata(
     const storyKey = keysById.get(storyId);
     if (storyKey !== undefined) metadataByKey.set(storyKey, metadata);
   }
+  await transaction.execute(
+    'INSERT OR REPLACE INTO story_details SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    [JSON.stringify([...metadataByKey].map(([storyKey, { summary }]) => [storyKey, summary]))],
+  );
   await replaceTags(transaction, metadataByKey);
   transaction.markChanged('stories');
 }

@@ -63,7 +63,7 @@ export async function listStoriesByIds(
          FROM story_tag JOIN tag ON tag.id = tag_id WHERE story_key = story.key) AS tagsJson,
        (SELECT json_group_array(personal_tag_id)
          FROM story_personal_tag WHERE story_id = story.id) AS personalTagIdsJson
-     FROM story
+     FROM story JOIN story_details AS details ON details.story_key = story.key
      WHERE id IN (SELECT value FROM json_each(?)) AND deleted_at IS NULL`,
     [JSON.stringify(storyIds)],
   );

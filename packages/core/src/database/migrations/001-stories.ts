@@ -24,11 +24,15 @@ export const STORY_TABLES = [
     last_opened_at INTEGER,
     finished_at INTEGER,
     has_update INTEGER NOT NULL DEFAULT 0,
-    deleted_at INTEGER,
-    summary TEXT NOT NULL
+    deleted_at INTEGER
   )`,
   'CREATE INDEX story_by_title_author ON story (title_author_key)',
   'CREATE INDEX story_by_current_version ON story (current_version_id)',
+  // Kept apart from `story`, so that the rows which filters and sorts read fit the page cache.
+  `CREATE TABLE story_details (
+    story_key INTEGER PRIMARY KEY REFERENCES story (key) ON DELETE CASCADE,
+    summary TEXT NOT NULL
+  )`,
   // A tag exists while a story has it. `link_count` is its number of `story_tag` rows. Ids are
   // never reused, so the tags that are missing from the search index have the highest ids.
   `CREATE TABLE tag (

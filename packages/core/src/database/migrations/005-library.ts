@@ -35,6 +35,8 @@ export const LIBRARY_TABLES = [
   'CREATE INDEX story_by_deleted ON story (deleted_at) WHERE deleted_at IS NOT NULL',
   `CREATE INDEX story_by_facets
     ON story (status, is_complete, user_rating, fandom_count, deleted_at)`,
+  `CREATE INDEX story_by_status ON story (status, coalesce(last_opened_at, 0), added_at)
+    WHERE deleted_at IS NULL`,
   `CREATE INDEX story_to_continue ON story (status, coalesce(last_opened_at, 0), added_at)
     WHERE deleted_at IS NULL AND status = 'Reading' AND current_version_id IS NOT NULL`,
 
@@ -50,8 +52,8 @@ export const LIBRARY_TABLES = [
   // The stories whose `story_search` row is missing or stale.
   'CREATE TABLE story_search_queue (story_key INTEGER PRIMARY KEY)',
   createQueueTrigger('story_search_insert', 'INSERT ON story', 'key = new.key'),
-  // Tags are written only together with `title` and `summary`.
-  createQueueTrigger('story_search_update', 'UPDATE OF title, summary ON story', 'key = new.key'),
+  // Tags and the summary are written only together with `title`.
+  createQueueTrigger('story_search_update', 'UPDATE OF title ON story', 'key = new.key'),
   ...createChildQueueTriggers('note'),
   ...createChildQueueTriggers('story_personal_tag'),
   createQueueTrigger(
