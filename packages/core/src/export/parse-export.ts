@@ -10,6 +10,7 @@ import {
   type ExportedStory,
   type LibraryExport,
 } from './export-format';
+import { parseStoryLines } from './parse-lines';
 import { createProgressReporter, type ReportProgress } from './task';
 
 type ExportErrorCode =
@@ -53,15 +54,18 @@ function runOrThrow<Result>(code: ExportErrorCode, work: () => Result): Result {
 }
 
 /** Decodes in chunks, because the phone's `TextDecoder` runs on the JavaScript thread. */
-async function decodeText(bytes: Uint8Array, reportProgress: ReportProgress): Promise<string> {
+async function decodeLines(bytes: Uint8Array, reportProgress: ReportProgress): Promise<string[]> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const texts: string[] = [];
+  const lines: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTES) {
     const chunk = bytes.subarray(offset, offset + DECODE_CHUNK_BYTES);
-    texts.push(runOrThrow('notUtf8', () => decoder.decode(chunk, { stream: true })));
+    const text = runOrThrow('notUtf8', () => decoder.decode(chunk, { stream: true }));
+    text.split('\n').forEach((line, index) => {
+      lines.push(index === 0 ? (lines.pop() ?? '') + line : line);
+    });
     await reportProgress('readingRecords', 0, 0);
   }
-  return texts.join('');
+  return lines;
 }
 
 function parseValue<Value>(schema: z.ZodType<Value>, input: unknown, path: PropertyKey[]): Value {
@@ -97,8 +101,10 @@ export async function parseExport(
   reportProgress = createProgressReporter(),
 ): Promise<LibraryExport> {
   if (bytes.length === 0) throw new ExportError('emptyFile', 'bytes is empty');
-  const text = await decodeText(bytes, reportProgress);
-  const document = runOrThrow('invalidJson', (): unknown => JSON.parse(text));
+  const lines = await decodeLines(bytes, reportProgress);
+  const document =
+    (await parseStoryLines(lines, reportProgress)) ??
+    runOrThrow('invalidJson', (): unknown => JSON.parse(lines.join('\n')));
   checkHeader(document);
   const body = parseValue(exportBodySchema, document, []);
 
