@@ -1,4 +1,4 @@
-import type { TextSketch } from '@tuckleaf/domain';
+import { createTimeSlicer, type TextSketch } from '@tuckleaf/domain';
 
 import type { SqlReader, Transaction } from '../database/database';
 
@@ -17,6 +17,8 @@ export interface Chapter {
 export interface SketchedChapter extends Chapter {
   textSketch: TextSketch;
 }
+
+const INSERT_BATCH_SIZE = 200;
 
 const IS_NEW_CONDITION = `is_new = 1 AND (progress.story_id IS NULL
   OR (chapter.chapter_index, 0) >= (progress.chapter_index, progress.offset_ratio))`;
@@ -54,18 +56,23 @@ export async function listSketchedChapters(
   }));
 }
 
+/** Inserts in time slices, because serialising thousands of sketches would block the thread. */
 export async function insertChapters(
   transaction: Transaction,
   chapters: readonly SketchedChapter[],
+  slicer = createTimeSlicer(),
 ): Promise<void> {
-  await transaction.execute(
-    `INSERT INTO chapter (version_id, chapter_index, id, title, words, text_length, is_new,
-       text_hash, text_sketch_json)
-     SELECT value ->> 'versionId', value ->> 'index', value ->> 'id', value ->> 'title',
-       value ->> 'words', value ->> 'textLength', value ->> 'isNew', value ->> 'textHash',
-       value ->> 'textSketch'
-     FROM json_each(?)`,
-    [JSON.stringify(chapters)],
-  );
+  for (let offset = 0; offset < chapters.length; offset += INSERT_BATCH_SIZE) {
+    await transaction.execute(
+      `INSERT INTO chapter (version_id, chapter_index, id, title, words, text_length, is_new,
+         text_hash, text_sketch_json)
+       SELECT value ->> 'versionId', value ->> 'index', value ->> 'id', value ->> 'title',
+         value ->> 'words', value ->> 'textLength', value ->> 'isNew', value ->> 'textHash',
+         value ->> 'textSketch'
+       FROM json_each(?)`,
+      [JSON.stringify(chapters.slice(offset, offset + INSERT_BATCH_SIZE))],
+    );
+    await slicer.yieldIfExpired();
+  }
   transaction.markChanged('versions');
 }

@@ -1,4 +1,4 @@
-import type { Highlight, Note, Progress } from '@tuckleaf/domain';
+import { createTimeSlicer, type Highlight, type Note, type Progress } from '@tuckleaf/domain';
 import type { HighlightCounts } from '@tuckleaf/domain/changes';
 
 import { listHighlights, saveHighlights } from '../annotations/highlight-repository';
@@ -97,11 +97,13 @@ export async function commitReanchoring(
   { isUpdate }: { isUpdate: boolean },
 ): Promise<HighlightCounts> {
   const { storyId } = transition.next;
+  const slicer = createTimeSlicer();
   const before = await readRecords(transaction, storyId);
   const after = await mapStoredRecords(transaction, transition, before, isUpdate);
 
   const changedHighlights = listChanged(before.highlights, after.highlights);
   const changedNotes = listChanged(before.notes, after.notes);
+  await slicer.yieldIfExpired();
   if (changedHighlights.length > 0) await saveHighlights(transaction, changedHighlights);
   if (changedNotes.length > 0) await saveNotes(transaction, changedNotes);
   if (after.progress && isChanged(before.progress, after.progress)) {

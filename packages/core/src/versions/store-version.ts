@@ -104,9 +104,14 @@ export async function prepareVersion(
   { database, libraryFiles, clock }: CoreContext,
   request: VersionRequest,
 ): Promise<PreparedVersion> {
+  // Without these yields, the last slice of one step and the first of the next would run together.
+  const slicer = createTimeSlicer();
   const version = await buildVersion(request, request.importedAt ?? clock.now());
+  await slicer.yieldIfExpired();
   const transition = await loadTransition(database, libraryFiles, version);
+  await slicer.yieldIfExpired();
   if (request.shouldActivate) await prepareReanchoring(database, transition);
+  await slicer.yieldIfExpired();
   return { transition, shouldActivate: request.shouldActivate, libraryFiles };
 }
 
@@ -134,6 +139,7 @@ export async function commitVersion(
   transaction: Transaction,
   prepared: PreparedVersion,
 ): Promise<VersionResult> {
+  const slicer = createTimeSlicer();
   const transition = await refreshTransition(
     transaction,
     prepared.libraryFiles,
@@ -152,6 +158,7 @@ export async function commitVersion(
   await insertChapters(
     transaction,
     cause === 'update' ? markNewChapters(transition) : next.chapters,
+    slicer,
   );
 
   const counts =
