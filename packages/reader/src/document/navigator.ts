@@ -29,8 +29,6 @@ async function findCharacter(position: TextPosition): Promise<Point> {
   return findPointAtOffset(await loadView(position), position.textOffset);
 }
 
-type StoryNavigator = ReturnType<typeof createStoryNavigator>;
-
 /** Moves through `story` in the current mode's layout, and reports each location to the app. */
 export function createStoryNavigator(story: StoryDescription, getPresentation: () => Presentation) {
   const layoutOptions: LayoutOptions = {
