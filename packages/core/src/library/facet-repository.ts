@@ -39,12 +39,13 @@ interface MatchingStoriesRow {
 export async function selectMatchingStories(
   reader: SqlReader,
   condition: Sql,
+  superset?: MatchingStories,
 ): Promise<MatchingStories> {
   const [row] = await querySql<MatchingStoriesRow>(
     reader,
     sql`SELECT json_group_array(key) AS keysJson, max(key) AS highestKey,
         1.0 * count(*) / (SELECT count(*) FROM story) AS share
-      FROM story WHERE ${condition}`,
+      FROM story WHERE ${condition} AND ${superset ? buildKeyCondition(superset) : sql`true`}`,
   );
   const keysJson = row?.keysJson ?? '[]';
   const keys = JSON.parse(keysJson) as number[];

@@ -1,4 +1,5 @@
 import {
+  EMPTY_FILTER,
   ENUM_FACET_VALUES,
   FACETS,
   getCountingFilter,
@@ -10,6 +11,7 @@ import {
   type EnumFacet,
   type Facet,
   type FacetCount,
+  type FacetSelection,
   type StoryQuery,
 } from '@tuckleaf/domain/filters';
 
@@ -36,6 +38,27 @@ export interface FacetCountRequest {
   nameText?: string;
 }
 
+async function findMatchingStories(
+  context: RecordContext,
+  { query, nameText = '' }: FacetCountRequest,
+): Promise<MatchingStories> {
+  await prepareSearch(context, query.searchText, nameText);
+  return selectMatchingStories(context.database, buildStoryCondition(query));
+}
+
+async function narrowMatchingStories(
+  reader: SqlReader,
+  matching: MatchingStories,
+  selections: FacetSelection[],
+): Promise<MatchingStories> {
+  if (selections.length === 0) return matching;
+  const condition = buildStoryCondition({
+    filter: { ...EMPTY_FILTER, selections },
+    searchText: '',
+  });
+  return selectMatchingStories(reader, condition, matching);
+}
+
 async function countEnumValues(reader: SqlReader, matching: MatchingStories, facets: EnumFacet[]) {
   if (facets.length === 0) return [];
   const rows = await selectEnumCounts(reader, matching);
@@ -56,30 +79,35 @@ async function countPersonalTags(
     .map(({ name, storyCount }) => ({ facet: 'personalTag', value: name, storyCount }));
 }
 
-/** Counts the values of `facets` among exactly the stories that match `query`. */
-export async function countFacetValues(
-  context: RecordContext,
-  { query, limit, facets = FACETS, nameText = '' }: FacetCountRequest,
+async function countValues(
+  reader: SqlReader,
+  matching: MatchingStories,
+  { limit, facets = FACETS, nameText = '' }: Omit<FacetCountRequest, 'query'>,
 ): Promise<FacetCount[]> {
-  await prepareSearch(context, query.searchText, nameText);
-  const { database } = context;
-  const matching = await selectMatchingStories(database, buildStoryCondition(query));
   const tagFacets = facets.filter(isTagFacet);
   const matchesName = (count: FacetCount) =>
     nameText === '' || matchesSearchText(getValueLabel(count), nameText);
 
   const [tagCounts, enumCounts, personalTagCounts] = await Promise.all([
     tagFacets.length > 0
-      ? selectTagCounts(database, matching, { facets: tagFacets, nameText, limit })
+      ? selectTagCounts(reader, matching, { facets: tagFacets, nameText, limit })
       : [],
-    countEnumValues(database, matching, facets.filter(isEnumFacet)),
-    facets.includes('personalTag') ? countPersonalTags(database, matching) : [],
+    countEnumValues(reader, matching, facets.filter(isEnumFacet)),
+    facets.includes('personalTag') ? countPersonalTags(reader, matching) : [],
   ]);
   return [
     ...tagCounts,
     ...enumCounts.filter(matchesName),
     ...personalTagCounts.filter(matchesName).slice(0, limit),
   ];
+}
+
+/** Counts the values of `facets` among exactly the stories that match `query`. */
+export async function countFacetValues(
+  context: RecordContext,
+  request: FacetCountRequest,
+): Promise<FacetCount[]> {
+  return countValues(context.database, await findMatchingStories(context, request), request);
 }
 
 /**
@@ -96,10 +124,19 @@ export async function listFacetCounts(
     const filter = getCountingFilter(query.filter, facet);
     facetsByFilter.set(filter, [...(facetsByFilter.get(filter) ?? []), facet]);
   }
+  // The conditions that every counting filter has are evaluated once.
+  const commonFilter = facets.reduce(getCountingFilter, query.filter);
+  const commonQuery = { ...query, filter: commonFilter };
+  const common = await findMatchingStories(context, { ...request, query: commonQuery });
+
   const counts = await Promise.all(
-    [...facetsByFilter].map(([filter, filterFacets]) =>
-      countFacetValues(context, { ...request, query: { ...query, filter }, facets: filterFacets }),
-    ),
+    [...facetsByFilter].map(async ([filter, filterFacets]) => {
+      const selections = filter.selections.filter(
+        (item) => !commonFilter.selections.includes(item),
+      );
+      const matching = await narrowMatchingStories(context.database, common, selections);
+      return countValues(context.database, matching, { ...request, facets: filterFacets });
+    }),
   );
   const allCounts = counts.flat();
   return facets.flatMap((facet) => allCounts.filter((count) => count.facet === facet));

@@ -7,7 +7,7 @@ import { buildValueList, querySql } from './fragment-sql';
 import { buildMatchExpression } from './search-syntax';
 
 /** Below this share of the library, reading the matching stories' tags is the faster plan. */
-const BY_STORY_MAX_SHARE = 0.055;
+const BY_STORY_MAX_SHARE = 0.063;
 /** A filter removes some of the library's popular tags, so more than `limit` are counted first. */
 const EXTRA_POPULAR_COUNT = 16;
 
@@ -33,14 +33,24 @@ function buildLinkCount(matching: MatchingStories): Sql {
     (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND ${isMatching}))`;
 }
 
-/** Counts every tag of the matching stories, and adds the popular tags that none of them has. */
-function buildCountsByStory(nameCondition: Sql): Sql {
-  return sql`SELECT tag.*, story_count FROM (
-      SELECT tag_id, sum(weight) AS story_count FROM (
-        SELECT tag_id, 1 AS weight FROM story_tag WHERE story_key IN matching AND tag_kind IN facet
-        UNION ALL SELECT id, 0 FROM popular
-      ) GROUP BY tag_id
-    ) CROSS JOIN tag ON tag.id = tag_id WHERE ${nameCondition}`;
+/**
+ * Counts every tag of the matching stories, and adds the popular tags that none of them has. Most
+ * tags occur once, and those are looked up only for a kind that has fewer than `limit` without them.
+ */
+function buildCountsByStory(nameCondition: Sql, limit: number): Sql {
+  return sql`WITH frequent AS MATERIALIZED (
+      SELECT tag.*, story_count FROM (
+        SELECT tag_id, sum(weight) AS story_count FROM (
+          SELECT tag_id, 1 AS weight FROM story_tag WHERE story_key IN matching AND tag_kind IN facet
+          UNION ALL SELECT id, 0 FROM popular
+        ) GROUP BY tag_id HAVING story_count > 1 OR min(weight) = 0
+      ) CROSS JOIN tag ON tag.id = tag_id WHERE ${nameCondition})
+    SELECT * FROM frequent
+    UNION ALL SELECT tag.*, 1 FROM story_tag CROSS JOIN tag ON tag.id = tag_id
+      WHERE story_key IN matching
+        AND tag_kind IN (SELECT kind FROM frequent GROUP BY kind
+          HAVING sum(story_count > 0) < ${limit} AND count(*) >= ${limit + EXTRA_POPULAR_COUNT})
+        AND tag_id NOT IN (SELECT id FROM frequent) AND ${nameCondition}`;
 }
 
 /**
@@ -74,7 +84,7 @@ function buildCountsByThreshold(matching: MatchingStories, nameCondition: Sql, l
 
 function buildCounts(matching: MatchingStories, nameCondition: Sql, limit: number): Sql {
   if (matching.share === 1) return sql`SELECT *, link_count AS story_count FROM popular`;
-  if (matching.share < BY_STORY_MAX_SHARE) return buildCountsByStory(nameCondition);
+  if (matching.share < BY_STORY_MAX_SHARE) return buildCountsByStory(nameCondition, limit);
   return buildCountsByThreshold(matching, nameCondition, limit);
 }
 
