@@ -17,8 +17,6 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
   await database.query('PRAGMA foreign_keys = ON');
   await database.query('PRAGMA journal_mode = WAL');
   await database.query(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
-  // Sorts and statement journals would use files, and Android has no writable temporary directory.
-  await database.query('PRAGMA temp_store = MEMORY');
 
   const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
   const schemaVersion = row?.user_version ?? 0;
