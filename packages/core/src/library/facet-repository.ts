@@ -2,8 +2,8 @@ import type { EnumFacet, Facet } from '@tuckleaf/domain/filters';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
+import { querySql } from '../database/sql-fragments';
 import { ENUM_FACET_EXPRESSIONS } from './filter-repository';
-import { querySql } from './fragment-sql';
 
 /** Below this share of the library, seeking each key is cheaper than scanning an index. */
 const KEY_SEEK_MAX_SHARE = 0.25;

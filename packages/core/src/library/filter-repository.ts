@@ -13,7 +13,7 @@ import {
 } from '@tuckleaf/domain/filters';
 import sql, { join, type Sql } from 'sql-template-tag';
 
-import { buildValueList } from './fragment-sql';
+import { buildValueList } from '../database/sql-fragments';
 import { buildMatchExpression } from './search-syntax';
 
 /** A work that was never updated counts as updated when it was published, as on the archive. */

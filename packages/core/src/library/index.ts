@@ -3,7 +3,6 @@ export { buildStoryCondition } from './filter-repository';
 export * from './groups';
 export * from './record-edits';
 export { updateSearchIndex } from './search-index';
-export { buildValueList, querySql, type Sql } from './fragment-sql';
 export * from './search-syntax';
 export * from './stories';
 export type { StoryCursor, StoryPage, StorySummary } from './summary-repository';

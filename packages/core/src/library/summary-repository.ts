@@ -3,9 +3,9 @@ import type { SortField, StoryOrder } from '@tuckleaf/domain/filters';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
+import { querySql } from '../database/sql-fragments';
 import { NEW_CHAPTER_COUNT_SQL } from '../versions/chapter-repository';
 import { UPDATE_DATE } from './filter-repository';
-import { querySql } from './fragment-sql';
 
 /** What a card in the library shows of a story. */
 export interface StorySummary extends Pick<

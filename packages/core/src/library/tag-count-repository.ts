@@ -2,8 +2,8 @@ import type { FacetCount, TagFacet } from '@tuckleaf/domain/filters';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
+import { buildValueList, querySql } from '../database/sql-fragments';
 import { buildMembershipTest, type MatchingStories } from './facet-repository';
-import { buildValueList, querySql } from './fragment-sql';
 import { buildMatchExpression } from './search-syntax';
 
 /** Below this share of the library, reading the matching stories' tags is the faster plan. */

@@ -3,7 +3,8 @@ import type { NotebookFacet, NotebookFacetValue, NotebookQuery } from '@tuckleaf
 import sql, { empty, join } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { buildMatchExpression, buildValueList, querySql, type Sql } from '../library';
+import { buildValueList, querySql, type Sql } from '../database/sql-fragments';
+import { buildMatchExpression } from '../library';
 
 /** The id and time of an entry's highlight or note. */
 export interface NotebookCursor {

@@ -2,7 +2,7 @@ import type { SearchPhrase } from '@tuckleaf/domain/text-search';
 import sql from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { querySql, type Sql } from '../library';
+import { querySql, type Sql } from '../database/sql-fragments';
 
 export interface TextIndexCoverage {
   storyCount: number;
