@@ -31,9 +31,10 @@ export async function replaceTags(
     'DELETE FROM story_tag WHERE story_key IN (SELECT value FROM json_each(?))',
     [JSON.stringify([...metadataByKey.keys()])],
   );
+  // In index order, consecutive tags share their pages.
   await transaction.execute(
     `INSERT INTO tag (kind, name, link_count)
-     SELECT value ->> 0, value ->> 1, json_array_length(value, '$[2]') FROM json_each(?) WHERE true
+     SELECT value ->> 0, value ->> 1, json_array_length(value, '$[2]') FROM json_each(?) ORDER BY 1, 2
      ON CONFLICT (kind, name) DO UPDATE SET link_count = link_count + excluded.link_count`,
     [tagRows],
   );
