@@ -10,6 +10,7 @@ import { createTestContext } from '../support/context';
 
 const EXPORTED_TABLES = [
   'story',
+  'story_details',
   'tag',
   'story_tag',
   'personal_tag',
