@@ -2,17 +2,35 @@ import { saveSyncAccount } from '../account-repository';
 import type { SyncRun } from '../sync-run';
 import { applyRecords } from './apply-records';
 
-/** Pulls every page. Each commits with its cursor, so an interrupted pull resumes after it. */
+type Page = Awaited<ReturnType<SyncRun['api']['pullChanges']>>;
+
+/** One page changes most of a large library's index pages, and each commit writes them again. */
+const PAGES_PER_COMMIT = 3;
+
+async function commitPages(run: SyncRun, pages: readonly Page[]): Promise<void> {
+  const lastPage = pages.at(-1);
+  if (!lastPage) return;
+  await run.runTransaction(async (transaction, account) => {
+    for (const page of pages) await applyRecords(transaction, run.device, page);
+    const lastSyncAt = lastPage.hasMore ? account.lastSyncAt : transaction.startedAt;
+    await saveSyncAccount(transaction, { ...account, cursor: lastPage.cursor, lastSyncAt });
+  });
+  run.isBehind = lastPage.hasMore;
+}
+
+/** Pulls every page. Pages commit with their cursor, so an interrupted pull resumes after them. */
 export async function pullChanges(run: SyncRun): Promise<void> {
   let since = await run.runTransaction((_, account) => Promise.resolve(account.cursor));
   do {
-    const page = await run.api.pullChanges({ since, limit: run.requestSizes.pull });
-    await run.runTransaction(async (transaction, account) => {
-      await applyRecords(transaction, run.device, page);
-      const lastSyncAt = page.hasMore ? account.lastSyncAt : transaction.startedAt;
-      await saveSyncAccount(transaction, { ...account, cursor: page.cursor, lastSyncAt });
-    });
-    since = page.cursor;
-    run.isBehind = page.hasMore;
+    const pages: Page[] = [];
+    try {
+      do {
+        const page = await run.api.pullChanges({ since, limit: run.requestSizes.pull });
+        pages.push(page);
+        since = page.cursor;
+      } while (pages.length < PAGES_PER_COMMIT && pages.at(-1)?.hasMore);
+    } finally {
+      await commitPages(run, pages);
+    }
   } while (run.isBehind);
 }
