@@ -16,18 +16,17 @@ import type { OpfElement } from '../package/opf';
 import { readPackageMetadata } from '../package/package-metadata';
 import { hasClass } from '../text/roles';
 
+export const MESSAGE_TEXT = 'Posted originally on the';
+
 /** Before 2023, the stats of a complete work with one chapter had no chapter counts. */
 const ONE_SHOT_COUNTS = { chaptersPublished: 1, chaptersTotal: 1, isComplete: true };
 
-function findByClass(tree: Document, name: string, className: string): Element | undefined {
-  return findElements(tree, name).find(({ attribs }) => hasClass(attribs, className));
-}
-
-/** Returns the `dd` elements of the tag list by their labels, without the colon. */
+/** Returns the value elements of the tag list by their labels, without the colon. */
 export function readTagList(tree: Document): Map<string, Element> {
   const valuesByLabel = new Map<string, Element>();
   const [list] = findElements(tree, 'dl');
-  for (const term of list ? findElements(list, 'dt') : []) {
+  // A conversion from MOBI has no list, and a paragraph for each label.
+  for (const term of list ? findElements(list, 'dt') : findElements(tree, 'p')) {
     const value = DomUtils.nextElementSibling(term);
     if (value) valuesByLabel.set(getInlineText(term).replace(/\s*:$/, ''), value);
   }
@@ -36,7 +35,10 @@ export function readTagList(tree: Document): Map<string, Element> {
 
 /** Summaries and notes link to other works, so only the last link of the message counts. */
 function readWorkId(tree: Document): string | null {
-  const message = findByClass(tree, 'p', 'message');
+  const message = findElements(tree, 'p').find(
+    (paragraph) =>
+      hasClass(paragraph.attribs, 'message') || getInlineText(paragraph).includes(MESSAGE_TEXT),
+  );
   const link = message && findElements(message, 'a').at(-1);
   return parseWorkId(link?.attribs.href ?? '');
 }
@@ -46,6 +48,14 @@ function readSeries(value: Element | undefined): SeriesEntry[] {
     name: getInlineText(link),
     part: parseCount(getInlineText(link.prev)),
   }));
+}
+
+/** In a conversion from MOBI, the byline is a paragraph without its class. */
+function findByline(tree: Document): Element | undefined {
+  return (
+    findElements(tree, 'div').find(({ attribs }) => hasClass(attribs, 'byline')) ??
+    findElements(tree, 'p').find((paragraph) => getInlineText(paragraph.firstChild) === 'by')
+  );
 }
 
 function readAuthors(byline: Element): string[] {
@@ -80,7 +90,7 @@ export function readPreface(
 
   const packageMetadata = readPackageMetadata(packageElements);
   const warnings = listTags('Archive Warning', 'Archive Warnings').map(normalizeWarning);
-  const byline = findByClass(titleTree, 'div', 'byline');
+  const byline = findByline(titleTree);
   const authors = byline ? readAuthors(byline) : [];
   const summary = byline ? readSummary(byline) : '';
   const language =

@@ -1,6 +1,6 @@
 import type { DocumentPart, SectionSource } from '../outline';
 import type { TocEntry } from '../package/navigation';
-import { readPreface, readTagList } from './archive-preface';
+import { MESSAGE_TEXT, readPreface, readTagList } from './archive-preface';
 import { findFrontPage, readPart, type Book, type BookContent, type FrontPage } from './book';
 import { createGenericSections } from './generic';
 import { createSections, listMatterEntries } from './matter';
@@ -8,11 +8,17 @@ import { createEntry, splitSpine } from './split-spine';
 
 /** A conversion for Kobo puts all text in `span` elements. */
 const TAG_LIST_PATTERN = />\s*Stats:\s*(?:<\/span>\s*)?<\/dt>/;
+/** A conversion from MOBI has paragraphs in place of the list, as a story can. */
+const FLATTENED_TAG_LIST_PATTERN = />Stats:(?:<\/span>)?<\/p>/;
 const BYLINE_PATTERN = /<div\s[^<>]*class=["']byline/;
-const HEADING_PATTERN = /<h2\s[^<>]*class=["'](?:toc-)?heading/;
-/** A chapter's heading or text. The empty `div#chapters` of the preface has the text's class. */
-const CHAPTER_PATTERN =
-  /<h2\s[^<>]*class=["']heading|<div\s(?![^<>]*id=["']chapters["'])[^<>]*class=["']userstuff/;
+const FLATTENED_BYLINE_PATTERN = />by <a\s[^<>]*\/users\//;
+/** A chapter's text. The empty `div#chapters` of the preface has the same class. */
+const STORY_PATTERN = /<div\s(?![^<>]*id=["']chapters["'])[^<>]*class=["']userstuff/;
+const NOTE_PATTERN = /<blockquote\s[^<>]*class=["']userstuff/;
+/** Calibre renames the class if an earlier `h2`, in the work's notes, has the same style. */
+const HEADING_PATTERN =
+  /<h2\s[^<>]*class=["']heading|\sid=["']chapters["'][^<>]*>\s*<div[^<>]*>\s*<h2\b/;
+const CHAPTER_PATTERN = new RegExp(`${HEADING_PATTERN.source}|${STORY_PATTERN.source}`);
 const MATTER_PATTERN = /\sid=["'](?:preface|afterword|endnotes)["']|\sclass=["']message/;
 
 /**
@@ -20,14 +26,25 @@ const MATTER_PATTERN = /\sid=["'](?:preface|afterword|endnotes)["']|\sclass=["']
  * does the presence of some markup: notes can contain any, and a document ends with a stub of the
  * next. So the markup that comes first decides.
  */
+function classifyMarkup(source: string): 'chapter' | 'matter' | null {
+  const offset = source.search(CHAPTER_PATTERN);
+  if (MATTER_PATTERN.test(offset === -1 ? source : source.slice(0, offset))) return 'matter';
+  return offset === -1 ? null : 'chapter';
+}
+
 async function isChapter(book: Book, parts: readonly DocumentPart[]): Promise<boolean> {
   for (const part of parts) {
-    const source = await readPart(book, part);
-    const offset = source.search(CHAPTER_PATTERN);
-    if (MATTER_PATTERN.test(offset === -1 ? source : source.slice(0, offset))) return false;
-    if (offset !== -1) return true;
+    const kind = classifyMarkup(await readPart(book, part));
+    if (kind !== null) return kind === 'chapter';
   }
   return false;
+}
+
+/** Calibre also starts a document at each of the author's headings, inside the text or a note. */
+function hasTemplateHeading(source: string): boolean {
+  const offset = source.indexOf('<h2');
+  const prefix = source.slice(0, offset);
+  return offset !== -1 && !STORY_PATTERN.test(prefix) && !NOTE_PATTERN.test(prefix);
 }
 
 /** Lists the documents that start a section, judging by their markup alone. */
@@ -35,8 +52,10 @@ async function listHeadingEntries(book: Book): Promise<TocEntry[]> {
   const entries: TocEntry[] = [];
   let wasInChapter = false;
   for (const path of book.spinePaths) {
-    const isInChapter = await isChapter(book, [{ path }]);
-    if (isInChapter !== wasInChapter || HEADING_PATTERN.test(await readPart(book, { path }))) {
+    const source = await readPart(book, { path });
+    const kind = classifyMarkup(source);
+    const isInChapter: boolean = kind === null ? wasInChapter : kind === 'chapter';
+    if (isInChapter !== wasInChapter || hasTemplateHeading(source)) {
       entries.push(createEntry(path));
     }
     wasInChapter = isInChapter;
@@ -65,7 +84,10 @@ async function findSections(book: Book, statedCount: number | undefined): Promis
 }
 
 export function isArchivePreface(source: string): boolean {
-  return TAG_LIST_PATTERN.test(source);
+  return (
+    TAG_LIST_PATTERN.test(source) ||
+    (source.includes(MESSAGE_TEXT) && FLATTENED_TAG_LIST_PATTERN.test(source))
+  );
 }
 
 /** Reads a download from the archive, of any year. Returns `null` for another layout. */
@@ -74,7 +96,9 @@ export async function readArchiveLayout(
   tagsPage: FrontPage,
 ): Promise<BookContent | null> {
   if (!readTagList(tagsPage.tree).has('Stats')) return null;
-  const titlePage = await findFrontPage(book, (source) => BYLINE_PATTERN.test(source));
+  const titlePage =
+    (await findFrontPage(book, (source) => BYLINE_PATTERN.test(source))) ??
+    (await findFrontPage(book, (source) => FLATTENED_BYLINE_PATTERN.test(source)));
   const metadata = readPreface(tagsPage.tree, (titlePage ?? tagsPage).tree, book.metadataElements);
   const sections = await findSections(book, metadata.chaptersPublished);
   return {

@@ -59,12 +59,12 @@ export function isChapterByline(attributes: Attributes): boolean {
 function createArchiveClassifier(): RoleClassifier {
   let notesParentAttributes: Attributes | null = null;
 
-  return ({ name, attributes, parentAttributes, isBeforeTitle }) => {
-    // Before October 2011, a chapter's heading had no class.
-    const isChapterHeading =
-      name === 'h2' && (hasClass(attributes, 'heading') || hasClass(parentAttributes, 'meta'));
-    if (isChapterHeading) notesParentAttributes = parentAttributes;
-    if (isChapterHeading || (name === 'h2' && hasClass(attributes, 'toc-heading'))) {
+  return ({ name, attributes, parentAttributes, isBeforeText, isBeforeTitle }) => {
+    // The heading had no class before October 2011, and loses it to an `h2` in the work's notes.
+    const isTocHeading = hasClass(attributes, 'toc-heading');
+    const isFirstContent = isBeforeText && isBeforeTitle;
+    if (name === 'h2' && (isFirstContent || isTocHeading || hasClass(attributes, 'heading'))) {
+      if (!isTocHeading) notesParentAttributes = parentAttributes;
       return isBeforeTitle ? 'title' : 'heading';
     }
     if (name === 'div' && attributes.id !== 'chapters' && hasClass(attributes, 'userstuff')) {

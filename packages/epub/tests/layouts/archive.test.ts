@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { formatPage } from '../../dev/package-files';
 import {
   joinMarkup,
   listChapterTexts,
@@ -54,6 +55,19 @@ describe('sections', () => {
     },
   );
 
+  it('do not start at the continuation of a note when there is no table of contents', async () => {
+    const files = omitFiles(unpackFixture('split-chapter.epub'), /ncx$/);
+    const continuationPath = Object.keys(files).find(
+      (path) => files[path].includes('class="userstuff2"') && !files[path].includes('<h2'),
+    );
+    files[continuationPath] = formatPage(
+      '<div id="chapters"><div id="endnotes1"><blockquote class="userstuff"><h2>Note</h2></blockquote></div></div>',
+    );
+    expect(listSectionNames(await parseFiles(files))).toEqual(
+      listSectionNames(await parseFixture('split-chapter.epub')),
+    );
+  });
+
   it('are found when the table of contents omits a chapter', async () => {
     const name = 'wip-layout-pre-2019.epub';
     const epub = await parseEditedFixture(name, /<content src="chapter3[^>]*>/, '');
@@ -65,6 +79,18 @@ describe('sections', () => {
     expect(listSectionNames(epub)).toEqual(
       listSectionNames(await parseFixture('split-chapter.epub')),
     );
+  });
+
+  it("keep their titles and text when a heading in the work's notes renames their class", async () => {
+    const name = 'chapter-notes.epub';
+    const epub = await parseEditedFixture(
+      name,
+      /<h2 class="heading"([^]*?<\/h2>)/,
+      '<h2 class="calibre8"$1<p class="message">Chapter by x</p>',
+    );
+    const expectedEpub = await parseFixture(name);
+    expect(listSectionNames(epub)).toEqual(listSectionNames(expectedEpub));
+    expect(listChapterTexts(epub)).toEqual(listChapterTexts(expectedEpub));
   });
 
   it('are not confused by chapter markup in the notes of the work', async () => {

@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 
-import { parseEditedFixture, parseFixture, parseGeneratedEpub } from '../support/books';
+import {
+  parseEditedFixture,
+  parseFixture,
+  parseGeneratedEpub,
+  parsePlainBook,
+} from '../support/books';
 
 const TAG_LIST =
   '<dl><dt>Rating:</dt><dd><a>Explicit</a></dd><dt>Stats:</dt><dd>Words: 9</dd></dl>';
@@ -36,6 +41,25 @@ it.each([
     expect(metadata).toEqual((await parseFixture(name)).metadata);
   },
 );
+
+it.each(['two-series.epub', 'co-authors.epub'])(
+  'reads the metadata of %s after a conversion from MOBI has flattened its tag list',
+  async (name) => {
+    const { metadata } = await parseEditedFixture(name, /<body[^]*/, (body) =>
+      body
+        .replace(/<div class="byline">([^]*?)<\/div>/, '<p>$1</p>')
+        .replace(/ class="[^"]*"|<\/?dl[^>]*>/g, '')
+        .replaceAll('dt>', 'p>')
+        .replaceAll('dd>', 'blockquote>'),
+    );
+    expect(metadata).toEqual((await parseFixture(name)).metadata);
+  },
+);
+
+it('does not take a "Stats:" paragraph of an ordinary book for a tag list', async () => {
+  const pages = [{ path: 'a.xhtml', body: '<p>Stats:</p><p>Words: 900</p>' }];
+  expect((await parsePlainBook({ pages })).metadata.words).toBe(3);
+});
 
 it('recognises an old FanFicFare file whose package another tool has rewritten', async () => {
   const name = 'wip-layout-fanficfare.epub';
