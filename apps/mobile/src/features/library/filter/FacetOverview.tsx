@@ -11,7 +11,7 @@ import { useFacetOptions } from '@tuckleaf/state/library/useFacetOptions';
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { SPACING } from '@tuckleaf/theme';
 import { ChevronRight } from 'lucide-react-native';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
@@ -23,6 +23,9 @@ import { FacetOptionChip } from './FacetOptionChip';
 import type { FacetListing } from './FacetValueList';
 import { DateLimits, WordLimits } from './LimitFields';
 import type { FilterDraft } from './useFilterDraft';
+
+/** These fill the sheet's first screen, so the others are rendered after it has been painted. */
+const LEADING_FACETS = FACETS.slice(0, 4);
 
 interface FacetOverviewProps {
   draft: FilterDraft;
@@ -39,7 +42,9 @@ export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
     queryFn: getFacetSizes,
   });
   const controls = <FacetControls searchLabel="Find a tag" draft={draft} options={options} />;
-  const showsLimits = options.result.data !== undefined && !options.isSearching;
+  const hasCounts = options.result.data !== undefined;
+  const showsAllFacets = useDeferredValue(hasCounts) && hasCounts;
+  const showsLimits = showsAllFacets && !options.isSearching;
 
   function renderFacet(facet: Facet) {
     const facetOptions = options.getOptions(facet);
@@ -73,9 +78,9 @@ export function FacetOverview({ draft, onShowAll }: FacetOverviewProps) {
         {isCompact && controls}
         <View style={[layout.column, styles.sections]}>
           <FacetStatus options={options} />
-          {FACETS.map((facet) => (
+          {(showsAllFacets ? FACETS : LEADING_FACETS).map((facet) => (
             <Fragment key={facet}>
-              {options.result.data && renderFacet(facet)}
+              {hasCounts && renderFacet(facet)}
               {showsLimits && facet === 'completion' && <WordLimits draft={draft} />}
             </Fragment>
           ))}
