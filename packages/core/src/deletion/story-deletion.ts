@@ -5,7 +5,7 @@ import { listVersions, removeVersionCaches } from '../versions';
 import { listDeletedStoryIds, removeStories } from './deletion-repository';
 
 /** Every query waits for a transaction, and removing thousands of stories takes seconds. */
-const PURGE_BATCH_SIZE = 100;
+const PURGE_BATCH_SIZE = 400;
 
 function setDeleted(context: RecordContext, storyIds: readonly string[], isDeleted: boolean) {
   return context.database.runTransaction(async (transaction) => {

@@ -88,7 +88,7 @@ test('an update during the Undo window returns the story with its records', asyn
 
 test('the purge of many stories lets other queries run between its transactions', async () => {
   const context = await createTestContext();
-  const stories = [...generateStories(1, 250)];
+  const stories = [...generateStories(1, 450)];
   await seedLibrary(context, stories);
   await deleteStories(
     context,
@@ -101,5 +101,5 @@ test('the purge of many stories lets other queries run between its transactions'
 
   await purgeDeletedStories(context);
 
-  expect((await Promise.all(counts)).map(([row]) => row.storyCount)).toEqual([150, 50, 0]);
+  expect((await Promise.all(counts)).map(([row]) => row.storyCount)).toEqual([50, 0]);
 });
