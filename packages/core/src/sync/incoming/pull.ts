@@ -21,6 +21,8 @@ async function commitPages(run: SyncRun, pages: readonly Page[]): Promise<void> 
 /** Pulls every page. Pages commit with their cursor, so an interrupted pull resumes after them. */
 export async function pullChanges(run: SyncRun): Promise<void> {
   let since = await run.runTransaction((_, account) => Promise.resolve(account.cursor));
+  // The first page commits alone, so that a new library shows stories at once.
+  let maxPageCount = 1;
   do {
     const pages: Page[] = [];
     try {
@@ -28,9 +30,10 @@ export async function pullChanges(run: SyncRun): Promise<void> {
         const page = await run.api.pullChanges({ since, limit: run.requestSizes.pull });
         pages.push(page);
         since = page.cursor;
-      } while (pages.length < PAGES_PER_COMMIT && pages.at(-1)?.hasMore);
+      } while (pages.length < maxPageCount && pages.at(-1)?.hasMore);
     } finally {
       await commitPages(run, pages);
     }
+    maxPageCount = PAGES_PER_COMMIT;
   } while (run.isBehind);
 }
