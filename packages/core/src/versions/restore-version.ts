@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '@tuckleaf/domain';
 import type { HighlightCounts } from '@tuckleaf/domain/changes';
 
 import type { CoreContext } from '../context';
@@ -16,10 +17,13 @@ export async function restoreVersion(
   versionId: string,
 ): Promise<HighlightCounts> {
   const { database, libraryFiles } = context;
-  const version = await loadVersion(database, libraryFiles, versionId);
+  const slicer = createTimeSlicer();
+  const version = await loadVersion(database, libraryFiles, versionId, slicer);
   await assertFileExists(context, version);
   const preparedTransition = await loadTransition(database, libraryFiles, version);
+  await slicer.yieldIfExpired();
   await prepareReanchoring(database, preparedTransition);
+  await slicer.yieldIfExpired();
 
   return database.runTransaction(async (transaction) => {
     const story = await findStory(transaction, version.storyId);
