@@ -3,15 +3,19 @@ import { findAnchors, type Highlight } from '@tuckleaf/domain';
 import { readChapterTexts } from './loaded-version';
 import { readChangedTexts, type VersionTransition } from './version-transition';
 
+/** An orphan can be in any chapter. Any other highlight can only have moved to a changed one. */
 async function searchHighlights(
   transition: VersionTransition,
   highlights: readonly Highlight[],
 ): Promise<void> {
   const changedTexts = await readChangedTexts(transition);
-  const hasOrphan = highlights.some((highlight) => highlight.orphaned);
-  const chapterTexts = hasOrphan ? await readChapterTexts(transition.next) : changedTexts;
-  const anchors = await findAnchors(highlights, chapterTexts, changedTexts);
-  highlights.forEach(({ id }, index) => transition.anchorCache.set(id, anchors[index] ?? null));
+  for (const isOrphaned of [false, true]) {
+    const group = highlights.filter((highlight) => highlight.orphaned === isOrphaned);
+    if (group.length === 0) continue;
+    const chapterTexts = isOrphaned ? await readChapterTexts(transition.next) : changedTexts;
+    const anchors = await findAnchors(group, chapterTexts, changedTexts);
+    group.forEach(({ id }, index) => transition.anchorCache.set(id, anchors[index] ?? null));
+  }
 }
 
 /** Returns `highlights` as they lie in the next version. One that is not found is orphaned. */

@@ -75,6 +75,20 @@ test('a deleted passage is not matched to its repetition in an unchanged chapter
   expect(await records.listHighlights()).toMatchObject([{ orphaned: true }]);
 });
 
+test('an edited passage is not matched to its recap while another highlight is orphaned', async () => {
+  const recap = `${ONE.slice(400, 700)}.\n${TWO}`;
+  const { context, records } = await createVersionedStory([ONE, recap, THREE]);
+  await records.addHighlight(0, ONE);
+  await records.addHighlight(2, THREE);
+  await importVersion(context, [ONE, recap]);
+  await importVersion(context, [`${ONE.slice(0, 530)}x${ONE.slice(530)}`, recap]);
+
+  expect(await records.listHighlights()).toMatchObject([
+    { chapterIndex: 0, orphaned: false },
+    { orphaned: true },
+  ]);
+});
+
 test('a highlight from another device is anchored in the current version', async () => {
   const { context, storyId, records } = await createVersionedStory([ONE, TWO]);
   const highlight = buildHighlight(storyId, TWO, {
