@@ -11,16 +11,26 @@ const KEY_SEEK_MAX_SHARE = 0.25;
 export interface MatchingStories {
   /** A subquery of their keys. */
   keyList: Sql;
-  /** Character N, counted from 1, is `1` if N is one of their keys. */
+  /** Character N, counted from 1, tells with `1` or `0` whether the story with key N matches. */
   keyFlags: string;
   storyCount: number;
   /** Their share of the rows of `story`, from 0 to 1. */
   share: number;
 }
 
-function buildKeyFlags(keys: number[], highestKey: number): string {
+interface MatchingStoriesRow {
+  keysJson: string;
+  highestKey: number;
+  storyCount: number;
+  share: number;
+}
+
+const NO_MATCHES: MatchingStoriesRow = { keysJson: '[]', highestKey: 0, storyCount: 0, share: 0 };
+
+function buildKeyFlags({ keysJson, highestKey, share }: MatchingStoriesRow): string {
+  if (share === 1) return '1'.repeat(highestKey);
   const flags = new Array<string>(highestKey).fill('0');
-  for (const key of keys) flags[key - 1] = '1';
+  for (const key of JSON.parse(keysJson) as number[]) flags[key - 1] = '1';
   return flags.join('');
 }
 
@@ -29,31 +39,24 @@ export function buildMembershipTest({ keyFlags }: MatchingStories, storyKey: Sql
   return sql`substr(CAST(${keyFlags} AS BLOB), ${storyKey}, 1) = CAST('1' AS BLOB)`;
 }
 
-interface MatchingStoriesRow {
-  keysJson: string;
-  highestKey: number | null;
-  share: number | null;
-}
-
 /** Evaluates `condition` once for the several statements that count its stories' values. */
 export async function selectMatchingStories(
   reader: SqlReader,
   condition: Sql,
   superset?: MatchingStories,
 ): Promise<MatchingStories> {
-  const [row] = await querySql<MatchingStoriesRow>(
+  const [row = NO_MATCHES] = await querySql<MatchingStoriesRow>(
     reader,
-    sql`SELECT json_group_array(key) AS keysJson, max(key) AS highestKey,
-        1.0 * count(*) / (SELECT count(*) FROM story) AS share
-      FROM story WHERE ${condition} AND ${superset ? buildKeyCondition(superset) : sql`true`}`,
+    sql`SELECT json_group_array(key) AS keysJson, (SELECT max(key) FROM story) AS highestKey,
+        count(*) AS storyCount, 1.0 * count(*) / (SELECT count(*) FROM story) AS share
+      FROM story WHERE ${condition} AND ${superset ? buildKeyCondition(superset) : sql`true`}
+      HAVING storyCount > 0`,
   );
-  const keysJson = row?.keysJson ?? '[]';
-  const keys = JSON.parse(keysJson) as number[];
   return {
-    keyList: sql`(SELECT value FROM json_each(${keysJson}))`,
-    keyFlags: buildKeyFlags(keys, row?.highestKey ?? 0),
-    storyCount: keys.length,
-    share: row?.share ?? 0,
+    keyList: sql`(SELECT value FROM json_each(${row.keysJson}))`,
+    keyFlags: buildKeyFlags(row),
+    storyCount: row.storyCount,
+    share: row.share,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { FacetCount, TagFacet } from '@tuckleaf/domain/filters';
+import { TAG_FACETS, type FacetCount, type TagFacet } from '@tuckleaf/domain/filters';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
@@ -7,7 +7,7 @@ import { buildMembershipTest, type MatchingStories } from './facet-repository';
 import { buildMatchExpression } from './search-syntax';
 
 /** Below this share of the library, reading the matching stories' tags is the faster plan. */
-const BY_STORY_MAX_SHARE = 0.063;
+const BY_STORY_MAX_SHARE = 0.08;
 /** A filter removes some of the library's popular tags, so more than `limit` are counted first. */
 const EXTRA_POPULAR_COUNT = 16;
 
@@ -15,7 +15,7 @@ const EXTRA_POPULAR_COUNT = 16;
 const POPULARITY_ORDER = sql`link_count DESC, name COLLATE NOCASE, id`;
 
 /** Seeking one link costs as much as scanning about this many. */
-const SEEK_COST = 4;
+const SEEK_COST = 6;
 
 interface TagCountRequest {
   facets: readonly TagFacet[];
@@ -37,14 +37,17 @@ function buildLinkCount(matching: MatchingStories): Sql {
  * Counts every tag of the matching stories, and adds the popular tags that none of them has. Most
  * tags occur once, and those are looked up only for a kind that has fewer than `limit` without them.
  */
-function buildCountsByStory(nameCondition: Sql, limit: number): Sql {
-  return sql`WITH frequent AS MATERIALIZED (
-      SELECT tag.*, story_count FROM (
-        SELECT tag_id, sum(weight) AS story_count FROM (
-          SELECT tag_id, 1 AS weight FROM story_tag WHERE story_key IN matching AND tag_kind IN facet
-          UNION ALL SELECT id, 0 FROM popular
-        ) GROUP BY tag_id HAVING story_count > 1 OR min(weight) = 0
-      ) CROSS JOIN tag ON tag.id = tag_id WHERE ${nameCondition})
+function buildCountsByStory({ facets, limit }: TagCountRequest, nameCondition: Sql): Sql {
+  // Without a condition on the kind, each story takes one seek instead of one for each kind.
+  const kindCondition = facets.length === TAG_FACETS.length ? sql`true` : sql`tag_kind IN facet`;
+  return sql`WITH linked AS MATERIALIZED (
+        SELECT tag_id, count(*) AS story_count FROM story_tag
+        WHERE story_key IN matching AND ${kindCondition}
+        GROUP BY tag_id HAVING story_count > 1 OR tag_id IN (SELECT id FROM popular)),
+      frequent AS MATERIALIZED (
+        SELECT tag.*, story_count FROM linked CROSS JOIN tag ON tag.id = tag_id
+          WHERE ${nameCondition}
+        UNION ALL SELECT *, 0 FROM popular WHERE id NOT IN (SELECT tag_id FROM linked))
     SELECT * FROM frequent
     UNION ALL SELECT tag.*, 1 FROM story_tag CROSS JOIN tag ON tag.id = tag_id
       WHERE story_key IN matching
@@ -75,25 +78,25 @@ function buildCountsByThreshold(matching: MatchingStories, nameCondition: Sql, l
       FROM bound CROSS JOIN tag ON tag.kind = bound.kind AND tag.link_count > threshold
       WHERE NOT has_many_candidates AND ${isCandidate}
     UNION ALL SELECT tag.*, story_count FROM (
-        SELECT tag_id, count(*) AS story_count FROM story_tag
-        WHERE story_key IN matching
-          AND tag_kind IN (SELECT kind FROM bound WHERE has_many_candidates)
-        GROUP BY +tag_id
+        SELECT tag_id, count(*) AS story_count
+        FROM bound CROSS JOIN story_tag ON story_key IN matching AND tag_kind = bound.kind
+        WHERE has_many_candidates GROUP BY +tag_id HAVING story_count > threshold
       ) CROSS JOIN tag ON tag.id = tag_id WHERE ${isCandidate}`;
 }
 
-function buildCounts(matching: MatchingStories, nameCondition: Sql, limit: number): Sql {
+function buildCounts(matching: MatchingStories, request: TagCountRequest, nameCondition: Sql): Sql {
   if (matching.share === 1) return sql`SELECT *, link_count AS story_count FROM popular`;
-  if (matching.share < BY_STORY_MAX_SHARE) return buildCountsByStory(nameCondition, limit);
-  return buildCountsByThreshold(matching, nameCondition, limit);
+  if (matching.share < BY_STORY_MAX_SHARE) return buildCountsByStory(request, nameCondition);
+  return buildCountsByThreshold(matching, nameCondition, request.limit);
 }
 
 /** Returns the most frequent tags of each facet among the matching stories, zero counts last. */
 export function selectTagCounts(
   reader: SqlReader,
   matching: MatchingStories,
-  { facets, nameText, limit }: TagCountRequest,
+  request: TagCountRequest,
 ): Promise<FacetCount[]> {
+  const { facets, nameText, limit } = request;
   const matchExpression = buildMatchExpression(nameText);
   const nameCondition =
     matchExpression === null
@@ -108,7 +111,7 @@ export function selectTagCounts(
           SELECT chosen.* FROM facet CROSS JOIN tag AS chosen ON chosen.id IN (
             SELECT id FROM tag WHERE tag.kind = facet.kind AND ${nameCondition}
             ORDER BY ${POPULARITY_ORDER} LIMIT ${limit + EXTRA_POPULAR_COUNT})),
-        counted AS MATERIALIZED (${buildCounts(matching, nameCondition, limit)})
+        counted AS MATERIALIZED (${buildCounts(matching, request, nameCondition)})
       SELECT facet.kind AS facet, entry.value ->> 0 AS value, entry.value ->> 1 AS storyCount
       FROM facet CROSS JOIN json_each((
         SELECT json_group_array(json_array(name, story_count)) FROM (
