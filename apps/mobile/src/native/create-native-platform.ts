@@ -10,6 +10,7 @@ import { unavailableBilling } from './billing';
 import { androidStorage } from './files/android-storage';
 import { createDirectoryScanner, createDirectoryWriter } from './files/directories';
 import { createDocumentPicker } from './files/document-picker';
+import { createDurableFileStore } from './files/durable-file-store';
 import { createNativeFileStore } from './files/file-store';
 import { createIncomingFiles } from './files/incoming-files';
 import { iosStorage } from './files/ios-storage';
@@ -34,7 +35,7 @@ export function createNativePlatform(): AppPlatform {
     // On iOS, `getUniqueId` returns a stored id, which a backup carries to the user's other devices.
     getDeviceId: syncUniqueId,
     clock: systemClock,
-    libraryFiles: createNativeFileStore(LIBRARY_DIRECTORY, externalStorage),
+    libraryFiles: createDurableFileStore(LIBRARY_DIRECTORY, externalStorage),
     cacheFiles: createNativeFileStore(CACHE_DIRECTORY, externalStorage),
     directoryScanner: createDirectoryScanner(externalStorage),
     directoryWriter: createDirectoryWriter(externalStorage),

@@ -31,6 +31,8 @@ export const coordinatedFiles = {
   duplicateFile: jest.fn(),
   removeFile: jest.fn(),
 };
+export const diskFlush = { flushPaths: jest.fn() };
+export const documentAccess = { createDocument: jest.fn() };
 export const fileAccess = {
   cp: jest.fn(),
   exists: jest.fn(),
@@ -42,7 +44,12 @@ export const fileAccess = {
 };
 
 const { TurboModuleRegistry } = jest.requireActual('react-native');
-const turboModules = { CoordinatedFiles: coordinatedFiles, FileAccess: fileAccess };
+const turboModules = {
+  CoordinatedFiles: coordinatedFiles,
+  DiskFlush: diskFlush,
+  DocumentAccess: documentAccess,
+  FileAccess: fileAccess,
+};
 jest
   .spyOn(TurboModuleRegistry, 'getEnforcing')
   .mockImplementation((name) => turboModules[name] ?? TurboModuleRegistry.get(name));
@@ -52,7 +59,7 @@ export function createNativeError(code: string, message: string, name = 'Error')
 }
 
 beforeEach(() => {
-  const members = [nativeFs, picker, coordinatedFiles, fileAccess].flatMap(Object.values);
+  const members = [nativeFs, picker, ...Object.values(turboModules)].flatMap(Object.values);
   for (const mock of members.filter(jest.isMockFunction)) mock.mockReset();
   nativeFs.getFSInfo.mockResolvedValue({ freeSpace: 1e9 });
 });

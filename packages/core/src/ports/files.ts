@@ -40,6 +40,9 @@ export interface StoredEntry {
 /**
  * One directory of the app's own storage. Paths are relative to it, because iOS moves the app's
  * container. A write creates missing parent directories and replaces an existing file.
+ *
+ * In the phone's `libraryFiles`, a change is on the disk, directory entries included, when its
+ * promise resolves. A later commit can therefore rely on it after a power cut.
  */
 export interface FileStore {
   /** Copies `source` to `path`, and never changes or removes `source`. */
@@ -71,7 +74,10 @@ export interface DirectoryScanner {
 }
 
 export interface DirectoryWriter {
-  /** Copies `sourceUri` to `fileName`, which must not exist, in a picked directory. */
+  /**
+   * Copies `sourceUri` to `fileName`, which must not exist, in a picked directory. The copy is
+   * flushed to the disk as far as the directory's provider allows.
+   */
   createFile(directoryUri: string, fileName: string, sourceUri: string): Promise<void>;
   removeFile(file: ExternalFile): Promise<void>;
 }

@@ -1,9 +1,10 @@
 import { releaseLongTermAccess } from '@react-native-documents/picker';
 import { FileError } from '@tuckleaf/core';
-import { AndroidScoped, FileSystem } from 'react-native-file-access';
+import { FileSystem } from 'react-native-file-access';
 
+import { getDocumentAccess } from '../specs/NativeDocumentAccess';
 import type { ExternalStorage } from './external-storage';
-import { getLastSegment } from './file-uri';
+import { decodeFileUri, getLastSegment } from './file-uri';
 
 const isContentUri = (uri: string) => uri.startsWith('content://');
 
@@ -55,13 +56,8 @@ export const androidStorage: ExternalStorage = {
     if (directoryUri === null && isContentUri(uri)) await releaseLongTermAccess([uri]);
   },
 
-  createFile(directoryUri, fileName, sourceUri) {
-    // `appendPath` encodes the name once, and the library's native side decodes it twice.
-    return FileSystem.cp(
-      sourceUri,
-      AndroidScoped.appendPath(directoryUri, encodeURIComponent(fileName)),
-    );
-  },
+  createFile: (directoryUri, fileName, sourceUri) =>
+    getDocumentAccess().createDocument(directoryUri, fileName, decodeFileUri(sourceUri)),
 
   removeFile: (file) => FileSystem.unlink(file.uri),
 };

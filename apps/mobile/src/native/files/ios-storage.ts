@@ -8,6 +8,7 @@ import { Util } from 'react-native-file-access';
 import { v4 as createUuid } from 'uuid';
 
 import { getCoordinatedFiles } from '../specs/NativeCoordinatedFiles';
+import { getDiskFlush } from '../specs/NativeDiskFlush';
 import type { ExternalStorage } from './external-storage';
 import { decodeFileUri, encodeFileUri, getLastSegment, isFileUri } from './file-uri';
 import { getFileSize, listDirectory } from './local-files';
@@ -78,8 +79,10 @@ export const iosStorage: ExternalStorage = {
   },
 
   async createFile(directoryUri, fileName, sourceUri) {
-    const destinationPath = `${await openDirectory(directoryUri)}/${fileName}`;
+    const directoryPath = await openDirectory(directoryUri);
+    const destinationPath = `${directoryPath}/${fileName}`;
     await getCoordinatedFiles().duplicateFile(decodeFileUri(sourceUri), destinationPath);
+    await getDiskFlush().flushPaths([destinationPath, directoryPath]);
   },
 
   async removeFile(file) {

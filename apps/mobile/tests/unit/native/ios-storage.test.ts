@@ -1,4 +1,9 @@
-import { coordinatedFiles, createNativeError, nativeFs } from '../../support/native-file-mocks';
+import {
+  coordinatedFiles,
+  createNativeError,
+  diskFlush,
+  nativeFs,
+} from '../../support/native-file-mocks';
 
 import {
   createDirectoryScanner,
@@ -69,6 +74,12 @@ test('creates a file in a bookmarked directory', async () => {
   await writer.createFile(BOOKMARK, 'A Story.epub', 'file:///library/a%20b');
 
   expect(coordinatedFiles.duplicateFile).toHaveBeenCalledWith('/library/a b', '/Fics/A Story.epub');
+});
+
+test('flushes a created file and its directory', async () => {
+  await writer.createFile(BOOKMARK, 'a.epub', 'file:///library/a');
+
+  expect(diskFlush.flushPaths).toHaveBeenCalledWith(['/Fics/a.epub', '/Fics']);
 });
 
 test("moves the system's copy of an opened file out of the Inbox", async () => {

@@ -10,7 +10,8 @@ jest.mock('react-native-nitro-modules', () => ({}));
 
 describe('SQL connection', () => {
   const execute = jest.fn();
-  jest.mocked(open).mockReturnValue({ execute });
+  const closeAsync = jest.fn();
+  jest.mocked(open).mockReturnValue({ execute, closeAsync });
 
   test('returns the rows of a statement', async () => {
     const connection = await openNativeSqlConnection('/library/database');
@@ -18,6 +19,20 @@ describe('SQL connection', () => {
 
     expect(await connection.execute('SELECT ? AS id', ['a'])).toEqual([{ id: 'a' }]);
     expect(execute).toHaveBeenLastCalledWith('SELECT ? AS id', ['a']);
+  });
+
+  test('flushes each commit to the disk', async () => {
+    await openNativeSqlConnection('/library/database');
+
+    expect(execute).toHaveBeenCalledWith('PRAGMA synchronous = FULL');
+    expect(execute).toHaveBeenCalledWith('PRAGMA fullfsync = ON');
+  });
+
+  test('closes a database that is too damaged to configure', async () => {
+    execute.mockRejectedValueOnce(new Error('file is not a database'));
+
+    await expect(openNativeSqlConnection('/library/database')).rejects.toThrow('not a database');
+    expect(closeAsync).toHaveBeenCalled();
   });
 
   test('rejects on a full disk with an error that core recognises', async () => {

@@ -1,0 +1,12 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+/** Implemented in android/app/src/main/java/app/tuckleaf/DocumentAccessModule.kt. */
+export interface Spec extends TurboModule {
+  /** Copies `sourcePath` to a new document in the directory `treeUri`, and flushes it. */
+  createDocument(treeUri: string, fileName: string, sourcePath: string): Promise<void>;
+}
+
+/** Throws on iOS, which has no such module. */
+export function getDocumentAccess(): Spec {
+  return TurboModuleRegistry.getEnforcing<Spec>('DocumentAccess');
+}
