@@ -32,7 +32,11 @@ export const coordinatedFiles = {
   removeFile: jest.fn(),
 };
 export const diskFlush = { flushPaths: jest.fn() };
-export const documentAccess = { createDocument: jest.fn() };
+export const documentAccess = {
+  createDocument: jest.fn(),
+  listPersistedUris: jest.fn(),
+  persistReadGrants: jest.fn(),
+};
 export const fileAccess = {
   cp: jest.fn(),
   exists: jest.fn(),
@@ -62,4 +66,5 @@ beforeEach(() => {
   const members = [nativeFs, picker, ...Object.values(turboModules)].flatMap(Object.values);
   for (const mock of members.filter(jest.isMockFunction)) mock.mockReset();
   nativeFs.getFSInfo.mockResolvedValue({ freeSpace: 1e9 });
+  documentAccess.listPersistedUris.mockResolvedValue([]);
 });

@@ -1,20 +1,25 @@
-import { releaseLongTermAccess } from '@react-native-documents/picker';
 import { FileError } from '@tuckleaf/core';
 import { FileSystem } from 'react-native-file-access';
 
 import { getDocumentAccess } from '../specs/NativeDocumentAccess';
 import type { ExternalStorage } from './external-storage';
 import { decodeFileUri, getLastSegment } from './file-uri';
+import { updatePersistedGrants } from './uri-grants';
 
 const isContentUri = (uri: string) => uri.startsWith('content://');
 
 /** The Storage Access Framework: files and directories are `content://` URIs. */
 export const androidStorage: ExternalStorage = {
-  pickOptions: { mode: 'open', requestLongTermAccess: true },
+  pickMode: 'open',
 
-  keepPickedFile: (uri) => Promise.resolve(uri),
+  async keepPickedFiles(files) {
+    await updatePersistedGrants(files.map(({ uri }) => uri));
+    return files;
+  },
 
-  async describePickedDirectory({ uri }) {
+  async keepPickedDirectory({ uri }) {
+    // Frees a grant for the next directory.
+    await updatePersistedGrants([]);
     return { uri, name: (await FileSystem.stat(uri)).filename };
   },
 
@@ -50,11 +55,7 @@ export const androidStorage: ExternalStorage = {
     );
   },
 
-  async copyFile({ uri, directoryUri }, destinationPath) {
-    await FileSystem.cp(uri, destinationPath);
-    // Android caps an app's persisted grants and drops the oldest, often the watched directory's.
-    if (directoryUri === null && isContentUri(uri)) await releaseLongTermAccess([uri]);
-  },
+  copyFile: ({ uri }, destinationPath) => FileSystem.cp(uri, destinationPath),
 
   createFile: (directoryUri, fileName, sourceUri) =>
     getDocumentAccess().createDocument(directoryUri, fileName, decodeFileUri(sourceUri)),

@@ -42,10 +42,10 @@ export function createDocumentPicker(storage: ExternalStorage): DocumentPicker {
   function pickFiles(format: keyof typeof FILE_TYPES, allowMultiSelection: boolean) {
     return runDialog<ExternalFile[]>([], async () => {
       const type = Platform.select(FILE_TYPES[format]);
-      const files = await pick({ ...storage.pickOptions, type, allowMultiSelection });
-      return Promise.all(
-        files.map(async ({ uri, name, size }) => ({
-          uri: await storage.keepPickedFile(uri),
+      const files = await pick({ mode: storage.pickMode, type, allowMultiSelection });
+      return storage.keepPickedFiles(
+        files.map(({ uri, name, size }) => ({
+          uri,
           name: name ?? getLastSegment(uri),
           size,
           directoryUri: null,
@@ -61,7 +61,7 @@ export function createDocumentPicker(storage: ExternalStorage): DocumentPicker {
     pickDirectory: () =>
       runDialog(null, async () => {
         const picked = await pickDirectory({ requestLongTermAccess: true });
-        if (picked.bookmarkStatus === 'success') return storage.describePickedDirectory(picked);
+        if (picked.bookmarkStatus === 'success') return storage.keepPickedDirectory(picked);
         throw new FileError('accessLost', `Long-term access was refused: ${picked.bookmarkError}`);
       }),
 

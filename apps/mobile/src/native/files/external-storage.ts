@@ -6,11 +6,10 @@ export interface ExternalEntry extends StoredEntry {
 
 /** One system's access to files outside the app's storage. It rejects with native errors. */
 export interface ExternalStorage extends DirectoryWriter {
-  /** The picker options that keep a picked file readable after a restart. */
-  pickOptions: { mode: 'import' } | { mode: 'open'; requestLongTermAccess: true };
-  /** Returns a URI at which a picked file stays readable while it waits in the import queue. */
-  keepPickedFile(uri: string): Promise<string>;
-  describePickedDirectory(picked: {
+  pickMode: 'import' | 'open';
+  /** Returns `files` with URIs that stay readable in the import queue, after a restart too. */
+  keepPickedFiles(files: ExternalFile[]): Promise<ExternalFile[]>;
+  keepPickedDirectory(picked: {
     uri: string;
     bookmark: string;
   }): Promise<{ uri: string; name: string }>;

@@ -33,15 +33,16 @@ async function resolvePath({ uri, directoryUri }: ExternalFile): Promise<string>
  * iOS puts its copy of an opened file in an inbox that it never empties, and that of a picked file
  * in one that it empties after about a minute. The rest of `tmp` is kept while the app runs.
  */
-async function moveOutOfInbox(path: string): Promise<string> {
+async function moveOutOfInbox(file: ExternalFile): Promise<ExternalFile> {
+  const path = decodeFileUri(file.uri);
   const containerPath = Util.dirname(DocumentDirectoryPath);
   // `path` may have a `/private` prefix that `containerPath` lacks.
   const [, containedPath = ''] = path.split(containerPath);
-  if (!INBOX_PATH.test(containedPath)) return path;
+  if (!INBOX_PATH.test(containedPath)) return file;
   const temporaryPath = `${TemporaryDirectoryPath}/${createUuid()}`;
   return moveFile(path, temporaryPath).then(
-    () => temporaryPath,
-    () => path,
+    () => ({ ...file, uri: encodeFileUri(temporaryPath) }),
+    () => file,
   );
 }
 
@@ -51,18 +52,17 @@ async function moveOutOfInbox(path: string): Promise<string> {
  */
 export const iosStorage: ExternalStorage = {
   // The system downloads the file if needed, and gives the app a copy in `tmp`.
-  pickOptions: { mode: 'import' },
+  pickMode: 'import',
 
-  keepPickedFile: async (uri) => encodeFileUri(await moveOutOfInbox(decodeFileUri(uri))),
+  keepPickedFiles: (files) => Promise.all(files.map(moveOutOfInbox)),
 
-  describePickedDirectory: ({ uri, bookmark }) =>
+  keepPickedDirectory: ({ uri, bookmark }) =>
     Promise.resolve({ uri: bookmark, name: getLastSegment(uri) }),
 
   async receiveFile(url) {
     if (!isFileUri(url)) return null;
-    const path = await moveOutOfInbox(decodeFileUri(url));
-    const size = await getFileSize(path).catch(() => null);
-    return { uri: encodeFileUri(path), name: getLastSegment(url), size, directoryUri: null };
+    const size = await getFileSize(decodeFileUri(url)).catch(() => null);
+    return moveOutOfInbox({ uri: url, name: getLastSegment(url), size, directoryUri: null });
   },
 
   async listEntries(directoryUri, subdirectoryUri) {

@@ -4,6 +4,10 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 export interface Spec extends TurboModule {
   /** Copies `sourcePath` to a new document in the directory `treeUri`, and flushes it. */
   createDocument(treeUri: string, fileName: string, sourcePath: string): Promise<void>;
+  /** Returns the URIs of the app's persisted grants, the oldest first. */
+  listPersistedUris(): Promise<string[]>;
+  /** Skips a URI whose provider offers no persistable grant. */
+  persistReadGrants(uris: string[]): Promise<void>;
 }
 
 /** Throws on iOS, which has no such module. */
