@@ -38,8 +38,11 @@ export interface DocumentPicker {
 }
 
 export interface IncomingFiles {
-  /** Reports each file that another app opens with Tuckleaf, including one that launched it. */
-  subscribe(listener: (file: ExternalFile) => void): () => void;
+  /**
+   * Reports the files that another app opens or shares with Tuckleaf, including those that launched
+   * it. Files that arrive together are reported in one call.
+   */
+  subscribe(listener: (files: ExternalFile[]) => void): () => void;
 }
 
 export interface SystemActions {

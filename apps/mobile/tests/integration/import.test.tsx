@@ -139,9 +139,26 @@ test('a bad file opened with Tuckleaf is named with its reason', async () => {
   expect(await screen.findByText('bad-drm-adept.epub: Protected file')).toBeOnTheScreen();
 });
 
+test('files opened together are summed up in one message', async () => {
+  const { openWith } = await renderApp();
+
+  await openWith('one-shot.epub', 'bad-drm-adept.epub');
+
+  expect(await screen.findByText('Import finished: 1 new · 1 failed')).toBeOnTheScreen();
+});
+
+test('an older copy that is opened together with a newer one does not become current', async () => {
+  const { openWith, user } = await renderApp();
+
+  await openWith('wip-6-chapters.epub', 'wip-5-chapters.epub');
+  await user.press(await findButton(/^Import finished/));
+
+  expect(await screen.findByText('Older copy, kept under Versions')).toBeOnTheScreen();
+});
+
 test('a file that launches Tuckleaf is added', async () => {
   const device = createTestDevice();
-  device.incomingFiles.addFile(device.writeSharedFile('one-shot.epub'));
+  device.incomingFiles.addFiles([device.writeSharedFile('one-shot.epub')]);
 
   await renderApp({ device });
 

@@ -36,6 +36,7 @@ export const documentAccess = {
   createDocument: jest.fn(),
   listPersistedUris: jest.fn(),
   persistReadGrants: jest.fn(),
+  takeIncomingUris: jest.fn(),
 };
 export const fileAccess = {
   cp: jest.fn(),

@@ -56,7 +56,9 @@ export async function renderApp({
     },
     setSystem: (changes: Partial<SystemSettings>) =>
       act(async () => device.settings.setState(changes)),
-    openWith: (file: TestFile) =>
-      act(async () => device.incomingFiles.addFile(device.writeSharedFile(file))),
+    openWith: (...files: TestFile[]) =>
+      act(async () =>
+        device.incomingFiles.addFiles(files.map((file) => device.writeSharedFile(file))),
+      ),
   };
 }

@@ -56,7 +56,7 @@ export async function createDevice(deviceName: string) {
       await enqueueImports(await openCore(platform), await sharedStorage.addDocuments(pickedFiles));
     },
     async openFiles(openedFiles) {
-      for (const file of await sharedStorage.addDocuments(openedFiles)) incomingFiles.addFile(file);
+      incomingFiles.addFiles(await sharedStorage.addDocuments(openedFiles));
     },
     writeSharedFile: (path, content) => files.writeFile(path, content),
     readSharedFile: (path) => files.readFile(path),

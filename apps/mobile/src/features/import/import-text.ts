@@ -57,9 +57,16 @@ export function describeJob({ error, details, story }: ImportJob): string {
   return details && story ? describeDetails(details, story) : 'In the queue';
 }
 
-export function describeIncomingFile(job: ImportJob): string {
+function describeIncomingFile(job: ImportJob): string {
   if (job.story === null) return `${job.fileName}: ${describeJob(job)}`;
   const title = `“${job.story.title}”`;
   if (job.outcome === 'New') return `Added ${title} to your library`;
   return `${job.outcome === 'Updated' ? `Updated ${title}` : title}: ${describeJob(job)}`;
+}
+
+export function describeIncomingFiles(jobs: readonly ImportJob[]): string {
+  if (jobs.length === 1 && jobs[0]) return describeIncomingFile(jobs[0]);
+  const counts: ImportCounts = { New: 0, Updated: 0, Unchanged: 0, Failed: 0, Waiting: 0 };
+  for (const { outcome } of jobs) counts[outcome ?? 'Failed'] += 1;
+  return `Import finished: ${describeCounts(counts)}`;
 }

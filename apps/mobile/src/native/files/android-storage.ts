@@ -1,4 +1,4 @@
-import { FileError } from '@tuckleaf/core';
+import { FileError, type ExternalFile } from '@tuckleaf/core';
 import { FileSystem } from 'react-native-file-access';
 
 import { getDocumentAccess } from '../specs/NativeDocumentAccess';
@@ -8,9 +8,21 @@ import { updatePersistedGrants } from './uri-grants';
 
 const isContentUri = (uri: string) => uri.startsWith('content://');
 
+async function describeIncomingFile(uri: string): Promise<ExternalFile> {
+  // A provider can serve a file's content and still refuse to describe it. An unknown size is 0.
+  const stats = await FileSystem.stat(uri).catch(() => null);
+  return {
+    uri,
+    name: stats?.filename ?? getLastSegment(uri),
+    size: stats?.size || null,
+    directoryUri: null,
+  };
+}
+
 /** The Storage Access Framework: files and directories are `content://` URIs. */
 export const androidStorage: ExternalStorage = {
-  pickMode: 'open',
+  // `requestLongTermAccess` would persist a grant for every file, whatever the system's limit.
+  pickOptions: { mode: 'open' },
 
   async keepPickedFiles(files) {
     await updatePersistedGrants(files.map(({ uri }) => uri));
@@ -23,16 +35,9 @@ export const androidStorage: ExternalStorage = {
     return { uri, name: (await FileSystem.stat(uri)).filename };
   },
 
-  async receiveFile(uri) {
-    if (!isContentUri(uri)) return null;
-    // A provider can serve a file's content and still refuse to describe it. An unknown size is 0.
-    const stats = await FileSystem.stat(uri).catch(() => null);
-    return {
-      uri,
-      name: stats?.filename ?? getLastSegment(uri),
-      size: stats?.size || null,
-      directoryUri: null,
-    };
+  async takeIncomingFiles() {
+    const uris = await getDocumentAccess().takeIncomingUris();
+    return Promise.all(uris.filter(isContentUri).map(describeIncomingFile));
   },
 
   async listEntries(directoryUri, subdirectoryUri) {

@@ -42,7 +42,7 @@ export function createDocumentPicker(storage: ExternalStorage): DocumentPicker {
   function pickFiles(format: keyof typeof FILE_TYPES, allowMultiSelection: boolean) {
     return runDialog<ExternalFile[]>([], async () => {
       const type = Platform.select(FILE_TYPES[format]);
-      const files = await pick({ mode: storage.pickMode, type, allowMultiSelection });
+      const files = await pick({ ...storage.pickOptions, type, allowMultiSelection });
       return storage.keepPickedFiles(
         files.map(({ uri, name, size }) => ({
           uri,

@@ -1,9 +1,5 @@
 const FILE_SCHEME = 'file://';
 
-export function isFileUri(uri: string): boolean {
-  return uri.startsWith(FILE_SCHEME);
-}
-
 export function encodeFileUri(absolutePath: string): string {
   return FILE_SCHEME + absolutePath.split('/').map(encodeURIComponent).join('/');
 }
@@ -14,5 +10,7 @@ export function decodeFileUri(fileUri: string): string {
 
 /** Returns the decoded last segment of a `file://` or `content://` URI. */
 export function getLastSegment(uri: string): string {
-  return decodeURIComponent(uri).split('/').filter(Boolean).at(-1) ?? '';
+  // Another app can build a `content://` URI from a name without escaping its `%`.
+  const escapedUri = uri.replace(/%(?![\da-f]{2})/gi, '%25');
+  return decodeURIComponent(escapedUri).split('/').filter(Boolean).at(-1) ?? '';
 }

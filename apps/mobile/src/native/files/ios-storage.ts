@@ -1,5 +1,6 @@
 import {
   DocumentDirectoryPath,
+  exists,
   moveFile,
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
@@ -10,11 +11,13 @@ import { v4 as createUuid } from 'uuid';
 import { getCoordinatedFiles } from '../specs/NativeCoordinatedFiles';
 import { getDiskFlush } from '../specs/NativeDiskFlush';
 import type { ExternalStorage } from './external-storage';
-import { decodeFileUri, encodeFileUri, getLastSegment, isFileUri } from './file-uri';
-import { getFileSize, listDirectory } from './local-files';
+import { decodeFileUri, encodeFileUri, getLastSegment } from './file-uri';
+import { listDirectory } from './local-files';
 
 /** A file that is only in iCloud can be listed as `.Name.epub.icloud`. */
 const ICLOUD_PLACEHOLDER = /^\.(.+)\.icloud$/;
+/** Every opened file is copied here, because Info.plist declines to open documents in place. */
+const OPENED_FILES_DIRECTORY = `${DocumentDirectoryPath}/Inbox`;
 const INBOX_PATH = /^\/(Documents\/Inbox|tmp\/[^/]+-Inbox)\//;
 
 async function openDirectory(bookmark: string): Promise<string> {
@@ -52,17 +55,22 @@ async function moveOutOfInbox(file: ExternalFile): Promise<ExternalFile> {
  */
 export const iosStorage: ExternalStorage = {
   // The system downloads the file if needed, and gives the app a copy in `tmp`.
-  pickMode: 'import',
+  pickOptions: { mode: 'import' },
 
   keepPickedFiles: (files) => Promise.all(files.map(moveOutOfInbox)),
 
   keepPickedDirectory: ({ uri, bookmark }) =>
     Promise.resolve({ uri: bookmark, name: getLastSegment(uri) }),
 
-  async receiveFile(url) {
-    if (!isFileUri(url)) return null;
-    const size = await getFileSize(decodeFileUri(url)).catch(() => null);
-    return moveOutOfInbox({ uri: url, name: getLastSegment(url), size, directoryUri: null });
+  async takeIncomingFiles() {
+    if (!(await exists(OPENED_FILES_DIRECTORY))) return [];
+    const files = (await listDirectory(OPENED_FILES_DIRECTORY)).map(({ name, size }) => ({
+      uri: encodeFileUri(`${OPENED_FILES_DIRECTORY}/${name}`),
+      name,
+      size,
+      directoryUri: null,
+    }));
+    return Promise.all(files.map(moveOutOfInbox));
   },
 
   async listEntries(directoryUri, subdirectoryUri) {

@@ -8,6 +8,8 @@ export interface Spec extends TurboModule {
   listPersistedUris(): Promise<string[]>;
   /** Skips a URI whose provider offers no persistable grant. */
   persistReadGrants(uris: string[]): Promise<void>;
+  /** Returns the URIs that other apps have opened or shared with Tuckleaf since the last call. */
+  takeIncomingUris(): Promise<string[]>;
 }
 
 /** Throws on iOS, which has no such module. */

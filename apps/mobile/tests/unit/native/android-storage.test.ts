@@ -53,24 +53,33 @@ test('creates a file in a picked directory', async () => {
   expect(documentAccess.createDocument).toHaveBeenCalledWith(TREE_URI, '100%.epub', '/library/a b');
 });
 
-test('describes an opened file by its display name', async () => {
-  fileAccess.stat.mockResolvedValue(createEntry('Story.epub'));
+test('describes each shared file by its display name', async () => {
+  documentAccess.takeIncomingUris.mockResolvedValue([
+    'content://downloads/41',
+    'content://downloads/42',
+  ]);
+  fileAccess.stat.mockImplementation(async (uri) => createEntry(`Story ${uri.at(-1)}.epub`));
 
-  expect(await androidStorage.receiveFile('content://downloads/41')).toMatchObject({
-    name: 'Story.epub',
-    size: 7,
-  });
+  expect(await androidStorage.takeIncomingFiles()).toMatchObject([
+    { uri: 'content://downloads/41', name: 'Story 1.epub', size: 7 },
+    { uri: 'content://downloads/42', name: 'Story 2.epub', size: 7 },
+  ]);
 });
 
-test('accepts an opened file whose provider will not describe it', async () => {
+test.each([
+  ['content://mail/My%20Story.epub', 'My Story.epub'],
+  ['content://files/100% Fluff.epub', '100% Fluff.epub'],
+])('accepts %s although its provider will not describe it', async (uri, expectedName) => {
+  documentAccess.takeIncomingUris.mockResolvedValue([uri]);
   fileAccess.stat.mockRejectedValue(createNativeError('ENOENT', 'does not exist'));
 
-  expect(await androidStorage.receiveFile('content://mail/My%20Story.epub')).toMatchObject({
-    name: 'My Story.epub',
-    size: null,
-  });
+  expect(await androidStorage.takeIncomingFiles()).toMatchObject([
+    { name: expectedName, size: null },
+  ]);
 });
 
 test("ignores a file URI, with which another app could name one of this app's own files", async () => {
-  expect(await androidStorage.receiveFile('file:///data/library/a.epub')).toBeNull();
+  documentAccess.takeIncomingUris.mockResolvedValue(['file:///data/library/a.epub']);
+
+  expect(await androidStorage.takeIncomingFiles()).toEqual([]);
 });

@@ -83,21 +83,24 @@ test('flushes a created file and its directory', async () => {
 });
 
 test("moves the system's copy of an opened file out of the Inbox", async () => {
+  mockDirectories({ '/var/app/Documents/Inbox': ['A Story.epub'] });
+  nativeFs.exists.mockResolvedValue(true);
   nativeFs.moveFile.mockResolvedValue(undefined);
 
-  const file = await iosStorage.receiveFile(
-    'file:///private/var/app/Documents/Inbox/A%20Story.epub',
-  );
-
-  expect(file).toMatchObject({
-    name: 'A Story.epub',
-    uri: expect.stringContaining('file:///var/app/tmp/'),
-  });
+  expect(await iosStorage.takeIncomingFiles()).toMatchObject([
+    { name: 'A Story.epub', size: 7, uri: expect.stringContaining('file:///var/app/tmp/') },
+  ]);
 });
 
-test('never moves an opened file that is outside the Inbox', async () => {
-  const uri = 'file:///var/other/Documents/Inbox/a.epub';
+test('has no incoming files before the system has created the Inbox', async () => {
+  nativeFs.exists.mockResolvedValue(false);
 
-  expect(await iosStorage.receiveFile(uri)).toMatchObject({ uri });
+  expect(await iosStorage.takeIncomingFiles()).toEqual([]);
+});
+
+test("never moves a file that is outside the app's own inboxes", async () => {
+  const file = { uri: 'file:///var/other/Documents/Inbox/a.epub' };
+
+  expect(await iosStorage.keepPickedFiles([file])).toEqual([file]);
   expect(nativeFs.moveFile).not.toHaveBeenCalled();
 });
