@@ -24,8 +24,10 @@ import {
   selectValueCounts,
   type MatchingStories,
 } from './facet-repository';
-import { buildStoryCondition } from './filter-repository';
-import { prepareSearch } from './search-index';
+import { buildFilterCondition } from './filter-repository';
+import { updateIndexes } from './search-index';
+import { TAG_INDEX } from './search-index-repository';
+import { prepareStoryCondition } from './story-condition';
 import { selectTagCounts } from './tag-count-repository';
 
 export interface FacetCountRequest {
@@ -42,8 +44,8 @@ async function findMatchingStories(
   context: RecordContext,
   { query, nameText = '' }: FacetCountRequest,
 ): Promise<MatchingStories> {
-  await prepareSearch(context, query.searchText, nameText);
-  return selectMatchingStories(context.database, buildStoryCondition(query));
+  if (nameText !== '') await updateIndexes(context, [TAG_INDEX]);
+  return selectMatchingStories(context.database, await prepareStoryCondition(context, query));
 }
 
 async function narrowMatchingStories(
@@ -52,10 +54,7 @@ async function narrowMatchingStories(
   selections: FacetSelection[],
 ): Promise<MatchingStories> {
   if (selections.length === 0) return matching;
-  const condition = buildStoryCondition({
-    filter: { ...EMPTY_FILTER, selections },
-    searchText: '',
-  });
+  const condition = buildFilterCondition({ ...EMPTY_FILTER, selections });
   return selectMatchingStories(reader, condition, matching);
 }
 

@@ -9,12 +9,10 @@ import {
   type Facet,
   type GroupKey,
   type StoryFilter,
-  type StoryQuery,
 } from '@tuckleaf/domain/filters';
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import { buildValueList } from '../database/sql-fragments';
-import { buildMatchExpression } from './search-syntax';
 
 /** A work that was never updated counts as updated when it was published, as on the archive. */
 export const UPDATE_DATE = sql`coalesce(story.updated_at, story.published_at, '')`;
@@ -67,20 +65,13 @@ function buildGroupCondition({ facet, value }: GroupKey): Sql {
     : sql`NOT EXISTS (SELECT 1 FROM story_tag WHERE story_key = story.key AND tag_kind = ${facet})`;
 }
 
-/**
- * Builds the condition on the table `story` for `query`, optionally within `group`. It rejects
- * deleted stories. If `query.searchText` is not empty, await `updateSearchIndex` first.
- */
-export function buildStoryCondition({ filter, searchText }: StoryQuery, group?: GroupKey): Sql {
+/** Builds the condition on the table `story` for `filter` and `group`. It rejects deleted stories. */
+export function buildFilterCondition(filter: StoryFilter, group?: GroupKey): Sql {
   const conditions = [
     sql`story.deleted_at IS NULL`,
     ...buildLimitConditions(filter),
     ...FACETS.flatMap((facet) => buildFacetConditions(filter, facet)),
   ];
-  const matchExpression = buildMatchExpression(searchText);
-  if (matchExpression !== null) {
-    conditions.push(sql`story.key IN (SELECT rowid FROM story_search(${matchExpression}))`);
-  }
   if (group !== undefined) conditions.push(buildGroupCondition(group));
   return join(conditions, ' AND ');
 }

@@ -1,8 +1,8 @@
 export { getFacetSizes, listFacetCounts, type FacetCountRequest } from './facets';
-export { buildStoryCondition } from './filter-repository';
+export { buildFilterCondition } from './filter-repository';
 export * from './groups';
 export * from './record-edits';
 export { updateSearchIndex } from './search-index';
-export * from './search-syntax';
+export { buildMatchExpression, buildSearchDocument } from './search-syntax';
 export * from './stories';
 export type { StoryCursor, StoryPage, StorySummary } from './summary-repository';

@@ -1,27 +1,26 @@
-import { createTimeSlicer } from '@tuckleaf/domain';
-
 import type { RecordContext } from '../context';
-import { indexStoryBatch, indexTagBatch, isSearchIndexStale } from './search-index-repository';
+import { runBatches } from '../database/run-batches';
+import {
+  isIndexStale,
+  PERSONAL_TAG_INDEX,
+  STORY_INDEX,
+  TAG_INDEX,
+  type SearchIndex,
+} from './search-index-repository';
 
-/**
- * Indexes the stories and tags that changed since the last call, in short transactions. Writers
- * only fill a queue, through triggers. Calling this while idle keeps the next search from waiting.
- */
-export async function updateSearchIndex({ database }: RecordContext): Promise<void> {
-  const timeSlicer = createTimeSlicer();
-  while (await isSearchIndexStale(database)) {
-    await database.runTransaction(async (transaction) => {
-      await indexStoryBatch(transaction);
-      await indexTagBatch(transaction);
-    });
-    await timeSlicer.yieldIfExpired();
+export async function updateIndexes(
+  context: RecordContext,
+  indexes: readonly SearchIndex[],
+): Promise<void> {
+  for (const index of indexes) {
+    if (await isIndexStale(context.database, index)) await runBatches(context, index.indexBatch);
   }
 }
 
-/** Brings the index up to date if any of `searchTexts` will use it. */
-export async function prepareSearch(
-  context: RecordContext,
-  ...searchTexts: string[]
-): Promise<void> {
-  if (searchTexts.some((searchText) => searchText !== '')) await updateSearchIndex(context);
+/**
+ * Indexes the stories and tags that changed since the last call. A search does that for the
+ * indexes that it reads, so this call only keeps the next search from waiting.
+ */
+export function updateSearchIndex(context: RecordContext): Promise<void> {
+  return updateIndexes(context, [STORY_INDEX, PERSONAL_TAG_INDEX, TAG_INDEX]);
 }

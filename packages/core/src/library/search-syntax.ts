@@ -23,14 +23,16 @@ function buildTermExpression(tokens: string): string {
   return `NEAR(${phrases.map(buildPrefixPhrase).join(' ')}, ${SHIP_DISTANCE})`;
 }
 
-/**
- * Builds the FTS5 expression that requires every whitespace-separated term of `searchText`, each
- * quoted so that none is an operator. Returns `null` if `searchText` has no term.
- */
-export function buildMatchExpression(searchText: string): string | null {
+/** Returns an FTS5 expression for each whitespace-separated term, quoted so that none is an operator. */
+export function listMatchTerms(searchText: string): string[] {
   const terms = searchText
     .split(/\s+/)
     .map(tokenizeSearchText)
     .filter((tokens) => tokens.trim() !== '');
-  return terms.length === 0 ? null : [...new Set(terms)].map(buildTermExpression).join(' ');
+  return [...new Set(terms)].map(buildTermExpression);
+}
+
+/** Builds the FTS5 expression that requires every term of `searchText`; `null` if it has none. */
+export function buildMatchExpression(searchText: string): string | null {
+  return listMatchTerms(searchText).join(' ') || null;
 }

@@ -6,8 +6,7 @@ import {
 } from '@tuckleaf/domain/filters';
 
 import type { RecordContext } from '../context';
-import { buildStoryCondition } from './filter-repository';
-import { prepareSearch } from './search-index';
+import { prepareStoryCondition } from './story-condition';
 import {
   selectLibrarySize,
   selectStoryCount,
@@ -36,8 +35,8 @@ export async function listStoryPage(
   context: RecordContext,
   { query, order, group, cursor = null, limit = STORY_PAGE_SIZE }: StoryPageRequest,
 ): Promise<StoryPage> {
-  await prepareSearch(context, query.searchText);
-  return selectStoryPage(context.database, buildStoryCondition(query, group), order, cursor, limit);
+  const condition = await prepareStoryCondition(context, query, group);
+  return selectStoryPage(context.database, condition, order, cursor, limit);
 }
 
 export async function countStories(
@@ -46,13 +45,11 @@ export async function countStories(
   group?: GroupKey,
 ): Promise<number> {
   if (group === undefined && isQueryEmpty(query)) return selectLibrarySize(context.database);
-  await prepareSearch(context, query.searchText);
-  return selectStoryCount(context.database, buildStoryCondition(query, group));
+  return selectStoryCount(context.database, await prepareStoryCondition(context, query, group));
 }
 
 export async function listStoryIds(context: RecordContext, query: StoryQuery): Promise<string[]> {
-  await prepareSearch(context, query.searchText);
-  return selectStoryIds(context.database, buildStoryCondition(query));
+  return selectStoryIds(context.database, await prepareStoryCondition(context, query));
 }
 
 export function findStorySummary(

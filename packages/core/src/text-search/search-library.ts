@@ -4,7 +4,7 @@ import { parseSearchPhrase } from '@tuckleaf/domain/text-search';
 import pLimit from 'p-limit';
 
 import type { CoreContext, RecordContext } from '../context';
-import { buildStoryCondition } from '../library';
+import { buildFilterCondition } from '../library';
 import { listStoriesByIds } from '../stories';
 import { selectCoverage, selectStoryMatches, type TextIndexCoverage } from './search-repository';
 import { searchChapters, type ChapterSearch, type StoryHits } from './search-story';
@@ -27,9 +27,6 @@ interface StoryMatchPage {
   storyCount: number;
   nextCursor: number | null;
 }
-
-const buildFilterCondition = (filter: StoryFilter) =>
-  buildStoryCondition({ filter, searchText: '' });
 
 /** Lists the stories within `filter` whose text has `searchText`, newest first. Reads no file. */
 export async function searchLibraryText(

@@ -32,6 +32,7 @@ const DEVICE_ONLY_TABLES = [
   'chapter',
   'story_search',
   'tag_search',
+  'personal_tag_search',
   'story_search_queue',
   'indexed_text',
   'text_search',

@@ -1,3 +1,4 @@
+import { derivePersonalTagId } from '@tuckleaf/domain';
 import { EMPTY_QUERY } from '@tuckleaf/domain/filters';
 import { describe, expect, it } from 'vitest';
 
@@ -6,7 +7,7 @@ import { seedLibrary } from '../../dev/seed-library';
 import { deleteNote, writeNote } from '../../src/annotations';
 import { deleteStories, purgeStoryRecords } from '../../src/deletion';
 import { countStories, listFacetCounts, updateSearchIndex } from '../../src/library';
-import { addPersonalTag, deletePersonalTag, listPersonalTags } from '../../src/personal-tags';
+import { addPersonalTag, deletePersonalTag, renamePersonalTag } from '../../src/personal-tags';
 import { createTestContext, saveTestStory } from '../support/context';
 import { createLibrary, createQuery, excludeValue, listTitles } from '../support/library';
 
@@ -153,23 +154,66 @@ describe('the search index of notes', () => {
   });
 });
 
-it('finds a story by a personal tag that was added after indexing', async () => {
-  const { context, storyIds } = await createLibrary({ Story: {} });
-  await updateSearchIndex(context);
+describe('personal tags', () => {
+  async function createTaggedStory() {
+    const { context, storyIds } = await createLibrary({ 'Salt Road': {}, 'Salt Mine': {} });
+    await updateSearchIndex(context);
+    await addPersonalTag(context, [storyIds['Salt Road']], 'comfort read');
+    return { context, storyIds, personalTagId: derivePersonalTagId('comfort read') };
+  }
 
-  await addPersonalTag(context, [storyIds.Story], 'comfort');
+  it.each(['comfort', 'read comf', 'salt comfort'])('finds a tagged story by %s', async (text) => {
+    const { context } = await createTaggedStory();
 
-  expect(await searchTitles(context, 'comfort')).toEqual(['Story']);
-});
+    expect(await searchTitles(context, text)).toEqual(['Salt Road']);
+  });
 
-it('does not find a story by a deleted personal tag', async () => {
-  const { context, storyIds } = await createLibrary({ Story: {} });
-  await addPersonalTag(context, [storyIds.Story], 'comfort');
-  await updateSearchIndex(context);
+  it('requires the terms that are in no personal tag', async () => {
+    const { context } = await createTaggedStory();
 
-  await deletePersonalTag(context, (await listPersonalTags(context.database))[0].id);
+    expect(await searchTitles(context, 'comfort mine')).toEqual([]);
+  });
 
-  expect(await searchTitles(context, 'comfort')).toEqual([]);
+  it('requires both of two tags', async () => {
+    const { context, storyIds } = await createTaggedStory();
+    await addPersonalTag(context, Object.values(storyIds), 'winter');
+
+    expect(await searchTitles(context, 'comfort winter')).toEqual(['Salt Road']);
+  });
+
+  it('finds a term in the tag of one story and the title of another', async () => {
+    const { context } = await createTaggedStory();
+    await saveTestStory(context, { title: 'Cold Comfort' });
+
+    expect(await searchTitles(context, 'comfort')).toEqual(['Cold Comfort', 'Salt Road']);
+  });
+
+  it('queues no story for indexing', async () => {
+    const { context } = await createTaggedStory();
+
+    expect(await context.database.query('SELECT * FROM story_search_queue')).toEqual([]);
+  });
+
+  it('follows a rename', async () => {
+    const { context, personalTagId } = await createTaggedStory();
+    await updateSearchIndex(context);
+
+    await renamePersonalTag(context, personalTagId, 'cosy');
+
+    expect(await searchTitles(context, 'cosy')).toEqual(['Salt Road']);
+    expect(await searchTitles(context, 'comfort')).toEqual([]);
+  });
+
+  it('follows a deletion and its Undo', async () => {
+    const { context, personalTagId } = await createTaggedStory();
+    await updateSearchIndex(context);
+
+    const undoDeletion = await deletePersonalTag(context, personalTagId);
+    expect(await searchTitles(context, 'comfort')).toEqual([]);
+
+    await undoDeletion();
+    expect(await searchTitles(context, 'comfort')).toEqual(['Salt Road']);
+  });
 });
 
 it('does not give the text of a purged story to the next one', async () => {

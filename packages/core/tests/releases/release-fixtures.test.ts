@@ -2,8 +2,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { derivePersonalTagId } from '@tuckleaf/domain';
 import { describe, expect, test } from 'vitest';
 
+import { deletePersonalTag } from '../../src/personal-tags';
 import { readExport, restoreJson } from '../support/backups';
 import { createTestContext } from '../support/context';
 import { createSourceDirectory } from '../support/imports';
@@ -33,15 +35,46 @@ async function expectSampleRecords(context) {
 describe.each(fs.readdirSync(FIXTURE_DIRECTORY))('release %s', (release) => {
   const readFixture = (name) => fs.readFileSync(path.join(FIXTURE_DIRECTORY, release, name));
 
-  test('its database migrates and keeps its records', async () => {
+  async function openDatabaseFixture() {
     const rootDirectory = await createSourceDirectory();
     const databaseBytes = gunzipSync(readFixture('tuckleaf.sqlite.gz'));
     fs.writeFileSync(path.join(rootDirectory, 'tuckleaf.sqlite'), databaseBytes);
+    return createTestContext({ rootDirectory });
+  }
 
-    const context = await createTestContext({ rootDirectory });
+  test('its database migrates and keeps its records', async () => {
+    const context = await openDatabaseFixture();
 
     await expectSampleRecords(context);
     expect(await context.database.query('PRAGMA foreign_key_check')).toEqual([]);
+    expect(await context.database.query('PRAGMA integrity_check')).toEqual([
+      { integrity_check: 'ok' },
+    ]);
+  });
+
+  test('its migrated database exports the stories that the release exported', async () => {
+    const { stories } = await readExport(await openDatabaseFixture());
+
+    expect(stories).toMatchObject(JSON.parse(readFixture('export.json')).stories);
+  });
+
+  test.each([
+    ['amber signal', ['The Amber Signal']],
+    ['biscuit', ['The Distant Harbour']],
+    ['wrenfield', ['The Distant Harbour']],
+    ['zoe', ['The Distant Harbour']],
+    ['comfort harbour', ['The Distant Harbour']],
+    ['comfort signal', []],
+  ])('a search of its database for %s finds %j', async (searchText, expectedTitles) => {
+    expect(await listTitles(await openDatabaseFixture(), { searchText })).toEqual(expectedTitles);
+  });
+
+  test('a personal tag that it indexed matches nothing once it is deleted', async () => {
+    const context = await openDatabaseFixture();
+
+    await deletePersonalTag(context, derivePersonalTagId('Comfort read'));
+
+    expect(await listTitles(context, { searchText: 'comfort read' })).toEqual([]);
   });
 
   test('its export restores', async () => {

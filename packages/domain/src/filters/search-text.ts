@@ -26,6 +26,7 @@ const PLAIN_FORMS: Record<string, string> = {
   '—': '-',
 };
 const PRINTABLE_ASCII = /^[ -~]*$/;
+const ASCII_SYMBOL = /[^ a-z0-9]/g;
 const PLAIN_FORM_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /**
@@ -48,6 +49,7 @@ export function foldSearchText(text: string): string {
 
 /** Folds `text` and separates its tokens with spaces. A token is a word or a single symbol. */
 export function tokenizeSearchText(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase().replace(ASCII_SYMBOL, ' $& ');
   return foldSearchText(text.replaceAll('\0', ' ')).replace(SINGLE_CHARACTER_TOKEN, ' $& ');
 }
 

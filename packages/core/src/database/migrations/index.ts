@@ -6,6 +6,7 @@ import { LIBRARY_TABLES } from './005-library';
 import { SYNC_TABLES } from './006-sync';
 import { TEXT_INDEX_TABLES } from './007-text-index';
 import { NAME_REPLACEMENT_TABLES } from './008-name-replacements';
+import { PERSONAL_TAG_SEARCH_TABLES } from './009-personal-tag-search';
 
 /**
  * The statements of each migration, in order. `PRAGMA user_version` is the number applied.
@@ -20,4 +21,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   SYNC_TABLES,
   TEXT_INDEX_TABLES,
   NAME_REPLACEMENT_TABLES,
+  PERSONAL_TAG_SEARCH_TABLES,
 ];
