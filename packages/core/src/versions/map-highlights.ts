@@ -1,4 +1,4 @@
-import { findAnchors, type Highlight } from '@tuckleaf/domain';
+import { createAnchorSearch, type Highlight } from '@tuckleaf/domain';
 
 import { readChapterTexts } from './loaded-version';
 import { readChangedTexts, type VersionTransition } from './version-transition';
@@ -9,12 +9,16 @@ async function searchHighlights(
   highlights: readonly Highlight[],
 ): Promise<void> {
   const changedTexts = await readChangedTexts(transition);
-  for (const isOrphaned of [false, true]) {
-    const group = highlights.filter((highlight) => highlight.orphaned === isOrphaned);
-    if (group.length === 0) continue;
-    const chapterTexts = isOrphaned ? await readChapterTexts(transition.next) : changedTexts;
-    const anchors = await findAnchors(group, chapterTexts, changedTexts);
-    group.forEach(({ id }, index) => transition.anchorCache.set(id, anchors[index] ?? null));
+  const hasOrphans = highlights.some((highlight) => highlight.orphaned);
+  const allTexts = hasOrphans ? await readChapterTexts(transition.next) : [];
+  const searchAnchor = createAnchorSearch(changedTexts);
+
+  for (const highlight of highlights) {
+    // A highlight from another device has an empty range, which must not decide between repetitions.
+    const startOffset = highlight.endOffset > 0 ? highlight.startOffset : undefined;
+    const chapterTexts = highlight.orphaned ? allTexts : changedTexts;
+    const anchor = await searchAnchor({ ...highlight, startOffset }, chapterTexts);
+    transition.anchorCache.set(highlight.id, anchor);
   }
 }
 

@@ -1,4 +1,4 @@
-import { findAnchors, type TextQuote } from '@tuckleaf/domain';
+import { createAnchorSearch, type TextQuote } from '@tuckleaf/domain';
 import {
   extractQuote,
   getOffsetRatio,
@@ -45,7 +45,8 @@ async function findPosition(
   // Near the end of a chapter, the passage starts before the position.
   const startOffset = Math.max(0, Math.min(textOffset, previousText.length - PASSAGE_LENGTH));
   const query = { ...extractPassage(previousText, startOffset), chapterIndex, startOffset };
-  const [anchor] = await findAnchors([query], chapterTexts);
+  const searchAnchor = createAnchorSearch(chapterTexts);
+  const anchor = await searchAnchor(query);
   if (!anchor) return null;
   const offsetFromEnd = Math.max(0, anchor.endOffset - (previousText.length - textOffset));
   return {

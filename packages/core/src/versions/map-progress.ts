@@ -1,5 +1,10 @@
-import { findAnchors, type Progress } from '@tuckleaf/domain';
-import { measureProgress, resolveTextOffset, type ChapterPosition } from '@tuckleaf/domain/reading';
+import { createAnchorSearch, type Progress } from '@tuckleaf/domain';
+import {
+  isMeasuredIn,
+  measureProgress,
+  resolveTextOffset,
+  type ChapterPosition,
+} from '@tuckleaf/domain/reading';
 
 import type { LoadedVersion } from './loaded-version';
 import { getPositionAtRatio, mapPosition } from './map-position';
@@ -38,7 +43,8 @@ async function findOriginPosition(
   if (chapter.textHash === fingerprint.textHash) return getPositionAtRatio(chapter, offsetRatio);
 
   const text = await next.readChapterText(chapter.index);
-  const [anchor] = await findAnchors([{ ...passage, chapterIndex: 0 }], [text]);
+  const searchAnchor = createAnchorSearch([text]);
+  const anchor = await searchAnchor({ ...passage, chapterIndex: 0 });
   if (anchor) return { chapterIndex: chapter.index, textOffset: anchor.startOffset };
   const hasChapterReturned = !isTextMatch(matches[chapter.index]);
   return hasChapterReturned ? getPositionAtRatio(chapter, offsetRatio) : null;
@@ -63,6 +69,12 @@ function getContinuation(
   return chapterIndex === undefined ? ending : { chapterIndex, textOffset: 0 };
 }
 
+/** Whether another device saved `progress` in the next version, before this device had it. */
+function isSavedInNext({ previous, next }: VersionTransition, progress: Progress): boolean {
+  if (!previous || progress.textOffset !== null) return false;
+  return isMeasuredIn(next.sections, progress) && !isMeasuredIn(previous.sections, progress);
+}
+
 /** Moves the saved position to the next version. `isUpdate` is false for a restored or older one. */
 export async function mapProgress(
   transition: VersionTransition,
@@ -77,8 +89,8 @@ export async function mapProgress(
   });
 
   const chapter = previous?.chapters[chapterIndex];
-  if (!previous || !chapter) {
-    // Saved on another device in a chapter that this one never had. It waits for that chapter.
+  if (!previous || !chapter || isSavedInNext(transition, progress)) {
+    // Saved on another device in a version that this one never had. It waits for its chapter.
     const nextChapter = next.chapters[chapterIndex];
     if (!nextChapter) return { progress, origin: null };
     const position = getPositionAtRatio(nextChapter, offsetRatio);

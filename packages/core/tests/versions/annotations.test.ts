@@ -39,6 +39,11 @@ test.each([
   },
 );
 
+function savePulledHighlight({ database }, highlight) {
+  const pulledHighlight = { ...highlight, startOffset: 0, endOffset: 0, orphaned: true };
+  return database.runTransaction((transaction) => saveHighlights(transaction, [pulledHighlight]));
+}
+
 test('a highlight and a note stay orphaned while their chapter is missing', async () => {
   const { context, records } = await createAnnotatedStory();
   await importVersion(context, [ONE, THREE]);
@@ -96,10 +101,7 @@ test('a highlight from another device is anchored in the current version', async
     startOffset: 500,
     endOffset: 560,
   });
-  const pulledHighlight = { ...highlight, startOffset: 0, endOffset: 0, orphaned: true };
-  await context.database.runTransaction((transaction) =>
-    saveHighlights(transaction, [pulledHighlight]),
-  );
+  await savePulledHighlight(context, highlight);
   await anchorRecords(context, storyId);
 
   expect(await records.listHighlights()).toEqual([{ ...highlight, chapterIndex: 1 }]);
@@ -113,4 +115,15 @@ test('a note from another device is orphaned until its chapter arrives', async (
 
   await importVersion(context, [ONE, TWO]);
   expect(await records.listNotes()).toMatchObject([{ chapterIndex: 1, orphaned: false }]);
+});
+
+test('a highlight from another device is not guessed onto one of two identical passages', async () => {
+  const text = `${ONE}\n${TWO}\n${ONE}`;
+  const { context, storyId, records } = await createVersionedStory([text]);
+  const startOffset = text.length - 500;
+  const range = { chapterIndex: 0, startOffset, endOffset: startOffset + 60 };
+  await savePulledHighlight(context, buildHighlight(storyId, text, range));
+  await anchorRecords(context, storyId);
+
+  expect(await records.listHighlights()).toMatchObject([{ orphaned: true }]);
 });

@@ -67,15 +67,17 @@ export function findAnchor(query: AnchorQuery, chapterTexts: readonly string[]):
   );
 }
 
+type AnchorSearch = (
+  query: AnchorQuery,
+  chapterTexts?: readonly string[],
+) => Promise<TextRange | null>;
+
 /**
- * `findAnchor` for many queries, in time slices. Inexact matches are taken from `changedTexts`,
- * which is `chapterTexts` with `''` for each chapter that cannot have gained a passage.
+ * Returns `findAnchor` in time slices, for queries that share one index. Inexact matches are taken
+ * from `changedTexts`, which has `''` for each chapter that cannot have gained a passage. Exact
+ * matches are taken from a query's `chapterTexts`, by default the same texts.
  */
-export async function findAnchors(
-  queries: readonly AnchorQuery[],
-  chapterTexts: readonly string[],
-  changedTexts: readonly string[] = chapterTexts,
-): Promise<(TextRange | null)[]> {
+export function createAnchorSearch(changedTexts: readonly string[]): AnchorSearch {
   const slicer = createTimeSlicer();
   const story = createIndexedStory();
   async function indexOnce(): Promise<IndexedStory> {
@@ -86,13 +88,11 @@ export async function findAnchors(
     return story;
   }
 
-  const anchors: (TextRange | null)[] = [];
-  for (const query of queries) {
-    anchors.push(
-      findExactAnchor(query, chapterTexts) ??
-        findChangedAnchor(query, chapterTexts, await indexOnce()),
-    );
+  return async (query, chapterTexts = changedTexts) => {
     await slicer.yieldIfExpired();
-  }
-  return anchors;
+    return (
+      findExactAnchor(query, chapterTexts) ??
+      findChangedAnchor(query, chapterTexts, await indexOnce())
+    );
+  };
 }

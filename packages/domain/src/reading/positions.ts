@@ -22,6 +22,9 @@ type StoredOffset = Pick<Progress, 'textOffset' | 'offsetRatio'>;
 
 export const STORY_START: SectionPosition = { sectionIndex: 0, textOffset: 0 };
 
+/** Covers the rounding of a percentage that has passed through JSON and SQL. */
+const PERCENT_TOLERANCE = 1e-9;
+
 const isChapter = (section: Section) => section.kind === 'chapter';
 
 /** Returns a negative number if `first` is before `second`, 0 if they are equal, else a positive. */
@@ -114,4 +117,17 @@ export function measureProgress(
     overallPercent:
       totalWords === 0 ? 0 : (countWordsBefore(sections, position) / totalWords) * 100,
   };
+}
+
+/**
+ * Whether `progress` can have been saved in `sections`. `overallPercent` depends on the words of
+ * every chapter, so it tells the versions of a story apart.
+ */
+export function isMeasuredIn(sections: readonly Section[], progress: Progress): boolean {
+  const position = toChapterPosition(sections, toSectionPosition(sections, progress));
+  const { chapterIndex, overallPercent } = measureProgress(sections, position);
+  return (
+    chapterIndex === progress.chapterIndex &&
+    Math.abs(overallPercent - progress.overallPercent) < PERCENT_TOLERANCE
+  );
 }
