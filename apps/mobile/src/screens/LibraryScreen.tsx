@@ -12,7 +12,6 @@ import { LibraryList } from '../features/library/LibraryList';
 import { SelectionActions } from '../features/library/selection/SelectionActions';
 import { useSelection } from '../features/library/selection/useSelection';
 import { useLibraryQuery } from '../features/library/useLibraryQuery';
-import { useSearchIndexing } from '../features/library/useSearchIndexing';
 import { layout } from '../theme/layout';
 
 export function LibraryScreen() {
@@ -20,7 +19,6 @@ export function LibraryScreen() {
   const selection = useSelection(query);
   const librarySize = useStoryCount(EMPTY_QUERY);
   const isEmpty = librarySize.data === 0;
-  useSearchIndexing();
 
   return (
     <Screen hasTabBar>

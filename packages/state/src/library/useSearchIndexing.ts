@@ -1,26 +1,36 @@
+import type { ChangeTopic } from '@tuckleaf/core';
 import { updateSearchIndex } from '@tuckleaf/core/library';
 import { useEffect } from 'react';
 
 import { useCore } from '../useCore';
 
-const IDLE_DELAY_MS = 1_000;
+/** Further changes do not extend it, so the index keeps up with a long sync or import. */
+const UPDATE_DELAY_MS = 500;
+const INDEXED_TOPICS: readonly ChangeTopic[] = ['stories', 'annotations', 'personalTags'];
 
-/** Updates the search index once writes pause, so that a search after an import does not wait. */
-export function useSearchIndexing(isEnabled = true): void {
+/** Updates the library's search index soon after each change, so that a search does not wait. */
+export function useSearchIndexing(): void {
   const core = useCore();
 
   useEffect(() => {
-    if (!isEnabled) return;
-    // A search updates the index again and reports the failure itself.
-    const updateIndex = () => void updateSearchIndex(core).catch(() => undefined);
-    let timeoutId = setTimeout(updateIndex, IDLE_DELAY_MS);
-    const unsubscribe = core.database.subscribe(() => {
-      clearTimeout(timeoutId);
-      timeoutId = setTimeout(updateIndex, IDLE_DELAY_MS);
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    let lastUpdate = Promise.resolve();
+
+    function scheduleUpdate(): void {
+      timeoutId ??= setTimeout(() => {
+        timeoutId = undefined;
+        // A search updates the index again and reports the failure itself.
+        lastUpdate = lastUpdate.then(() => updateSearchIndex(core)).catch(() => undefined);
+      }, UPDATE_DELAY_MS);
+    }
+
+    scheduleUpdate();
+    const unsubscribe = core.database.subscribe((topics) => {
+      if (INDEXED_TOPICS.some((topic) => topics.has(topic))) scheduleUpdate();
     });
     return () => {
       unsubscribe();
       clearTimeout(timeoutId);
     };
-  }, [core, isEnabled]);
+  }, [core]);
 }

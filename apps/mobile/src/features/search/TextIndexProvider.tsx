@@ -1,4 +1,5 @@
 import { createTextIndexer } from '@tuckleaf/core/text-search';
+import { useSearchIndexing } from '@tuckleaf/state/library/useSearchIndexing';
 import { useCore } from '@tuckleaf/state/useCore';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
@@ -11,5 +12,6 @@ export function TextIndexProvider({ children }: { children: ReactNode }) {
   const indexer = useMemo(() => createTextIndexer(core, setHasFailed), [core]);
   const state = useMemo(() => ({ ...indexer, hasFailed }), [indexer, hasFailed]);
   useEffect(() => indexer.start(), [indexer]);
+  useSearchIndexing();
   return <TextIndexerContext value={state}>{children}</TextIndexerContext>;
 }
