@@ -15,6 +15,7 @@ export interface InclusionState {
   id: string;
   isInLibrary: number;
   isSynced: number;
+  hasVersion: number;
   /** `null` unless the server is known to hold the story. */
   generation: number | null;
   removalKind: RemovalKind | null;
@@ -28,7 +29,9 @@ export function listInclusionStates(
 ): Promise<InclusionState[]> {
   return reader.query(
     `SELECT value AS id, story.id IS NOT NULL AS isInLibrary, sync_enabled IS 1 AS isSynced,
-       generation, kind AS removalKind, outbox_state IS NOT NULL AS isInclusionUnsent
+       generation, kind AS removalKind, outbox_state IS NOT NULL AS isInclusionUnsent,
+       current_version_id IS NOT NULL
+         OR EXISTS (SELECT 1 FROM detached_version WHERE story_id = value) AS hasVersion
      FROM json_each(?)
      LEFT JOIN story ON story.id = value
      LEFT JOIN sync_story ON sync_story.story_id = value

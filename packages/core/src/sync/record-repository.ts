@@ -105,15 +105,16 @@ export function saveNoteRevisions(
   );
 }
 
-/** Queues those of `storyIds` that have a file. */
+/** Queues the stories of `records` that have at least `minVersionCount` stored versions. */
 export function queueAnchoring(
   transaction: Transaction,
-  storyIds: readonly string[],
+  records: readonly { storyId: string }[],
+  { minVersionCount = 1 } = {},
 ): Promise<void> {
   return transaction.execute(
-    `INSERT OR IGNORE INTO anchor_queue SELECT id FROM story
-     WHERE id IN (SELECT value FROM json_each(?)) AND +current_version_id IS NOT NULL`,
-    [JSON.stringify(storyIds)],
+    `INSERT OR IGNORE INTO anchor_queue SELECT story_id FROM epub_version
+     WHERE story_id IN (SELECT value FROM json_each(?)) GROUP BY story_id HAVING count(*) >= ?`,
+    [JSON.stringify(records.map((record) => record.storyId)), minVersionCount],
   );
 }
 

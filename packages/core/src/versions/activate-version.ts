@@ -7,7 +7,7 @@ import { saveStoryMetadata } from '../stories/metadata-repository';
 import { editStatus, recordStoryEdits } from '../stories/story-edits';
 import { updateStoryState } from '../stories/story-repository';
 import { commitReanchoring } from './reanchoring';
-import { applyFileMetadata, isRecordNewer } from './version-metadata';
+import { applyFileMetadata, isRecordNewer, isRecordOlder } from './version-metadata';
 import type { VersionTransition } from './version-transition';
 
 /** A `regression` is an imported file that is older than the current one or lacks most of it. */
@@ -37,7 +37,11 @@ export async function activateVersion(
   cause: ActivationCause,
 ): Promise<HighlightCounts> {
   const hasMoreChapters = await refreshMetadata(transaction, story, transition, cause);
-  const counts = await commitReanchoring(transaction, transition, { isUpdate: cause === 'update' });
+  const isUpdate = cause === 'update';
+  const counts = await commitReanchoring(transaction, transition, {
+    isUpdate,
+    isFirstToUpdate: isUpdate && isRecordOlder(story, transition.next),
+  });
   await updateStoryState(transaction, [story.id], {
     currentVersionId: transition.next.id,
     hasUpdate: cause !== 'restore' && transition.previous !== null,

@@ -4,6 +4,7 @@ import { listHighlights, saveHighlights } from '../annotations/highlight-reposit
 import { listNotes, saveNotes } from '../annotations/note-repository';
 import type { CoreContext } from '../context';
 import type { Transaction } from '../database/database';
+import { anchorProgress } from './anchor-progress';
 import { loadVersion } from './loaded-version';
 import { mapHighlights } from './map-highlights';
 import { findCurrentVersion } from './version-repository';
@@ -33,12 +34,14 @@ async function orphanNotesBeyondEnd(
 }
 
 /**
- * Fits records from sync or a backup to the current version: anchors the orphaned highlights, and
+ * Fits pulled records to the current version: anchors the position and the orphaned highlights, and
  * orphans the notes of chapters that the version lacks. Call it outside a transaction.
  */
 export async function anchorRecords(context: CoreContext, storyId: string): Promise<void> {
   const transition = await openCurrentVersion(context, storyId);
   if (!transition) return;
+  await anchorProgress(context, transition.next);
+
   const anchorOrphans = async (highlights: Highlight[]) => {
     const orphans = highlights.filter((highlight) => highlight.orphaned);
     return (await mapHighlights(transition, orphans)).filter((highlight) => !highlight.orphaned);

@@ -1,9 +1,11 @@
 import { createTimeSlicer, type Highlight, type Note, type Progress } from '@tuckleaf/domain';
 import type { HighlightCounts } from '@tuckleaf/domain/changes';
 
+import { createNoteEdit } from '../annotations/annotation-edits';
 import { listHighlights, saveHighlights } from '../annotations/highlight-repository';
 import { listNotes, saveNotes } from '../annotations/note-repository';
 import type { SqlReader, Transaction } from '../database/database';
+import { recordEdits } from '../edits';
 import { findProgress, saveProgress } from '../progress/progress-repository';
 import { findDetachedSource } from './detached-version-repository';
 import { describeVersion } from './loaded-version';
@@ -19,6 +21,12 @@ export interface AnchoredRecords {
   notes: Note[];
   progress: Progress | null;
   origins: StoryOrigins;
+}
+
+interface ReanchoringOptions {
+  isUpdate: boolean;
+  /** No device had a version as new as this one, so the synced notes take its chapter numbers. */
+  isFirstToUpdate: boolean;
 }
 
 async function readRecords(reader: SqlReader, storyId: string): Promise<AnchoredRecords> {
@@ -94,7 +102,7 @@ export async function prepareReanchoring(
 export async function commitReanchoring(
   transaction: Transaction,
   transition: VersionTransition,
-  { isUpdate }: { isUpdate: boolean },
+  { isUpdate, isFirstToUpdate }: ReanchoringOptions,
 ): Promise<HighlightCounts> {
   const { storyId } = transition.next;
   const slicer = createTimeSlicer();
@@ -106,6 +114,11 @@ export async function commitReanchoring(
   await slicer.yieldIfExpired();
   if (changedHighlights.length > 0) await saveHighlights(transaction, changedHighlights);
   if (changedNotes.length > 0) await saveNotes(transaction, changedNotes);
+  if (isFirstToUpdate) {
+    const movedNotes = changedNotes.filter((note) => !note.orphaned);
+    const edits = movedNotes.map((note) => createNoteEdit(note, ['target']));
+    await recordEdits(transaction, edits);
+  }
   if (after.progress && isChanged(before.progress, after.progress)) {
     await saveProgress(transaction, [after.progress]);
   }

@@ -25,13 +25,19 @@ export function applyFileMetadata(
   };
 }
 
+function getRecordState({ updatedAt, chaptersPublished }: StoryMetadata) {
+  return { updatedAt, chapterCount: chaptersPublished };
+}
+
+function getVersionState({ sourceUpdatedAt, metadata, chapterCount }: VersionDetails) {
+  return { updatedAt: sourceUpdatedAt, chapterCount: metadata.chaptersPublished ?? chapterCount };
+}
+
 /** Whether sync or a restored export gave `record` a later state of the work than `version` has. */
 export function isRecordNewer(record: StoryMetadata, version: VersionDetails): boolean {
-  return isOlderCopy(
-    {
-      updatedAt: version.sourceUpdatedAt,
-      chapterCount: version.metadata.chaptersPublished ?? version.chapterCount,
-    },
-    { updatedAt: record.updatedAt, chapterCount: record.chaptersPublished },
-  );
+  return isOlderCopy(getVersionState(version), getRecordState(record));
+}
+
+export function isRecordOlder(record: StoryMetadata, version: VersionDetails): boolean {
+  return isOlderCopy(getRecordState(record), getVersionState(version));
 }

@@ -39,8 +39,5 @@ export async function applyHighlights(
   }
 
   if (added.length + edited.length > 0) await saveHighlights(transaction, [...added, ...edited]);
-  await queueAnchoring(
-    transaction,
-    added.map((highlight) => highlight.storyId),
-  );
+  await queueAnchoring(transaction, added);
 }

@@ -18,7 +18,24 @@ function getText({ body, isConflictCopy }: RecordOf<'note'>) {
   return { body: body.value, updatedAt: body.updatedAt, isConflictCopy };
 }
 
-/** A target is never edited, so a note that exists keeps its chapter in this device's file. */
+/** In a story with a version, an existing note keeps the chapter that it has in that version. */
+function acceptChapterIndex(
+  batch: ReceivedBatch,
+  plan: StoryPlan,
+  record: RecordOf<'note'>,
+  local: Note,
+): number | null {
+  const { storyId, target } = record;
+  const isAccepted =
+    !plan.versionedIds.has(storyId) && batch.acceptField(record, 'target', target.updatedAt);
+  return isAccepted ? target.value.chapterIndex : local.chapterIndex;
+}
+
+function isEdited(before: Note, after: Note): boolean {
+  const fields = ['body', 'isConflictCopy', 'chapterIndex'] as const;
+  return fields.some((field) => before[field] !== after[field]);
+}
+
 export async function applyNotes(
   transaction: Transaction,
   batch: ReceivedBatch,
@@ -41,11 +58,13 @@ export async function applyNotes(
     const isDeletedLocally = !batch.acceptField(record, 'isDeleted', isDeleted.updatedAt) && !local;
 
     if (!isDeletedLocally && batch.acceptField(record, 'body', body.updatedAt)) {
-      batch.acceptField(record, 'target', target.updatedAt);
-      if (!local) {
+      if (local) {
+        const chapterIndex = acceptChapterIndex(batch, plan, record, local);
+        const note = { ...local, ...getText(record), chapterIndex };
+        if (isEdited(local, note)) edited.push(note);
+      } else {
+        batch.acceptField(record, 'target', target.updatedAt);
         added.push(received);
-      } else if (local.body !== received.body || local.isConflictCopy !== received.isConflictCopy) {
-        edited.push({ ...local, ...getText(record) });
       }
       revisions.push({ id, storyId, revision });
     } else if (plan.excludedIds.has(storyId) && seenRevisions.get(id)?.revision !== revision) {
@@ -60,6 +79,6 @@ export async function applyNotes(
   await saveNoteRevisions(transaction, revisions);
   await queueAnchoring(
     transaction,
-    added.filter((note) => note.scope === 'chapter').map((note) => note.storyId),
+    added.filter((note) => note.scope === 'chapter'),
   );
 }

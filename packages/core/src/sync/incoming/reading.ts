@@ -5,6 +5,7 @@ import type { Transaction } from '../../database/database';
 import { listProgress, saveProgress } from '../../progress/progress-repository';
 import { saveSessions } from '../../sessions/session-repository';
 import { listIds } from '../field-index';
+import { queueAnchoring } from '../record-repository';
 import type { DeviceIdentity } from '../sync-run';
 import { selectRecords, type ReceivedBatch } from './received-batch';
 
@@ -44,7 +45,10 @@ export async function applyProgress(
     if (!keepsLocalRow(record))
       rows.push({ ...value, storyId: record.id, textOffset: null, updatedAt });
   }
-  if (rows.length > 0) await saveProgress(transaction, rows);
+  if (rows.length === 0) return;
+  await saveProgress(transaction, rows);
+  // Only a story with several versions can have the one that the position was saved in.
+  await queueAnchoring(transaction, rows, { minVersionCount: 2 });
 }
 
 export async function applySessions(transaction: Transaction, batch: ReceivedBatch): Promise<void> {

@@ -25,6 +25,8 @@ export interface StoryPlan {
   syncedIds: Set<string>;
   /** Excluded here, and about to be removed from the server. */
   excludedIds: Set<string>;
+  /** Their chapter indexes refer to a stored version, or to one that an export describes. */
+  versionedIds: Set<string>;
   storyIdsByWorkId: Map<string, string>;
 }
 
@@ -64,6 +66,7 @@ export async function reconcileStories(
     localOnlyIds: new Set(),
     syncedIds: new Set(),
     excludedIds: new Set(),
+    versionedIds: new Set(),
     storyIdsByWorkId: await assignWorkIds(transaction, stories),
   };
   const storiesById = indexById(stories);
@@ -74,6 +77,7 @@ export async function reconcileStories(
   for (const state of await listInclusionStates(transaction, [...storyIds])) {
     const story = storiesById.get(state.id);
     if (state.removalKind === 'exclusion') plan.excludedIds.add(state.id);
+    if (state.hasVersion) plan.versionedIds.add(state.id);
     if (state.removalKind === 'deletion' || (!story && !state.isInLibrary)) {
       plan.ignoredIds.add(state.id);
     } else if (story && !story.isSuspended) {
