@@ -12,7 +12,8 @@ import { seedSampleLibrary } from './sample-library';
 const outputDirectory = fileURLToPath(
   new URL(`../tests/releases/fixtures/${packageJson.version}`, import.meta.url),
 );
-await fs.mkdir(outputDirectory, { recursive: true });
+// Rejects if the directory exists, so the fixtures of a release are never overwritten.
+await fs.mkdir(outputDirectory);
 
 const context = await createNodeContext();
 try {
