@@ -12,7 +12,7 @@ import { layout } from '../theme/layout';
 
 export function NotebookScreen() {
   // The list shares this query. Counting the entries instead would delay its first page.
-  const query = useEntryPages(EMPTY_NOTEBOOK_QUERY);
+  const query = useEntryPages(EMPTY_NOTEBOOK_QUERY).result;
   const hasEntries = query.data?.pages.some((page) => page.entries.length > 0);
   return (
     <Screen hasTabBar>

@@ -97,3 +97,17 @@ test('scrolls past the first page of stories', async ({ app, page }) => {
     expect(await page.getByRole('button', { name: 'A zebra came' }).isVisible()).toBe(true);
   }).toPass();
 });
+
+test('a failed search is not repeated until Try again', async ({ app, page }) => {
+  await searchLibraryText(page, 'marzipan');
+  await expect(page.getByText('Found in 2 stories')).toBeVisible();
+  await app.queryDatabase('ALTER TABLE indexed_text RENAME TO unavailable');
+  await page.getByRole('textbox', { name: 'Search story text' }).fill('zebra');
+  await expect(page.getByText("Couldn't search your stories")).toBeVisible();
+  await app.queryDatabase('ALTER TABLE unavailable RENAME TO indexed_text');
+  await app.waitForStableScreen();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByText('Found in 1 story')).toBeVisible();
+});

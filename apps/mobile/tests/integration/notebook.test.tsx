@@ -85,6 +85,21 @@ it('deletes a highlight, with Undo', async () => {
   await expectEntries([QUOTE, NOTE]);
 });
 
+it('shows a change that was made on another tab', async () => {
+  const { user, pressButton } = await renderNotebook();
+  await expectEntries([QUOTE, NOTE]);
+  await user.press(screen.getByRole('tab', { name: 'Library' }));
+  await user.longPress(await screen.findByLabelText(/^Orbit, by/));
+  await pressButton('Delete');
+  await screen.findByLabelText('Cancel');
+  await user.press(screen.getAllByLabelText('Delete').at(-1));
+  await screen.findByText('Story deleted');
+
+  await user.press(await screen.findByRole('tab', { name: 'Notebook' }));
+
+  await expectEntries([QUOTE]);
+});
+
 it('shares a quote with its title, author and link', async () => {
   const { device, pressButton } = await renderNotebook();
   await pressButton(/^Edit highlight/);

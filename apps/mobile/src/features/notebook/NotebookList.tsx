@@ -23,7 +23,8 @@ export function NotebookList() {
   const [filter, setFilter] = useState<NotebookFilter>({});
   const [menu, setMenu] = useState<{ story: Story; isOpen: boolean } | null>(null);
   const query = { filter, searchText: useDebouncedText(typedText.trim()) };
-  const { data, isError, fetchNextPage, refetch } = useEntryPages(query);
+  const { result, loadMore } = useEntryPages(query);
+  const { data, isError, refetch } = result;
   const entries = data && !isError ? data.pages.flatMap((page) => page.entries) : [];
   const listRef = useRef<FlashListRef<NotebookEntry>>(null);
   useScrollToTop(listRef);
@@ -73,7 +74,7 @@ export function NotebookList() {
           />
         }
         ListEmptyComponent={<View style={layout.column}>{renderPlaceholder()}</View>}
-        onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ChangeTopic } from '@tuckleaf/core';
 import {
   countNotebookEntries,
@@ -10,23 +9,19 @@ import {
 import type { HighlightColor } from '@tuckleaf/domain';
 import type { NotebookFacet, NotebookQuery } from '@tuckleaf/domain/notebook';
 import { COLOR_LABELS } from '@tuckleaf/state/annotations/annotation-text';
+import { useLivePages } from '@tuckleaf/state/library/useLivePages';
 import { LIVE_QUERY_OPTIONS } from '@tuckleaf/state/library/useLiveQuery';
-import { useCore } from '@tuckleaf/state/useCore';
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 const NOTEBOOK_TOPICS: readonly ChangeTopic[] = ['annotations', 'stories'];
 
 /** The tab stays mounted, so it refreshes only while it is focused. */
 export function useEntryPages(query: NotebookQuery) {
-  const core = useCore();
-  return useInfiniteQuery({
-    ...LIVE_QUERY_OPTIONS,
+  return useLivePages({
     queryKey: ['notebookPages', query],
-    meta: { topics: NOTEBOOK_TOPICS },
-    enabled: useIsFocused(),
-    initialPageParam: null as NotebookCursor | null,
-    queryFn: ({ pageParam: cursor }) => listNotebookPage(core, query, { cursor }),
-    getNextPageParam: (page) => page.nextCursor,
+    topics: NOTEBOOK_TOPICS,
+    isEnabled: useIsFocused(),
+    loadPage: (core, cursor: NotebookCursor | null) => listNotebookPage(core, query, { cursor }),
   });
 }
 

@@ -35,7 +35,7 @@ export function InclusionList() {
           onChangeText={setTypedText}
         />
       </View>
-      {result.data ? (
+      {result.isSuccess ? (
         <FlashList
           key={searchText}
           data={result.data.pages.flatMap((page) => page.stories)}

@@ -22,7 +22,8 @@ export function StoryMatchList({ searchText }: { searchText: string }) {
   const navigation = useNavigation();
   const [{ filter }] = useLibraryView();
   const query = { filter, searchText };
-  const { data, isError, isPlaceholderData, fetchNextPage, refetch } = useStoryMatches(query);
+  const { result, loadMore } = useStoryMatches(query);
+  const { data, isError, isPlaceholderData, refetch } = result;
   const [sheet, setSheet] = useState<(StoryMatch & { isOpen: boolean }) | null>(null);
   const firstPage = data?.pages[0];
   const isSearching = !firstPage || isPlaceholderData;
@@ -74,7 +75,7 @@ export function StoryMatchList({ searchText }: { searchText: string }) {
             )}
           </View>
         }
-        onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
