@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { failWrites } from '../support/database-faults';
 import { renderApp } from '../support/render-app';
 import { listCardTitles, seedStories } from '../support/seed-stories';
 
@@ -10,10 +11,10 @@ const STORIES = {
 };
 
 async function renderLibrary(stories = STORIES) {
-  const { user } = await renderApp({ seed: (context) => seedStories(context, stories) });
+  const { user, context } = await renderApp({ seed: (core) => seedStories(core, stories) });
   await screen.findAllByLabelText(/^.+, by /);
   const pressControl = async (name) => user.press(await screen.findByLabelText(name));
-  return { user, pressControl };
+  return { user, context, pressControl };
 }
 
 const expectTitles = (titles) => waitFor(() => expect(listCardTitles()).toEqual(titles));
@@ -133,6 +134,19 @@ it('tags the selected stories', async () => {
 
   await user.paste(screen.getByLabelText('Search library'), 'holiday');
   await expectTitles(['Anchor', 'Comet']);
+});
+
+it('keeps the selection when an edit of it fails', async () => {
+  const { context, pressControl } = await renderLibrary();
+  await failWrites(context, 'story');
+  await pressControl('Select stories');
+  await pressControl(/^Anchor, by/);
+
+  await pressControl('Status');
+  await pressControl('Paused');
+
+  await screen.findByText(/^Not enough storage/);
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
 });
 
 it('deletes every story and restores them on undo', async () => {

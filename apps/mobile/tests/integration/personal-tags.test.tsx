@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { addPersonalTag } from '@tuckleaf/core/personal-tags';
 
+import { failWrites } from '../support/database-faults';
 import { renderApp } from '../support/render-app';
 import { seedStories } from '../support/seed-stories';
 
 async function renderTaggedLibrary() {
-  const { user } = await renderApp({
+  const { user, context } = await renderApp({
     async seed(context) {
       const storyIds = await seedStories(context, { Anchor: {} });
       await addPersonalTag(context, [storyIds.Anchor], 'cosy');
@@ -25,7 +26,7 @@ async function renderTaggedLibrary() {
     await pressControl('Rename');
   }
 
-  return { pressControl, openTag, renameTag };
+  return { context, pressControl, openTag, renameTag };
 }
 
 it('renames a personal tag', async () => {
@@ -34,6 +35,16 @@ it('renames a personal tag', async () => {
   await renameTag('snug');
 
   expect(await screen.findByLabelText('snug, 1 story')).toBeOnTheScreen();
+});
+
+it('keeps the typed name when renaming fails', async () => {
+  const { context, renameTag } = await renderTaggedLibrary();
+  await failWrites(context, 'personal_tag');
+
+  await renameTag('snug');
+
+  await screen.findByText(/^Not enough storage/);
+  expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('snug');
 });
 
 it("renames the tag in the Library's filter", async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addPersonalTag } from '@tuckleaf/core/personal-tags';
 import { buildWorkUrl } from '@tuckleaf/domain/archive';
 
+import { createPausableDevice, failWrites } from '../support/database-faults';
 import { renderApp } from '../support/render-app';
 import { listCardTitles, seedStories } from '../support/seed-stories';
 
@@ -20,8 +21,9 @@ const STORIES = {
   Beacon: {},
 };
 
-async function renderDetails() {
+async function renderDetails(options = {}) {
   const app = await renderApp({
+    ...options,
     async seed(context) {
       const storyIds = await seedStories(context, STORIES);
       await addPersonalTag(context, [storyIds.Beacon], 'comfort read');
@@ -106,6 +108,19 @@ it('refuses a personal tag of more than 40 characters', async () => {
   expect(await screen.findByText('Use 40 characters or fewer')).toBeOnTheScreen();
 });
 
+it('keeps the typed personal tag when adding it fails', async () => {
+  const { user, context, pressControl } = await renderDetails();
+  await failWrites(context, 'personal_tag');
+  await pressControl('Your record');
+  await pressControl('Add tag');
+
+  await user.paste(await screen.findByLabelText('Tag name'), 'for the train');
+  await pressControl('Add');
+
+  await screen.findByText(/^Not enough storage/);
+  expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('for the train');
+});
+
 it('returns to the Library after deleting the story', async () => {
   const { user, pressControl } = await renderDetails();
 
@@ -115,4 +130,21 @@ it('returns to the Library after deleting the story', async () => {
   await user.press(screen.getByRole('button', { name: /^Delete/ }));
 
   await waitFor(() => expect(listCardTitles()).toEqual(['Beacon']));
+});
+
+it('leaves another screen open when a slow deletion finishes', async () => {
+  const { device, pauseDatabase, resumeDatabase } = createPausableDevice();
+  const { pressControl } = await renderDetails({ device });
+  await pressControl('More actions');
+  await pressControl('Delete story');
+  await screen.findByLabelText('Cancel');
+  pauseDatabase();
+  await pressControl('Delete');
+  await pressControl('Back');
+  await pressControl(/^Beacon, by/);
+
+  await resumeDatabase();
+
+  await screen.findByLabelText('Undo');
+  expect(await screen.findByRole('heading', { name: 'Beacon' })).toBeOnTheScreen();
 });

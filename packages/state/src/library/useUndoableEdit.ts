@@ -11,13 +11,18 @@ export interface UndoableEdit {
   write: (core: Core) => Promise<UndoEdit>;
 }
 
-/** Returns the function that runs an edit and then offers Undo. */
-export function useUndoableEdit(): (edit: UndoableEdit) => void {
+/** Runs an edit and then offers Undo. */
+export function useUndoableMutation() {
   return useLocalMutation((core, edit: UndoableEdit) => edit.write(core), {
     onSuccess(undoEdit, { message }) {
       const onPress = () =>
         void undoEdit().catch((error: unknown) => showErrorToast(error, "Couldn't undo that."));
       showToast({ message, action: { label: 'Undo', onPress } });
     },
-  }).mutate;
+  });
+}
+
+/** For a caller that does not wait for the edit. */
+export function useUndoableEdit(): (edit: UndoableEdit) => void {
+  return useUndoableMutation().mutate;
 }

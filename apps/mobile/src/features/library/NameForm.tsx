@@ -5,22 +5,21 @@ import { z } from 'zod';
 
 import { TextField } from '../../components/TextField';
 
+export type SetText = (text: string) => void;
+
 interface NameFormProps {
   label: string;
   nameSchema: z.ZodString;
   defaultName?: string;
-  /** Empties the field after each submission, for entering several names. */
-  isRepeating?: boolean;
-  onSubmit: (name: string) => void;
+  onSubmit: (name: string, setText: SetText) => void;
   /** Renders the form's button and hints for the text typed so far. */
-  children: (form: { text: string; submit: () => void; clear: () => void }) => ReactNode;
+  children: (form: { text: string; submit: () => void; setText: SetText }) => ReactNode;
 }
 
 /** A form with one validated name field. */
 export function NameForm({
   nameSchema,
   defaultName = '',
-  isRepeating = false,
   onSubmit,
   children,
   ...fieldProps
@@ -30,11 +29,8 @@ export function NameForm({
     defaultValues: { name: defaultName },
   });
   const { field, fieldState } = useController({ control, name: 'name' });
-  const submit = () =>
-    void handleSubmit(({ name }) => {
-      onSubmit(name);
-      if (isRepeating) reset();
-    })();
+  const setText: SetText = (name) => reset({ name });
+  const submit = () => void handleSubmit(({ name }) => onSubmit(name, setText))();
 
   return (
     <>
@@ -49,7 +45,7 @@ export function NameForm({
         onChangeText={field.onChange}
         onSubmitEditing={submit}
       />
-      {children({ text: field.value, submit, clear: () => reset() })}
+      {children({ text: field.value, submit, setText })}
     </>
   );
 }

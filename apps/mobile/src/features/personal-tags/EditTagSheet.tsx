@@ -25,14 +25,13 @@ interface EditTagSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 
 /** Renames, merges or deletes one personal tag. */
 export function EditTagSheet({ tag, allTags, ...props }: EditTagSheetProps) {
-  const runEdit = useTagEdit();
+  const { runEdit, isPending } = useTagEdit(props.onClose);
   const otherTags = allTags.filter((other) => other.id !== tag.id);
 
   function renameTag(typedName: string) {
     const targetTag = findByName(otherTags, typedName);
     const name = targetTag?.name ?? typedName;
-    props.onClose();
-    if (name === tag.name) return;
+    if (name === tag.name) return props.onClose();
     runEdit({
       message: targetTag ? `Merged into “${name}”` : `Renamed to “${name}”`,
       write: (core) => renamePersonalTag(core, tag.id, name),
@@ -41,7 +40,6 @@ export function EditTagSheet({ tag, allTags, ...props }: EditTagSheetProps) {
   }
 
   function deleteTag() {
-    props.onClose();
     runEdit({
       message: `Deleted “${tag.name}”`,
       write: (core) => deletePersonalTag(core, tag.id),
@@ -67,13 +65,20 @@ export function EditTagSheet({ tag, allTags, ...props }: EditTagSheetProps) {
               </AppText>
               <Button
                 label={targetTag ? `Merge into “${targetTag.name}”` : 'Rename'}
+                isDisabled={isPending}
                 onPress={submit}
               />
             </>
           );
         }}
       </NameForm>
-      <Button label="Delete tag" icon={Trash2} variant="secondary" onPress={deleteTag} />
+      <Button
+        label="Delete tag"
+        icon={Trash2}
+        variant="secondary"
+        isDisabled={isPending}
+        onPress={deleteTag}
+      />
     </Sheet>
   );
 }

@@ -10,12 +10,12 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { ChipSection } from '../library/ChipSection';
-import { NameForm } from '../library/NameForm';
+import { NameForm, type SetText } from '../library/NameForm';
 
 interface TagEditorProps extends Pick<SheetProps, 'onClose'> {
   storyIds: readonly string[];
   /** Runs the addition or removal that the user chose. */
-  onEdit: (edit: UndoableEdit) => void;
+  onEdit: (edit: UndoableEdit, callbacks?: { onError: () => void }) => void;
 }
 
 /** Adds and removes the personal tags of one story or of several. */
@@ -36,18 +36,25 @@ function TagEditor({ storyIds, onEdit, onClose }: TagEditorProps) {
   );
   const addableTags = allTags.filter((tag) => !sharedTagIds.has(tag.id));
 
-  const addTag = (name: string) =>
-    onEdit({
-      message: `Added “${name}” to ${formatStoryCount(storyIds.length)}`,
-      write: (core) => addPersonalTag(core, storyIds, name),
-    });
+  /** Empties the field for the next name at once, and gives this one back if it is not saved. */
+  function addTag(name: string, setText: SetText) {
+    setText('');
+    onEdit(
+      {
+        message: `Added “${name}” to ${formatStoryCount(storyIds.length)}`,
+        write: (core) => addPersonalTag(core, storyIds, name),
+      },
+      { onError: () => setText(name) },
+    );
+  }
+
   const removeTag = ({ id, name }: PersonalTag, storyCount: number) =>
     onEdit({
       message: `Removed “${name}” from ${formatStoryCount(storyCount)}`,
       write: (core) => removePersonalTag(core, storyIds, id),
     });
 
-  function renderSuggestions(text: string, clearText: () => void) {
+  function renderSuggestions(text: string, setText: SetText) {
     const suggestions = suggestPersonalTags(addableTags, text);
     if (suggestions.length === 0) return null;
     return (
@@ -58,10 +65,7 @@ function TagEditor({ storyIds, onEdit, onClose }: TagEditorProps) {
             label={tag.name}
             labelContext="add"
             icon={Plus}
-            onPress={() => {
-              addTag(tag.name);
-              clearText();
-            }}
+            onPress={() => addTag(tag.name, setText)}
           />
         ))}
       </ChipSection>
@@ -85,10 +89,10 @@ function TagEditor({ storyIds, onEdit, onClose }: TagEditorProps) {
           ))}
         </ChipSection>
       )}
-      <NameForm label="Tag name" nameSchema={personalTagNameSchema} isRepeating onSubmit={addTag}>
-        {({ text, submit, clear }) => (
+      <NameForm label="Tag name" nameSchema={personalTagNameSchema} onSubmit={addTag}>
+        {({ text, submit, setText }) => (
           <>
-            {renderSuggestions(text, clear)}
+            {renderSuggestions(text, setText)}
             {text === '' ? (
               <Button label="Done" variant="secondary" onPress={onClose} />
             ) : (

@@ -1,5 +1,5 @@
 import { isSameFilter, type StoryFilter } from '@tuckleaf/domain/filters';
-import { useUndoableEdit, type UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
+import { useUndoableMutation, type UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 
 import { useLibraryView } from '../library/useLibraryView';
 
@@ -8,20 +8,25 @@ interface TagEdit extends UndoableEdit {
   updateFilter: (filter: StoryFilter) => StoryFilter;
 }
 
-/** Returns the function that runs an edit of a personal tag, with Undo. */
-export function useTagEdit(): (edit: TagEdit) => void {
+/** Runs one edit of a personal tag at a time, with Undo, and calls `onSaved` if it succeeds. */
+export function useTagEdit(onSaved: () => void) {
   const [view, setView] = useLibraryView();
-  const runEdit = useUndoableEdit();
+  const { mutate, isPending } = useUndoableMutation();
 
-  return ({ message, write, updateFilter }) =>
-    runEdit({
-      message,
-      async write(core) {
-        const undoEdit = await write(core);
-        const filter = updateFilter(view.filter);
-        if (isSameFilter(filter, view.filter)) return undoEdit;
-        setView({ ...view, filter });
-        return () => undoEdit().then(() => setView(view));
-      },
-    });
+  const addFilterUpdate = ({ message, write, updateFilter }: TagEdit): UndoableEdit => ({
+    message,
+    async write(core) {
+      const undoEdit = await write(core);
+      const filter = updateFilter(view.filter);
+      if (isSameFilter(filter, view.filter)) return undoEdit;
+      setView({ ...view, filter });
+      return () => undoEdit().then(() => setView(view));
+    },
+  });
+
+  function runEdit(edit: TagEdit) {
+    if (!isPending) mutate(addFilterUpdate(edit), { onSuccess: onSaved });
+  }
+
+  return { runEdit, isPending };
 }

@@ -13,7 +13,8 @@ interface DeleteStoriesSheetProps {
   /** `null` closes the sheet. */
   storyIds: readonly string[] | null;
   onClose: () => void;
-  onDeleted?: () => void;
+  /** Not called if the sheet has been unmounted by then. */
+  onDeleted: () => void;
 }
 
 /** Shown if the records cannot be counted. */
@@ -32,7 +33,7 @@ async function loadPrompt({ database }: RecordContext, storyIds: readonly string
 
 /** Asks for confirmation, naming what goes with the stories, and then deletes them with Undo. */
 export function DeleteStoriesSheet({ storyIds, onClose, onDeleted }: DeleteStoriesSheetProps) {
-  const deleteStories = useDeleteStories(onDeleted);
+  const deleteStories = useDeleteStories();
   const { data: prompt = GENERAL_PROMPT, isFetched } = useLocalQuery({
     queryKey: ['deletionPrompt', storyIds],
     topics: [],
@@ -49,7 +50,7 @@ export function DeleteStoriesSheet({ storyIds, onClose, onDeleted }: DeleteStori
       isOpen={storyIds !== null && isFetched}
       confirmLabel="Delete"
       isDestructive
-      onConfirm={() => storyIds !== null && deleteStories(storyIds)}
+      onConfirm={() => storyIds !== null && deleteStories(storyIds, { onSuccess: onDeleted })}
       onClose={onClose}
     />
   );

@@ -5,7 +5,7 @@ import { showToast } from '@tuckleaf/state/toast-store';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 /** Returns a function that deletes stories and offers Undo. The toast outlives the caller. */
-export function useDeleteStories(onDeleted?: () => void): (storyIds: readonly string[]) => void {
+export function useDeleteStories() {
   const draftStore = useDraftStore();
   // A purge that fails is repeated at the next launch, so it needs no message.
   const purge = useLocalMutation(purgeDeletedStories, { meta: { errorMessage: null } });
@@ -32,7 +32,6 @@ export function useDeleteStories(onDeleted?: () => void): (storyIds: readonly st
         draftStore.removeStoryDrafts(storyIds),
         `${storyIds.length === 1 ? 'Story' : formatStoryCount(storyIds.length)} deleted`,
       );
-      onDeleted?.();
     },
   }).mutate;
 }

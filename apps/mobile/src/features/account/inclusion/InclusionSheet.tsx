@@ -16,8 +16,7 @@ export function InclusionSheet({ storyIds, onEdited, ...sheetProps }: InclusionS
 
   function applyChoice(isIncluded: boolean) {
     const message = `${formatStoryCount(storyIds.length)} ${isIncluded ? 'included in' : 'removed from'} sync`;
-    editInclusion({ storyIds, isIncluded, message });
-    onEdited();
+    editInclusion({ storyIds, isIncluded, message }, { onSuccess: onEdited });
   }
 
   const actions = [

@@ -13,7 +13,7 @@ interface InclusionEdit {
 }
 
 /** Returns the function that turns sync on or off for stories, and explains a refusal. */
-export function useInclusion(): (edit: InclusionEdit) => void {
+export function useInclusion() {
   const navigation = useNavigation();
 
   return useLocalMutation(async (core, { storyIds, isIncluded, message }: InclusionEdit) => {

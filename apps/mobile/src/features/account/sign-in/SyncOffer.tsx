@@ -23,7 +23,10 @@ export function SyncOffer({
   const counts = useSyncCounts();
   const [includesRecentStories, setIncludesRecentStories] = useState(true);
   const [includesNewImports, setIncludesNewImports] = useState(true);
-  const { mutate, isPending } = useLocalMutation(answerSyncOffer, { onSuccess: onAnswered });
+  const { mutate, isPending } = useLocalMutation(answerSyncOffer);
+  // A callback of `mutate` is dropped if the user has left the screen by then.
+  const submitAnswer = (answer: Parameters<typeof mutate>[0]) =>
+    mutate(answer, { onSuccess: onAnswered });
   if (!counts) return <Skeleton rowCount={2} />;
 
   const offeredCount = countIncludableStories(account, counts);
@@ -58,7 +61,7 @@ export function SyncOffer({
         label="Start syncing"
         isBusy={isPending}
         onPress={() =>
-          mutate({
+          submitAnswer({
             includesRecentStories: includesRecentStories && offeredCount > 0,
             includesNewImports,
           })
@@ -68,7 +71,7 @@ export function SyncOffer({
         label="I'll pick stories myself"
         variant="plain"
         isDisabled={isPending}
-        onPress={() => mutate({ includesRecentStories: false, includesNewImports: false })}
+        onPress={() => submitAnswer({ includesRecentStories: false, includesNewImports: false })}
       />
     </View>
   );

@@ -38,7 +38,7 @@ export function SaveFilterSheet({ filter, ...props }: SaveFilterSheetProps) {
         {({ text, submit }) => {
           const existingFilter = findByName(savedFilters, text);
           const label = existingFilter ? `Replace “${existingFilter.name}”` : 'Save';
-          return <Button label={label} onPress={submit} />;
+          return <Button label={label} isBusy={saveFilter.isPending} onPress={submit} />;
         }}
       </NameForm>
     </Sheet>

@@ -3,7 +3,7 @@ import { READING_STATUSES } from '@tuckleaf/domain';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
 import { formatStoryCount, STATUS_LABELS } from '@tuckleaf/domain/format';
 import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
-import { useUndoableEdit, type UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
+import { useUndoableMutation, type UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 import { BookOpen, RefreshCw, Tag, Trash2 } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 
@@ -27,14 +27,18 @@ export function SelectionActions({ query, selection }: SelectionActionsProps) {
   const { selectedIds, endSelection } = selection;
   const storyIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
   const { data: storyCount = 0 } = useStoryCount(query);
-  const runEdit = useUndoableEdit();
+  const { mutate, isPending } = useUndoableMutation();
   const { signedIn } = useAccount();
   const closeSheet = () => setOpenSheet(null);
 
-  function finishWithEdit(edit: UndoableEdit) {
-    runEdit(edit);
+  function finishSelection() {
     closeSheet();
     endSelection();
+  }
+
+  /** A failed edit keeps the selection, so that the user can try again. */
+  function finishWithEdit(edit: UndoableEdit, callbacks?: { onError: () => void }) {
+    if (!isPending) mutate(edit, { ...callbacks, onSuccess: finishSelection });
   }
 
   const actions: SelectionAction[] = [
