@@ -2,10 +2,13 @@ import { listPersonalTags, listPersonalTagsOfStories } from '@tuckleaf/core/pers
 
 import { useLocalQuery } from '../useLocalQuery';
 
-/** Loads every personal tag, or only those of `storyIds`. */
-export function usePersonalTags(storyIds?: readonly string[]) {
+/**
+ * Loads every personal tag, or only those of `storyIds`. Each render hashes the query's key, so a
+ * caller with thousands of ids passes a `cacheKey` that identifies them.
+ */
+export function usePersonalTags(storyIds?: readonly string[], cacheKey?: string) {
   return useLocalQuery({
-    queryKey: ['personalTags', storyIds],
+    queryKey: ['personalTags', cacheKey ?? storyIds],
     topics: ['personalTags', 'stories'],
     queryFn: ({ database }) =>
       storyIds ? listPersonalTagsOfStories(database, storyIds) : listPersonalTags(database),

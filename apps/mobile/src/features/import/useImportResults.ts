@@ -8,7 +8,7 @@ import {
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { useState } from 'react';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 
 export function useImportResults() {
   const [view, setView] = useState<{ category: ImportCategory | null; limit: number }>({
@@ -20,12 +20,14 @@ export function useImportResults() {
     topics: ['imports', 'stories', 'versions'],
     gcTime: 0,
     placeholderData: keepPreviousData,
-    queryFn: async ({ database }) => ({
-      category: view.category,
-      jobs: await listImportJobs(database, view),
-      counts: await countImportJobs(database, 'all'),
-      retryableCount: await countRetryableFailures(database),
-    }),
+    async queryFn({ database }) {
+      const [jobs, counts, retryableCount] = await Promise.all([
+        listImportJobs(database, view),
+        countImportJobs(database, 'all'),
+        countRetryableFailures(database),
+      ]);
+      return { category: view.category, jobs, counts, retryableCount };
+    },
   });
 
   return {

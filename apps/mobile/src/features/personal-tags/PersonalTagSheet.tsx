@@ -5,6 +5,7 @@ import { formatStoryCount } from '@tuckleaf/domain/format';
 import { usePersonalTags } from '@tuckleaf/state/library/usePersonalTags';
 import type { UndoableEdit } from '@tuckleaf/state/library/useUndoableEdit';
 import { Plus, X } from 'lucide-react-native';
+import { useId } from 'react';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -29,7 +30,8 @@ export function PersonalTagSheet({ isOpen, ...props }: TagEditorProps & { isOpen
 
 function TagEditor({ storyIds, onEdit, onClose }: TagEditorProps) {
   const { data: allTags = [] } = usePersonalTags();
-  const { data: currentTags = [] } = usePersonalTags(storyIds);
+  // The editor is mounted again for each selection.
+  const { data: currentTags = [] } = usePersonalTags(storyIds, useId());
   const isSingleStory = storyIds.length === 1;
   const sharedTagIds = new Set(
     currentTags.filter((tag) => tag.storyCount === storyIds.length).map((tag) => tag.id),
