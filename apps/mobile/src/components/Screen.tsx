@@ -4,23 +4,17 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../theme/layout';
+import { useScrollEndStyle } from '../theme/useScrollEndStyle';
 import { useTheme } from '../theme/useTheme';
 
-interface ScreenProps {
-  /** The tab bar already covers the bottom inset. */
-  hasTabBar?: boolean;
-  children: ReactNode;
-}
-
-/** The root of a screen. It keeps its children clear of the system bars and the keyboard. */
-export function Screen({ hasTabBar = false, children }: ScreenProps) {
+/** The root of a screen, clear of the keyboard and the notch. Its body handles the bottom inset. */
+export function Screen({ children }: { children: ReactNode }) {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
@@ -39,7 +33,7 @@ export function ScrollContent({ children }: { children: ReactNode }) {
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.column, styles.content]}
+      contentContainerStyle={[layout.column, styles.content, useScrollEndStyle()]}
     >
       {children}
     </ScrollView>
@@ -47,5 +41,5 @@ export function ScrollContent({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.gutter, paddingBottom: SPACING.xl },
+  content: { flexGrow: 1, gap: SPACING.gutter },
 });

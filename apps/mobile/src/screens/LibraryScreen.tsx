@@ -21,7 +21,7 @@ export function LibraryScreen() {
   const isEmpty = librarySize.data === 0;
 
   return (
-    <Screen hasTabBar>
+    <Screen>
       {!librarySize.data && (
         <View style={[layout.column, layout.stack]}>
           <TabHeader title="Library">{isEmpty && <ImportButton />}</TabHeader>

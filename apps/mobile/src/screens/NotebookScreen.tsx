@@ -15,7 +15,7 @@ export function NotebookScreen() {
   const query = useEntryPages(EMPTY_NOTEBOOK_QUERY).result;
   const hasEntries = query.data?.pages.some((page) => page.entries.length > 0);
   return (
-    <Screen hasTabBar>
+    <Screen>
       <NotebookEditorHost>
         {!hasEntries && (
           <View style={layout.column}>

@@ -9,7 +9,7 @@ import { OrganiseSection } from '../features/settings/OrganiseSection';
 
 export function SettingsScreen() {
   return (
-    <Screen hasTabBar>
+    <Screen>
       <ScrollContent>
         <TabHeader title="Settings" />
         <AccountSection />

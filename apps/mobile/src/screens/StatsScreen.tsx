@@ -4,7 +4,7 @@ import { StatsContent } from '../features/stats/StatsContent';
 
 export function StatsScreen() {
   return (
-    <Screen hasTabBar>
+    <Screen>
       <ScrollContent>
         <TabHeader title="Stats" />
         <StatsContent />

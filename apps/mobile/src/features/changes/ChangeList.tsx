@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { VersionChanges, VersionPair } from '@tuckleaf/core/versions';
 import type { ChapterChange, TagChange, TagField } from '@tuckleaf/domain/changes';
 import { formatNumber } from '@tuckleaf/domain/format';
@@ -6,6 +5,7 @@ import { SPACING } from '@tuckleaf/theme';
 import { Equal } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
@@ -50,14 +50,12 @@ export function ChangeList({ pair, changes, onSelect }: ChangeListProps) {
 
   // Tags come first, so that a new warning is read before a new chapter is opened.
   return (
-    <FlashList
+    <AppList
       data={[
         ...addCaption('Tags and warnings', tagChanges),
         ...addCaption('Chapters', chapterChanges),
       ]}
       getItemType={(row) => typeof row}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <View style={[layout.column, typeof item === 'string' ? styles.caption : styles.row]}>
           {renderRow(item)}
@@ -95,7 +93,6 @@ export function ChangeList({ pair, changes, onSelect }: ChangeListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
   caption: { paddingTop: SPACING.gutter },
   row: { paddingTop: SPACING.sm },
 });

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { DiffBlock, DiffPart } from '@tuckleaf/domain/changes';
 import { formatCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { layout } from '../../theme/layout';
@@ -69,12 +69,11 @@ function DiffRow({ block }: { block: DiffBlock }) {
 
 export function DiffList({ title, blocks }: { title: string; blocks: DiffBlock[] }) {
   return (
-    <FlashList
+    <AppList
       // The list has no control of its own, so a keyboard needs this to scroll it.
       tabIndex={0}
       data={blocks}
       getItemType={(block) => block.kind}
-      contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <View style={[layout.column, styles.row]}>
           <DiffRow block={item} />
@@ -93,7 +92,6 @@ export function DiffList({ title, blocks }: { title: string; blocks: DiffBlock[]
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
   row: { paddingTop: SPACING.md },
   card: { gap: SPACING.sm },
   unchanged: { textAlign: 'center' },

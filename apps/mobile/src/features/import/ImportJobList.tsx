@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { retryImports, type ImportJob } from '@tuckleaf/core/imports';
 import { formatCount, formatDate } from '@tuckleaf/domain/format';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
@@ -7,6 +6,7 @@ import { RotateCw } from 'lucide-react-native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Section';
 import { layout } from '../../theme/layout';
@@ -36,12 +36,10 @@ export function ImportJobList({ jobs, retryableCount, onEndReached }: ImportJobL
 
   return (
     <>
-      <FlashList
+      <AppList
         data={addCaptions(jobs)}
         keyExtractor={({ job }) => job.id}
         onEndReached={onEndReached}
-        // The default would keep a new batch above the visible rows.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           retryableCount > 1 ? (
             <View style={[layout.column, styles.item]}>

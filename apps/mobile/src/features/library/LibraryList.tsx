@@ -1,11 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { StoryQuery } from '@tuckleaf/domain/filters';
 import type { LibraryRow } from '@tuckleaf/state/library/library-rows';
 import { SPACING } from '@tuckleaf/theme';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { layout } from '../../theme/layout';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
@@ -58,7 +59,7 @@ export function LibraryList({ query, selection }: LibraryListProps) {
   );
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={library.rows}
       keyExtractor={(row) => row.key}
@@ -85,10 +86,6 @@ export function LibraryList({ query, selection }: LibraryListProps) {
       }
       onEndReached={library.loadMore}
       onEndReachedThreshold={1}
-      // Anchoring would follow a story that reading has moved to the top of the list.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { NotebookOption } from '@tuckleaf/core/notebook';
 import type { HighlightColor } from '@tuckleaf/domain';
 import { matchesSearchText } from '@tuckleaf/domain/filters';
@@ -8,6 +7,7 @@ import { RADIUS, SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -70,14 +70,12 @@ export function SearchableOptions({ facet, query, onSelect }: OptionsProps) {
           onChangeText={setNameText}
         />
       </View>
-      <FlashList
+      <AppList
         data={options.data.filter(({ label }) => !nameText || matchesSearchText(label, nameText))}
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => <ListRow {...getRowProps(item, onSelect)} accessory={null} />}
         ListEmptyComponent={NoOptions}
         contentContainerStyle={styles.gutters}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { NotebookEntry } from '@tuckleaf/core/notebook';
 import type { Story } from '@tuckleaf/domain';
 import type { NotebookFilter } from '@tuckleaf/domain/notebook';
@@ -8,6 +8,7 @@ import { SearchX } from 'lucide-react-native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -52,7 +53,7 @@ export function NotebookList() {
 
   return (
     <>
-      <FlashList
+      <AppList
         ref={listRef}
         data={entries}
         keyExtractor={({ annotation }) =>
@@ -76,9 +77,6 @@ export function NotebookList() {
         ListEmptyComponent={<View style={layout.column}>{renderPlaceholder()}</View>}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
       {menu && (
         <StoryNotesMenu

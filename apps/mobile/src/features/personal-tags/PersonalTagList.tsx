@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { CountedPersonalTag } from '@tuckleaf/core/personal-tags';
 import { formatStoryCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
@@ -6,6 +5,7 @@ import { Pencil, Tag } from 'lucide-react-native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -43,11 +43,10 @@ export function PersonalTagList({ tags }: { tags: readonly CountedPersonalTag[] 
           />
         </ScrollContent>
       ) : (
-        <FlashList
+        <AppList
           data={tags}
           keyExtractor={(tag) => tag.id}
           renderItem={renderTag}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <AppText tone="textMuted" style={[layout.column, styles.introduction]}>
               Choose a tag to rename, merge or delete it.

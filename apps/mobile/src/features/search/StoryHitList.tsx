@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { TextHit } from '@tuckleaf/core/text-search';
 import { formatCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { SearchX, TextSearch } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -32,7 +32,7 @@ export function StoryHitList({ results, initialIndex, onOpenHit }: StoryHitListP
   const { hits, status } = results;
   const caption = <ResultCaption text={describeResults(results)} isFinal={status === 'finished'} />;
   return (
-    <FlashList
+    <AppList
       data={hits}
       renderItem={({ item: hit, index }) => (
         <>
@@ -48,8 +48,6 @@ export function StoryHitList({ results, initialIndex, onOpenHit }: StoryHitListP
       ListEmptyComponent={<HitPlaceholder {...results} />}
       initialScrollIndex={initialIndex}
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }
@@ -80,6 +78,6 @@ function HitPlaceholder({ status, retry }: StoryHitResults) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  content: { paddingHorizontal: SPACING.gutter },
   chapter: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -14,7 +14,7 @@ export function LicenceList() {
 
   return (
     <>
-      <FlashList
+      <AppList
         data={licences}
         keyExtractor={(entry) => entry.name}
         renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { listChapters } from '@tuckleaf/core/versions';
 import { formatNumber } from '@tuckleaf/domain/format';
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
@@ -7,6 +6,7 @@ import { SPACING } from '@tuckleaf/theme';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
 import { layout } from '../../theme/layout';
@@ -64,7 +64,7 @@ export const StoryTab = memo(function StoryTab({ story, hasHeader }: StoryTabPro
   );
 
   return (
-    <FlashList
+    <AppList
       data={chapters}
       keyExtractor={(chapter) => chapter.id}
       renderItem={({ item }) => (
@@ -76,14 +76,11 @@ export const StoryTab = memo(function StoryTab({ story, hasHeader }: StoryTabPro
         />
       )}
       ListHeaderComponent={overview}
-      contentContainerStyle={styles.list}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: SPACING.gutter },
   header: { paddingTop: SPACING.lg },
   overview: { gap: SPACING.md, paddingTop: SPACING.md },
   chapterCaption: { marginTop: SPACING.sm },

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { EpubVersion } from '@tuckleaf/core/versions';
-import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../theme/layout';
 import { RestoreVersionSheet } from './RestoreVersionSheet';
@@ -17,10 +16,9 @@ export function VersionList({ versions }: { versions: EpubVersion[] }) {
 
   return (
     <>
-      <FlashList
+      <AppList
         data={versions}
         keyExtractor={(version) => version.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: version, index }) => (
           <View style={layout.column}>
             <VersionCard
@@ -32,7 +30,7 @@ export function VersionList({ versions }: { versions: EpubVersion[] }) {
           </View>
         )}
         ListFooterComponent={
-          <AppText variant="small" tone="textMuted" style={[layout.column, styles.footer]}>
+          <AppText variant="small" tone="textMuted" style={layout.column}>
             Your highlights and notes move with the version you choose.
           </AppText>
         }
@@ -45,5 +43,3 @@ export function VersionList({ versions }: { versions: EpubVersion[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingBottom: SPACING.xl } });

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { DEFAULT_LIBRARY_VIEW, EMPTY_FILTER } from '@tuckleaf/domain/filters';
 import { useDebouncedText } from '@tuckleaf/state/library/useDebouncedText';
 import { useStoryPages } from '@tuckleaf/state/library/useStoryPages';
@@ -7,6 +6,7 @@ import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { AppText } from '../../../components/AppText';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { SearchField } from '../../../components/SearchField';
@@ -36,7 +36,7 @@ export function InclusionList() {
         />
       </View>
       {result.isSuccess ? (
-        <FlashList
+        <AppList
           key={searchText}
           data={result.data.pages.flatMap((page) => page.stories)}
           keyExtractor={(story) => story.id}
@@ -63,8 +63,6 @@ export function InclusionList() {
             </AppText>
           }
           onEndReached={loadMore}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       ) : (
         <QueryFallback query={result} errorTitle="Couldn't load your stories" />

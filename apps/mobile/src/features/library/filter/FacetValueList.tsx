@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { FACET_LABELS, type Facet } from '@tuckleaf/domain/filters';
 import { useFacetOptions } from '@tuckleaf/state/library/useFacetOptions';
 import { SPACING } from '@tuckleaf/theme';
@@ -6,6 +5,7 @@ import { ChevronLeft } from 'lucide-react-native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../theme/layout';
@@ -49,7 +49,7 @@ export function FacetValueList({ facet, initialText, draft, onBack }: FacetValue
   return (
     <>
       {!isCompact && header}
-      <FlashList
+      <AppList
         data={options.getOptions(facet)}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => <FacetOptionRow option={item} onToggle={draft.toggleValue} />}
@@ -62,8 +62,6 @@ export function FacetValueList({ facet, initialText, draft, onBack }: FacetValue
         onEndReached={() => {
           if (options.result.data?.length === limit) setLimit(limit * 2);
         }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </>
   );

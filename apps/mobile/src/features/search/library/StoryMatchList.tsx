@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { StoryMatch, TextHit } from '@tuckleaf/core/text-search';
 import { formatStoryCount } from '@tuckleaf/domain/format';
 import { SPACING } from '@tuckleaf/theme';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { ErrorState } from '../../../components/ErrorState';
 import { layout } from '../../../theme/layout';
 import { ActiveFilters } from '../../library/filter/ActiveFilters';
@@ -41,7 +42,7 @@ export function StoryMatchList({ searchText }: { searchText: string }) {
 
   return (
     <>
-      <FlashList
+      <AppList
         ref={listRef}
         data={isError ? [] : data?.pages.flatMap((page) => page.matches)}
         keyExtractor={({ story }) => story.id}
@@ -77,9 +78,6 @@ export function StoryMatchList({ searchText }: { searchText: string }) {
         }
         onEndReached={loadMore}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
       {sheet && (
         <StoryHitsSheet
