@@ -95,6 +95,13 @@ describeContract('personal tags', (server) => {
     expect(await pullLinkedTagIds()).toEqual([]);
   });
 
+  it('keeps a link that was made after a deletion which arrives late', async () => {
+    await tablet.push(createLink(TAG_ID, 20));
+    await phone.push(createTombstone(createTag(), 10));
+    expect(await pullLinkedTagIds()).toEqual([TAG_ID]);
+    expect(await phone.pullType('personalTag')).toHaveLength(1);
+  });
+
   it('restores a deleted tag that another device used afterwards', async () => {
     await phone.push(createTombstone(createTag(), 10));
     await tablet.push(createLink(TAG_ID, 20));

@@ -52,6 +52,18 @@ describeContract('progress', (server) => {
     expect(await pullPosition()).toEqual([9, 0]);
   });
 
+  it('keeps a further position that was reached after an override made offline', async () => {
+    await phone.push(createProgress(9, 0, 30));
+    await tablet.push(createProgress(0, 0, 20, 20));
+    expect(await pullPosition()).toEqual([9, 0]);
+  });
+
+  it('moves back for an override made offline whose reading is the latest', async () => {
+    await phone.push(createProgress(9, 0, 30));
+    await tablet.push(createProgress(1, 0, 40, 20));
+    expect(await pullPosition()).toEqual([1, 0]);
+  });
+
   it('advances for a device that has seen the override', async () => {
     await tablet.push(createProgress(0, 0, 20, 20));
     await phone.push(createProgress(1, 0, 30, 20));

@@ -100,7 +100,7 @@ export function mergePersonalTag(
   records.saveRecord({ ...change, name, isDeleted }, merger.getState());
 }
 
-/** Also moves or deletes the links that the deleting client had not seen. */
+/** Also resolves the links that the deleting client had not seen. */
 export function deletePersonalTag(
   records: RecordSet,
   merger: FieldMerger,
@@ -118,6 +118,6 @@ export function deletePersonalTag(
   );
 
   for (const link of records.listRecords('storyTag')) {
-    if (link.personalTagId === change.id) replaceLink(records, link, tombstone);
+    if (link.personalTagId === change.id) resolveDeletedTag(records, link, tombstone);
   }
 }

@@ -35,6 +35,11 @@ function isLatestReading(merger: FieldMerger, stored: Progress, { position }: Pr
   return position.updatedAt > latestKnownAt && position.updatedAt <= merger.now;
 }
 
+/** An override that was made offline can arrive after another device has read on. */
+function isReadAfter({ position }: Progress, change: Progress): boolean {
+  return position.updatedAt > Math.max(change.overriddenAt, change.position.updatedAt);
+}
+
 /** The latest override discards the positions before it. Of those after it, the furthest wins. */
 export function mergeProgress(
   records: RecordSet,
@@ -49,7 +54,10 @@ export function mergeProgress(
   const overriddenAt = override?.updatedAt ?? 0;
 
   if (stored?.type !== 'progress' || overriddenAt > stored.overriddenAt) {
-    const position = merger.acceptField('position', change.position);
+    const position =
+      stored?.type === 'progress' && isReadAfter(stored, change)
+        ? selectFurthest(merger, stored.position, change.position)
+        : merger.acceptField('position', change.position);
     records.saveRecord(
       { ...change, position, overriddenAt },
       merger.getState({ authorId: merger.clientId }),
