@@ -81,18 +81,17 @@ export function createSessionManager(
     return requireSession(userId);
   }
 
-  /** Refreshes at most once. With `userId`, the request is never sent as another account. */
+  /** Refreshes once after a 401. With `userId`, the request is never sent as another account. */
   async function sendAuthorized<Path extends ApiPath, Method extends HttpMethod>(
     request: ApiRequest<Path, Method>,
     userId?: string,
   ): Promise<ApiReply<Path, Method>> {
-    const session = await requireSession(userId);
-    if (isClockAhead || !isExpired(session.accessToken)) {
-      try {
-        return await sendRequest(request, session.accessToken);
-      } catch (error) {
-        if (!isApiError(error, 'unauthorized')) throw error;
-      }
+    let session = await requireSession(userId);
+    if (!isClockAhead && isExpired(session.accessToken)) session = await refreshSession(session);
+    try {
+      return await sendRequest(request, session.accessToken);
+    } catch (error) {
+      if (!isApiError(error, 'unauthorized')) throw error;
     }
     const { accessToken } = await refreshSession(session);
     try {

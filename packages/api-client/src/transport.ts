@@ -3,6 +3,7 @@ import { ApiError } from './api-error';
 import type { ErrorReply } from './types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const ERROR_CODE_PATTERN = /^[a-z_]+$/;
 
 /** The part of the standard `fetch` that the client uses. */
 export type FetchFunction = (
@@ -50,8 +51,10 @@ function encodeQuery(query: object): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
+/** A gateway, or Fastify during a shutdown, has a status text such as "Bad Gateway" in `error`. */
 function isErrorReply(body: unknown): body is ErrorReply {
-  return typeof body === 'object' && body !== null && 'error' in body && 'message' in body;
+  if (typeof body !== 'object' || body === null) return false;
+  return 'message' in body && 'error' in body && ERROR_CODE_PATTERN.test(String(body.error));
 }
 
 export function createTransport(serverUrl: string, fetch: FetchFunction): SendRequest {

@@ -81,6 +81,15 @@ describe('token refresh', () => {
     expect(accounts).toMatchObject([{ email: EMAIL }, { email: EMAIL }]);
   });
 
+  it('stays signed in when the app is suspended between a refresh and its request', async () => {
+    clocks = { server: 2 * HOUR_MS, device: 2 * HOUR_MS };
+    interceptReply('/auth/refresh', (response) => {
+      clocks = { server: 3 * HOUR_MS, device: 3 * HOUR_MS };
+      return response;
+    });
+    expect((await api.getAccount()).email).toBe(EMAIL);
+  });
+
   it('signs out when the server refuses the refresh', async () => {
     await tokenStore.saveSession({ ...(await api.getSession()), refreshToken: 'revoked' });
     clocks.server += HOUR_MS;
@@ -156,6 +165,12 @@ describe('errors', () => {
     fetch.mockResolvedValue(new Response('<html>', { status }));
     await expect(api.getAccount()).rejects.toMatchObject({ code: 'offline' });
     expect(await api.getSession()).not.toBeNull();
+  });
+
+  it('treats the reply of an instance that is shutting down as offline', async () => {
+    const body = { error: 'Service Unavailable', message: 'Service Unavailable', statusCode: 503 };
+    fetch.mockResolvedValue(Response.json(body, { status: 503 }));
+    await expect(api.getAccount()).rejects.toMatchObject({ code: 'offline' });
   });
 
   it('reports that stats require payment', async () => {
