@@ -34,16 +34,15 @@ export const coordinatedFiles = {
 export const diskFlush = { flushPaths: jest.fn() };
 export const documentAccess = {
   createDocument: jest.fn(),
+  listDocuments: jest.fn(),
   listPersistedUris: jest.fn(),
   persistReadGrants: jest.fn(),
   takeIncomingUris: jest.fn(),
 };
 export const fileAccess = {
   cp: jest.fn(),
-  exists: jest.fn(),
   getConstants: jest.fn(),
   stat: jest.fn(),
-  statDir: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 };

@@ -1,4 +1,4 @@
-import { FileError, type ExternalFile } from '@tuckleaf/core';
+import type { ExternalFile } from '@tuckleaf/core';
 import { FileSystem } from 'react-native-file-access';
 
 import { getDocumentAccess } from '../specs/NativeDocumentAccess';
@@ -40,25 +40,8 @@ export const androidStorage: ExternalStorage = {
     return Promise.all(uris.filter(isContentUri).map(describeIncomingFile));
   },
 
-  async listEntries(directoryUri, subdirectoryUri) {
-    const entries = await FileSystem.statDir(subdirectoryUri ?? directoryUri);
-    // DocumentFile.listFiles swallows a SecurityException and returns no entries.
-    if (entries.length === 0 && !(await FileSystem.exists(directoryUri))) {
-      throw new FileError('accessLost', `No access to ${directoryUri}`);
-    }
-    return (
-      entries
-        // A file that is deleted during the listing has a null name.
-        .filter(({ filename }) => Boolean(filename))
-        .map((entry) => ({
-          uri: entry.path,
-          name: entry.filename,
-          isDirectory: entry.type === 'directory',
-          size: entry.size,
-          modifiedAt: entry.lastModified,
-        }))
-    );
-  },
+  listEntries: (directoryUri, subdirectoryUri) =>
+    getDocumentAccess().listDocuments(directoryUri, subdirectoryUri),
 
   copyFile: ({ uri }, destinationPath) => FileSystem.cp(uri, destinationPath),
 
