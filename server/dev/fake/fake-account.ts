@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
 import { toAccountDetails, type AccountDetails, type Tier } from '../../src/account/schemas';
+import { getActivityTime, getFandoms, type Activity } from '../../src/stats/activity';
+import { isWithin, type Interval } from '../../src/stats/period';
 import { planPush } from '../../src/sync/merge/plan-push';
 import type { SyncAccount, SyncCounters, WritePlan } from '../../src/sync/merge/record-set';
 import { planStoryLimit } from '../../src/sync/merge/plan-stories';
@@ -32,6 +34,17 @@ export class FakeAccount {
 
   listRecords(): StoredRecord[] {
     return [...this.records.values()].sort((first, second) => first.changedAt - second.changedAt);
+  }
+
+  getActivity(period: Interval): Activity {
+    const records = this.listRecords().map(({ record }) => record);
+    const stories = records.filter((record) => record.type === 'story');
+    return {
+      sessions: records.filter((record) => record.type === 'session'),
+      fandomsByStoryId: new Map(stories.map((story) => [story.id, getFandoms(story)])),
+      finishedStoryCount: stories.filter((story) => isWithin(getActivityTime(story), period))
+        .length,
+    };
   }
 
   setTier(tier: Tier, now: number): void {

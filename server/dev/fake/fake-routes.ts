@@ -79,8 +79,7 @@ export const FAKE_ROUTES: Record<string, (request: FakeRequest) => FakeReply | P
       const period = getPeriod(StatsQuerySchema.parse(query), now);
       if (account.getDetails().tier === 'free')
         throw new HttpError('payment_required', 'tier is free');
-      const records = account.listRecords().map(({ record }) => record);
-      return { body: computeStats(records, period) };
+      return { body: computeStats(account.getActivity(period), period) };
     },
     'POST /billing/receipt': ({ auth, getAccount, body, now }) => {
       const account = getAccount();

@@ -60,6 +60,8 @@ export const syncRecord = pgTable(
     // `json` keeps U+0000 and lone surrogates as escapes, which `jsonb` refuses.
     record: json('record').$type<SyncRecord>().notNull(),
     mergeState: json('merge_state').$type<MergeState>().notNull(),
+    /** A copy from a story's `record`, so that stats need not parse every story that was read. */
+    fandoms: json('fandoms').$type<string[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.key] }),

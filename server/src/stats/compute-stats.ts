@@ -1,18 +1,12 @@
 import { MINUTE_MS } from '../limits';
-import type { RecordOf, SyncRecord } from '../sync/records';
-import type { Interval, Period } from './period';
+import type { RecordOf } from '../sync/records';
+import type { Activity } from './activity';
+import { isWithin, listNearbyDays, type Interval, type Period } from './period';
 import type { Stats } from './schemas';
 
 const TOP_FANDOM_COUNT = 5;
 
 type Session = RecordOf<'session'>;
-
-/** Returns when a reading session ended or a story was finished, and `null` for other records. */
-export function getActivityTime(record: SyncRecord): number | null {
-  if (record.type === 'session') return record.session.value.endedAt;
-  if (record.type !== 'story' || record.status.value.status !== 'Finished') return null;
-  return record.status.value.finishedAt ?? record.status.updatedAt;
-}
 
 function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -32,11 +26,9 @@ function getOverlapMs({ session }: Session, { start, end }: Interval): number {
 }
 
 function rankFandoms(
-  sessions: Session[],
-  stories: RecordOf<'story'>[],
+  { sessions, fandomsByStoryId }: Activity,
   period: Period,
 ): Stats['topFandoms'] {
-  const fandomsByStoryId = new Map(stories.map(({ id, metadata }) => [id, metadata.value.fandoms]));
   const storyDurations = sumByKey(
     sessions.map((session) => [session.storyId, getOverlapMs(session, period)]),
   );
@@ -51,25 +43,31 @@ function rankFandoms(
 }
 
 /** A session's minutes are split at midnight. Its words count when it ends. */
-export function computeStats(records: SyncRecord[], period: Period): Stats {
-  const sessions = records.filter((record) => record.type === 'session');
-  const stories = records.filter((record) => record.type === 'story');
-  const isInPeriod = (record: SyncRecord) => {
-    const time = getActivityTime(record);
-    return time !== null && time >= period.start && time < period.end;
-  };
-  const days = period.days.map((day) => {
-    const durationMs = sessions.reduce((total, session) => total + getOverlapMs(session, day), 0);
-    return { ...day, minutes: Math.round(durationMs / MINUTE_MS) };
-  });
+export function computeStats(activity: Activity, period: Period): Stats {
+  const durationsByDate = new Map<string, number>();
+  let wordsRead = 0;
+  for (const record of activity.sessions) {
+    const session = record.session.value;
+    for (const day of listNearbyDays(period, { start: session.startedAt, end: session.endedAt })) {
+      durationsByDate.set(
+        day.date,
+        (durationsByDate.get(day.date) ?? 0) + getOverlapMs(record, day),
+      );
+    }
+    if (isWithin(session.endedAt, period)) wordsRead += session.wordsRead;
+  }
+  const days = period.days.map((day) => ({
+    ...day,
+    minutes: Math.round((durationsByDate.get(day.date) ?? 0) / MINUTE_MS),
+  }));
   const weeks = sumByKey(days.map(({ weekStartDate, minutes }) => [weekStartDate, minutes]));
 
   return {
     minutes: sumValues(days.map(({ minutes }) => minutes)),
-    wordsRead: sumValues(sessions.filter(isInPeriod).map(({ session }) => session.value.wordsRead)),
-    storiesFinished: stories.filter(isInPeriod).length,
+    wordsRead,
+    storiesFinished: activity.finishedStoryCount,
     days: days.map(({ date, minutes }) => ({ date, minutes })),
     weeks: weeks.map(([startDate, minutes]) => ({ startDate, minutes })),
-    topFandoms: rankFandoms(sessions, stories, period),
+    topFandoms: rankFandoms(activity, period),
   };
 }

@@ -38,3 +38,17 @@ export function getPeriod({ range, timeZone }: StatsQuery, now: number): Period 
   }
   return { start, end, days };
 }
+
+export function isWithin(timestamp: number | null, { start, end }: Interval): boolean {
+  return timestamp !== null && timestamp >= start && timestamp < end;
+}
+
+/** Returns the days that `interval` overlaps, with a margin of one day for clock changes. */
+export function listNearbyDays(period: Period, interval: Interval): Period['days'] {
+  const estimateIndex = (timestamp: number) =>
+    Math.max(Math.floor((timestamp - period.start) / DAY_MS), 0);
+  return period.days.slice(
+    estimateIndex(interval.start - DAY_MS),
+    estimateIndex(interval.end + DAY_MS) + 1,
+  );
+}

@@ -1,21 +1,37 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 
-import type { Queryable } from '../database/connection';
+import { equalsAny, type Queryable } from '../database/connection';
 import { syncRecord } from '../database/schema';
-import { getMissingParentKeys, type SyncRecord } from '../sync/records';
-import { listRecords } from '../sync/repository';
+import { createKey } from '../sync/records';
+import type { Activity } from './activity';
+import type { Interval } from './period';
 
-/** Returns the sessions ended and stories finished from `start` on, and the sessions' stories. */
-export async function listActivity(
+export async function loadActivity(
   database: Queryable,
   userId: string,
-  start: number,
-): Promise<SyncRecord[]> {
-  const rows = await database
-    .select({ record: syncRecord.record })
+  { start, end }: Interval,
+): Promise<Activity> {
+  const { key, type, storyId, activityAt, record, fandoms } = syncRecord;
+  const isOwned = eq(syncRecord.userId, userId);
+
+  const sessionRows = await database
+    .select({ record })
     .from(syncRecord)
-    .where(and(eq(syncRecord.userId, userId), gte(syncRecord.activityAt, start)));
-  const records = rows.map(({ record }) => record);
-  const parents = await listRecords(database, userId, { keys: getMissingParentKeys(records) });
-  return [...records, ...parents.map(({ record }) => record)];
+    .where(and(isOwned, eq(type, 'session'), gte(activityAt, start)));
+  const sessions = sessionRows.map((row) => row.record).filter((item) => item.type === 'session');
+
+  const storyKeys = new Set(sessions.map((session) => createKey('story', session.storyId)));
+  const storyRows = await database
+    .select({ storyId, fandoms })
+    .from(syncRecord)
+    .where(and(isOwned, equalsAny(key, [...storyKeys])));
+
+  return {
+    sessions,
+    fandomsByStoryId: new Map(storyRows.map((row) => [row.storyId, row.fandoms])),
+    finishedStoryCount: await database.$count(
+      syncRecord,
+      and(isOwned, eq(type, 'story'), gte(activityAt, start), lt(activityAt, end)),
+    ),
+  };
 }

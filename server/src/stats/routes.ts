@@ -5,7 +5,7 @@ import { HttpError } from '../errors';
 import { describeErrors } from '../plugins/openapi';
 import { computeStats } from './compute-stats';
 import { getPeriod } from './period';
-import { listActivity } from './repository';
+import { loadActivity } from './repository';
 import { StatsQuerySchema, StatsSchema } from './schemas';
 
 export const statsRoutes: FastifyPluginCallbackZod<AppContext> = (
@@ -27,7 +27,7 @@ export const statsRoutes: FastifyPluginCallbackZod<AppContext> = (
       if (account.tier !== 'unlimited')
         throw new HttpError('payment_required', 'Stats require the unlimited tier');
       const period = getPeriod(query, getTime());
-      return computeStats(await listActivity(database, account.userId, period.start), period);
+      return computeStats(await loadActivity(database, account.userId, period), period);
     },
   );
   done();

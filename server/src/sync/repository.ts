@@ -2,7 +2,7 @@ import { and, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { equalsAny, type Queryable } from '../database/connection';
 import { account, syncRecord } from '../database/schema';
-import { getActivityTime } from '../stats/compute-stats';
+import { getActivityTime, getFandoms } from '../stats/activity';
 import type { RecordSelection } from './merge/plan-push';
 import type { WritePlan } from './merge/record-set';
 import type { PageSource } from './pages';
@@ -51,22 +51,25 @@ async function upsertRecords(
   writes: StoredRecord[],
 ): Promise<void> {
   const toColumn = (getValue: (stored: StoredRecord) => unknown) => sql.param(writes.map(getValue));
+  const toJsonColumn = (getValue: (stored: StoredRecord) => unknown) =>
+    JSON.stringify(writes.map(getValue));
   await database.execute(sql`
     INSERT INTO ${syncRecord}
-      (user_id, key, type, story_id, changed_at, activity_at, record, merge_state)
+      (user_id, key, type, story_id, changed_at, activity_at, record, merge_state, fandoms)
     SELECT ${userId}::uuid, * FROM ROWS FROM (
       unnest(${toColumn(({ record }) => getKey(record))}::text[]),
       unnest(${toColumn(({ record }) => getRecordType(record))}::text[]),
       unnest(${toColumn(({ record }) => getStoryId(record))}::text[]),
       unnest(${toColumn(({ changedAt }) => changedAt)}::bigint[]),
       unnest(${toColumn(({ record }) => getActivityTime(record))}::bigint[]),
-      json_array_elements(${JSON.stringify(writes.map(({ record }) => record))}::json),
-      json_array_elements(${JSON.stringify(writes.map(({ mergeState }) => mergeState))}::json)
+      json_array_elements(${toJsonColumn(({ record }) => record)}::json),
+      json_array_elements(${toJsonColumn(({ mergeState }) => mergeState)}::json),
+      json_array_elements(${toJsonColumn(({ record }) => getFandoms(record))}::json)
     )
     ON CONFLICT (user_id, key) DO UPDATE SET
       story_id = excluded.story_id, changed_at = excluded.changed_at,
       activity_at = excluded.activity_at, record = excluded.record,
-      merge_state = excluded.merge_state`);
+      merge_state = excluded.merge_state, fandoms = excluded.fandoms`);
 }
 
 /** Returns the number of deleted records. */

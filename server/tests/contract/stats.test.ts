@@ -101,6 +101,12 @@ describeContract('stats', (server) => {
     ]);
   });
 
+  it("ranks a story's minutes under its latest fandoms", async () => {
+    await phone.push(createSessionAt('2027-03-15T10:00:00Z', 20));
+    await phone.push(createStory({ metadata: createField({ fandoms: ['Harbour Street'] }, 2) }));
+    expect((await getStats()).topFandoms).toEqual([{ name: 'Harbour Street', minutes: 20 }]);
+  });
+
   it.each(['range=decade', 'timeZone=Mars/Olympus'])('refuses %s', async (query) => {
     expect((await getStats(query)).error).toBe('invalid_request');
   });

@@ -2,14 +2,15 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { createAllRecords, editNote } from '../support/changes';
+import { createAllRecords, createSession, editNote } from '../support/changes';
+import { START_TIME } from '../support/clock';
 import { signInDevice } from '../support/device';
 import { setUpRealServer } from '../support/servers';
 
+const RELEASE_SQL = readFileSync('tests/fixtures/release-1.0.sql', 'utf8');
+
 describe('a database of release 1.0, after the migrations', () => {
-  const server = setUpRealServer(() => ({
-    initialSql: readFileSync('tests/fixtures/release-1.0.sql', 'utf8'),
-  }));
+  const server = setUpRealServer(() => ({ initialSql: RELEASE_SQL }));
   const signIn = () => signInDevice(server, 'reader@example.test');
 
   it('keeps the account and its subscription', async () => {
@@ -30,6 +31,21 @@ describe('a database of release 1.0, after the migrations', () => {
     await device.push(editNote(`${body.value}, edited`, 10, revision));
     expect(await device.pullType('note')).toMatchObject([
       { body: { value: 'A private note, edited' } },
+    ]);
+  });
+});
+
+describe("a story of release 1.0 with characters that PostgreSQL's JSON operators refuse", () => {
+  const metadata = { title: 'Null \0, lone \ud83d, literal \\u0000', fandoms: ['Starfall 🌠'] };
+  const server = setUpRealServer(() => ({
+    initialSql: RELEASE_SQL.replace('{"title":"The Salt Road"}', JSON.stringify(metadata)),
+  }));
+
+  it('has its fandom in the stats', async () => {
+    const device = await signInDevice(server, 'reader@example.test');
+    await device.push(createSession(START_TIME, 20));
+    expect((await device.send('GET', '/stats')).body.topFandoms).toEqual([
+      { name: 'Starfall 🌠', minutes: 20 },
     ]);
   });
 });
