@@ -2,8 +2,6 @@ import { open } from '@op-engineering/op-sqlite';
 import type { SqlConnection } from '@tuckleaf/core';
 
 const CONNECTION_SETTINGS = [
-  // SQLite finds no writable temporary directory on Android, which a large sort would need.
-  'PRAGMA temp_store = MEMORY',
   // A file is deleted straight after the commit that drops its row, which a power cut must not undo.
   'PRAGMA synchronous = FULL',
   // Without this, a flush on iOS reaches only the drive's cache.

@@ -5,7 +5,10 @@ import packageManifest from '../../../package.json';
 import { FONTS } from '../../../src/theme/typography';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../../..');
+const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/tuckleaf';
 const readAppFile = (filePath) => readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8');
+const listAppFiles = (directory, pattern) =>
+  readdirSync(path.join(APP_DIRECTORY, directory)).filter((name) => pattern.test(name));
 const plist = readAppFile('ios/Tuckleaf/Info.plist');
 const fontFiles = readdirSync(path.join(APP_DIRECTORY, 'assets/fonts'));
 
@@ -34,16 +37,37 @@ test('Info.plist names the scene delegate, without which the app has no window',
   expect(plist).toMatch(/UISceneDelegateClassName<\/key>\s*<string>\S+\.SceneDelegate</);
 });
 
+test('Info.plist has the system copy each opened file to the Inbox', () => {
+  expect(plist).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/);
+});
+
 test('Info.plist lets each screen style the status bar', () => {
   expect(plist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/);
 });
 
-test.each(
-  readdirSync(path.join(APP_DIRECTORY, 'ios/Tuckleaf')).filter((name) =>
-    /\.(swift|mm)$/.test(name),
-  ),
-)('the Xcode project compiles %s', (fileName) => {
-  expect(readAppFile('ios/Tuckleaf.xcodeproj/project.pbxproj')).toContain(
-    `/* ${fileName} in Sources */,`,
-  );
-});
+test.each(listAppFiles('ios/Tuckleaf', /\.(swift|mm)$/))(
+  'the Xcode project compiles %s',
+  (fileName) => {
+    expect(readAppFile('ios/Tuckleaf.xcodeproj/project.pbxproj')).toContain(
+      `/* ${fileName} in Sources */,`,
+    );
+  },
+);
+
+test.each(listAppFiles('ios/Tuckleaf', /\.mm$/))(
+  'codegen registers the module in %s',
+  (fileName) => {
+    const { name } = path.parse(fileName);
+
+    expect(packageManifest.codegenConfig.ios.modulesProvider).toHaveProperty(name, name);
+  },
+);
+
+test.each(listAppFiles(KOTLIN_DIRECTORY, /Module\.kt$/))(
+  'TuckleafPackage registers the module in %s',
+  (fileName) => {
+    expect(readAppFile(`${KOTLIN_DIRECTORY}/TuckleafPackage.kt`)).toContain(
+      `::${path.parse(fileName).name},`,
+    );
+  },
+);
