@@ -41,7 +41,7 @@ export interface StoredEntry {
  * One directory of the app's own storage. Paths are relative to it, because iOS moves the app's
  * container. A write creates missing parent directories and replaces an existing file.
  *
- * In the phone's `libraryFiles`, a change is on the disk, directory entries included, when its
+ * In the phone's `libraryFiles`, a write is on the disk, directory entries included, when its
  * promise resolves. A later commit can therefore rely on it after a power cut.
  */
 export interface FileStore {

@@ -6,11 +6,7 @@ import type { ExternalStorage } from './external-storage';
 import { mapFileErrors } from './file-errors';
 import { createNativeFileStore } from './file-store';
 
-function flushPaths(absolutePaths: string[]): Promise<void> {
-  return mapFileErrors('notFound', () => getDiskFlush().flushPaths(absolutePaths));
-}
-
-/** A store whose every change is on the disk when its promise resolves. */
+/** A store whose every write is on the disk when its promise resolves. */
 export function createDurableFileStore(
   rootDirectory: string,
   externalStorage: ExternalStorage,
@@ -22,10 +18,9 @@ export function createDurableFileStore(
     await write;
     const segments = [rootDirectory, ...path.split('/')];
     const writtenPaths = segments.map((_, index) => segments.slice(0, index + 1).join('/'));
-    await flushPaths([...writtenPaths.reverse(), Util.dirname(rootDirectory)]);
+    const changedPaths = [...writtenPaths.reverse(), Util.dirname(rootDirectory)];
+    await mapFileErrors('notFound', () => getDiskFlush().flushPaths(changedPaths));
   }
-
-  const flushRemoval = (path: string) => flushPaths([Util.dirname(`${rootDirectory}/${path}`)]);
 
   return {
     ...store,
@@ -33,15 +28,6 @@ export function createDurableFileStore(
     writeBytes: (path, bytes) => flushWrite(path, store.writeBytes(path, bytes)),
     writeText: (path, text) => flushWrite(path, store.writeText(path, text)),
     appendText: (path, text) => flushWrite(path, store.appendText(path, text)),
-    async moveFile(sourcePath, destinationPath) {
-      await flushWrite(destinationPath, store.moveFile(sourcePath, destinationPath));
-      await flushRemoval(sourcePath);
-    },
-    async removePath(path) {
-      // The parent of a missing path can be missing too.
-      if ((await store.getSize(path)) === null) return;
-      await store.removePath(path);
-      await flushRemoval(path);
-    },
+    moveFile: (sourcePath, path) => flushWrite(path, store.moveFile(sourcePath, path)),
   };
 }

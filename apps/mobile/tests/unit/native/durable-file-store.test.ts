@@ -1,9 +1,4 @@
-import {
-  createNativeError,
-  diskFlush,
-  fileAccess,
-  nativeFs,
-} from '../../support/native-file-mocks';
+import { createNativeError, diskFlush, fileAccess } from '../../support/native-file-mocks';
 
 import { androidStorage } from '../../../src/native/files/android-storage';
 import { createDurableFileStore } from '../../../src/native/files/durable-file-store';
@@ -51,21 +46,3 @@ test.each([
     });
   },
 );
-
-test('flushes the directory of a removed file', async () => {
-  nativeFs.exists.mockResolvedValue(true);
-  nativeFs.stat.mockResolvedValue({ size: 1 });
-
-  await store.removePath('epubs/a');
-
-  expect(nativeFs.unlink).toHaveBeenCalledWith('/app/library/epubs/a');
-  expect(diskFlush.flushPaths).toHaveBeenCalledWith(['/app/library/epubs']);
-});
-
-test('flushes nothing for the removal of a missing path', async () => {
-  nativeFs.exists.mockResolvedValue(false);
-
-  await store.removePath('covers/a');
-
-  expect(diskFlush.flushPaths).not.toHaveBeenCalled();
-});
