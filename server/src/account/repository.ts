@@ -1,6 +1,6 @@
 import { and, eq, exists, gt, sql, type Placeholder } from 'drizzle-orm';
 
-import type { Queryable } from '../database/connection';
+import { memoize, type Queryable } from '../database/connection';
 import { account, authSession, signInCode, subscription } from '../database/schema';
 import { HttpError } from '../errors';
 import type { SyncAccount } from '../sync/merge/record-set';
@@ -38,24 +38,34 @@ export async function getAccount(
   return requireAccount(await selectAccounts(database, now).where(eq(account.userId, userId)));
 }
 
+const prepareAccountLock = memoize((database: Queryable) =>
+  selectAccounts(database, sql.placeholder('now'))
+    .where(eq(account.userId, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_account'),
+);
+
 export async function lockAccount(
   transaction: Queryable,
   userId: string,
   now: number,
 ): Promise<Account> {
-  return requireAccount(
-    await selectAccounts(transaction, now).where(eq(account.userId, userId)).for('no key update'),
-  );
+  return requireAccount(await prepareAccountLock(transaction).execute({ userId, now }));
 }
 
-/** Prepared once, because every authenticated request runs it. */
-export function prepareSessionLookup(database: Queryable) {
-  const query = selectAccounts(database, sql.placeholder('now'))
+const prepareSessionLookup = memoize((database: Queryable) =>
+  selectAccounts(database, sql.placeholder('now'))
     .innerJoin(authSession, eq(authSession.userId, account.userId))
     .where(eq(authSession.id, sql.placeholder('sessionId')))
-    .prepare('find_session_account');
-  return async (sessionId: string, now: number): Promise<Account | undefined> =>
-    (await query.execute({ sessionId, now }))[0];
+    .prepare('find_session_account'),
+);
+
+export async function findSessionAccount(
+  database: Queryable,
+  sessionId: string,
+  now: number,
+): Promise<Account | undefined> {
+  return (await prepareSessionLookup(database).execute({ sessionId, now }))[0];
 }
 
 export async function findOrCreateAccount(

@@ -22,6 +22,32 @@ export function openDatabase(databaseUrl: string, poolSize = 10) {
   return drizzle(pool);
 }
 
+/** Calls `createValue` once for each key. With it, a statement is prepared once per connection. */
+export function memoize<Key extends object, Value>(createValue: (key: Key) => Value) {
+  const values = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    const value = values.get(key) ?? createValue(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+const wrapClient = memoize((client: pg.PoolClient) => drizzle(client));
+
+/** Unlike Drizzle's transaction object, the one that `work` gets keeps its memoized statements. */
+export async function runTransaction<Result>(
+  database: Database,
+  work: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    const connection = wrapClient(client);
+    return await connection.transaction(() => work(connection));
+  } finally {
+    client.release();
+  }
+}
+
 /** Like `inArray`, with one parameter for any number of `values`. */
 export function equalsAny(column: Column, values: string[]): SQL {
   return sql`${column} = ANY(${sql.param(values)})`;

@@ -1,6 +1,6 @@
 import fastifyPlugin from 'fastify-plugin';
 
-import { prepareSessionLookup, type Account } from '../account/repository';
+import { findSessionAccount, type Account } from '../account/repository';
 import type { AppContext } from '../context';
 import { HttpError } from '../errors';
 import { applyStoryLimit } from '../sync/service';
@@ -15,13 +15,12 @@ declare module 'fastify' {
 /** Requires an access token on every route of the enclosing scope, before the body is read. */
 export const authenticationPlugin = fastifyPlugin<AppContext>(
   (app, { database, secrets, rateLimiter, getTime }, done) => {
-    const findSessionAccount = prepareSessionLookup(database);
     app.decorateRequest('account');
     app.addHook('onRequest', async (request) => {
       const now = getTime();
       const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
       const sessionId = token && (await secrets.verifyAccessToken(token, now));
-      const account = sessionId && (await findSessionAccount(sessionId, now));
+      const account = sessionId && (await findSessionAccount(database, sessionId, now));
       if (!account)
         throw new HttpError('unauthorized', 'The access token is missing, invalid or expired');
       await rateLimiter.countRequest('requestsPerAccount', account.userId);

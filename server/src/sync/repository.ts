@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 
-import { equalsAny, type Queryable } from '../database/connection';
+import { equalsAny, memoize, type Queryable } from '../database/connection';
 import { account, syncRecord } from '../database/schema';
 import { getActivityTime, getFandoms } from '../stats/activity';
 import type { RecordSelection } from './merge/plan-push';
@@ -25,52 +25,73 @@ export function listRecords(
     .where(and(eq(syncRecord.userId, userId), isSelected));
 }
 
+const prepareChangeList = memoize((database: Queryable) => {
+  const types = sql`${sql.placeholder('types')}::text[]`;
+  return database
+    .select({ record: syncRecord.record, changedAt: syncRecord.changedAt })
+    .from(syncRecord)
+    .where(
+      and(
+        eq(syncRecord.userId, sql.placeholder('userId')),
+        gt(syncRecord.changedAt, sql.placeholder('since')),
+        sql`(${types} IS NULL OR ${syncRecord.type} = ANY(${types}))`,
+      ),
+    )
+    .orderBy(syncRecord.changedAt)
+    .limit(sql.placeholder('limit'))
+    .prepare('list_changed_records');
+});
+
 export function createPageSource(database: Queryable, userId: string): PageSource {
   return {
     listChanged: (since, limit, types) =>
-      database
-        .select({ record: syncRecord.record, changedAt: syncRecord.changedAt })
-        .from(syncRecord)
-        .where(
-          and(
-            eq(syncRecord.userId, userId),
-            gt(syncRecord.changedAt, since),
-            types && inArray(syncRecord.type, types),
-          ),
-        )
-        .orderBy(syncRecord.changedAt)
-        .limit(limit),
+      prepareChangeList(database).execute({ userId, since, limit, types: types ?? null }),
     listByKeys: (keys) => listRecords(database, userId, { keys }),
   };
 }
 
-/** One array parameter per column keeps the statement the same size for any number of rows. */
-async function upsertRecords(
-  database: Queryable,
-  userId: string,
-  writes: StoredRecord[],
-): Promise<void> {
-  const toColumn = (getValue: (stored: StoredRecord) => unknown) => sql.param(writes.map(getValue));
-  const toJsonColumn = (getValue: (stored: StoredRecord) => unknown) =>
-    JSON.stringify(writes.map(getValue));
-  await database.execute(sql`
-    INSERT INTO ${syncRecord}
-      (user_id, key, type, story_id, changed_at, activity_at, record, merge_state, fandoms)
-    SELECT ${userId}::uuid, * FROM ROWS FROM (
-      unnest(${toColumn(({ record }) => getKey(record))}::text[]),
-      unnest(${toColumn(({ record }) => getRecordType(record))}::text[]),
-      unnest(${toColumn(({ record }) => getStoryId(record))}::text[]),
-      unnest(${toColumn(({ changedAt }) => changedAt)}::bigint[]),
-      unnest(${toColumn(({ record }) => getActivityTime(record))}::bigint[]),
-      json_array_elements(${toJsonColumn(({ record }) => record)}::json),
-      json_array_elements(${toJsonColumn(({ mergeState }) => mergeState)}::json),
-      json_array_elements(${toJsonColumn(({ record }) => getFandoms(record))}::json)
+/**
+ * Upserts records and updates their account's counters. Each column of `syncRecord`, in the
+ * schema's order, is one array parameter, so the statement is the same for any number of rows.
+ */
+const prepareRecordWrite = memoize((database: Queryable) => {
+  const userId = sql.placeholder('userId');
+  const upsert = database
+    .insert(syncRecord)
+    .select(
+      sql`SELECT ${userId}::uuid, * FROM ROWS FROM (
+        unnest(${sql.placeholder('keys')}::text[]),
+        unnest(${sql.placeholder('types')}::text[]),
+        unnest(${sql.placeholder('storyIds')}::text[]),
+        unnest(${sql.placeholder('changeTimes')}::bigint[]),
+        unnest(${sql.placeholder('activityTimes')}::bigint[]),
+        json_array_elements(${sql.placeholder('records')}::json),
+        json_array_elements(${sql.placeholder('mergeStates')}::json),
+        json_array_elements(${sql.placeholder('fandomLists')}::json))`,
     )
-    ON CONFLICT (user_id, key) DO UPDATE SET
-      story_id = excluded.story_id, changed_at = excluded.changed_at,
-      activity_at = excluded.activity_at, record = excluded.record,
-      merge_state = excluded.merge_state, fandoms = excluded.fandoms`);
-}
+    .onConflictDoUpdate({
+      target: [syncRecord.userId, syncRecord.key],
+      set: {
+        storyId: sql`excluded.story_id`,
+        changedAt: sql`excluded.changed_at`,
+        activityAt: sql`excluded.activity_at`,
+        record: sql`excluded.record`,
+        mergeState: sql`excluded.merge_state`,
+        fandoms: sql`excluded.fandoms`,
+      },
+    });
+  return database
+    .with(database.$with('upsert').as(upsert))
+    .update(account)
+    .set({
+      clock: sql`${sql.placeholder('clock')}`,
+      syncedStoryCount: sql`${sql.placeholder('syncedStoryCount')}`,
+      suspendedStoryCount: sql`${sql.placeholder('suspendedStoryCount')}`,
+      recordCount: sql`${sql.placeholder('recordCount')}`,
+    })
+    .where(eq(account.userId, userId))
+    .prepare('write_records');
+});
 
 /** Returns the number of deleted records. */
 async function deleteChildren(
@@ -98,9 +119,18 @@ export async function executeWritePlan(
 ): Promise<void> {
   if (writes.length === 0) return;
   const deletedCount = await deleteChildren(transaction, userId, purgedStoryIds);
-  await upsertRecords(transaction, userId, writes);
-  await transaction
-    .update(account)
-    .set({ ...counters, recordCount: counters.recordCount - deletedCount })
-    .where(eq(account.userId, userId));
+  const records = writes.map(({ record }) => record);
+  await prepareRecordWrite(transaction).execute({
+    ...counters,
+    recordCount: counters.recordCount - deletedCount,
+    userId,
+    keys: records.map(getKey),
+    types: records.map(getRecordType),
+    storyIds: records.map(getStoryId),
+    changeTimes: writes.map(({ changedAt }) => changedAt),
+    activityTimes: records.map(getActivityTime),
+    records: JSON.stringify(records),
+    mergeStates: JSON.stringify(writes.map(({ mergeState }) => mergeState)),
+    fandomLists: JSON.stringify(records.map(getFandoms)),
+  });
 }

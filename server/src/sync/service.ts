@@ -1,6 +1,6 @@
 import { lockAccount, type Account } from '../account/repository';
 import type { AppContext } from '../context';
-import type { Database } from '../database/connection';
+import { runTransaction, type Database } from '../database/connection';
 import { getPushSelection, planPush } from './merge/plan-push';
 import { isStoryLimitStale, planNewGeneration, planStoryLimit } from './merge/plan-stories';
 import { executeWritePlan, listRecords } from './repository';
@@ -16,7 +16,7 @@ export function pushChanges(
   request: PushRequest,
 ): Promise<PushResult> {
   const now = getTime();
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const account = await lockAccount(transaction, userId, now);
     const storedRecords = await listRecords(transaction, userId, getPushSelection(request.changes));
     const { plan, result } = planPush(account, storedRecords, request, now, recordLimit);
@@ -31,7 +31,7 @@ function rewriteStories(
   now: number,
   createPlan: typeof planStoryLimit,
 ): Promise<Account> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const account = await lockAccount(transaction, userId, now);
     const stories = await listRecords(transaction, userId, { types: ['story'] });
     const plan = createPlan(account, stories, now);
