@@ -19,8 +19,6 @@ export function AppText({ variant = 'body', tone = 'text', style, ...props }: Ap
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      // Unlike View, Text does not translate `aria-live`.
-      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[TEXT_STYLES[variant], { color: palette[tone] }, style]}
     />

@@ -1,6 +1,6 @@
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@tuckleaf/theme';
 import { X } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { use, useMemo, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -14,19 +14,18 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../theme/layout';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenFocusContext } from './screen-focus';
 import { SheetQueueProvider } from './SheetQueueProvider';
 import { ToastHost } from './ToastHost';
 import { SheetEntryContext } from './useAutoFocus';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
-
-/** In a shorter window, as in landscape, a header would fill the space above the keyboard. */
-const MIN_HEADER_WINDOW_HEIGHT = 500;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -47,7 +46,9 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onBack, onClosed, ...props }: SheetProps) {
+export function Sheet({ isOpen: isRequested, onBack, onClosed, ...props }: SheetProps) {
+  // iOS presents no modal from a hidden screen, and every other sheet would wait for that one.
+  const isOpen = use(ScreenFocusContext) && isRequested;
   const { isPresented, hasEntered, progress } = useSheetTransition(isOpen, onClosed);
   if (!isPresented) return null;
   return (
@@ -66,7 +67,7 @@ export function Sheet({ isOpen, onBack, onClosed, ...props }: SheetProps) {
           </SheetEntryContext>
         </SheetQueueProvider>
       </View>
-      {isOpen && <ToastHost />}
+      {isOpen && <ToastHost edge={props.size === 'full' ? 'bottom' : 'top'} />}
     </Modal>
   );
 }
@@ -89,12 +90,14 @@ function SheetPanel({
   const isMotionReduced = useReducedMotion();
   const { dragOffset, panHandlers } = useSheetDrag(onClose);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isHeaderHidden = isKeyboardVisible && height < MIN_HEADER_WINDOW_HEIGHT;
+  // In landscape, a header would fill the space above the keyboard.
+  const isHeaderHidden = useIsShortWindow() && isKeyboardVisible;
 
-  const slideOffset = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [isMotionReduced ? 0 : height, 0],
-  });
+  // A new node would be connected to the native view again on each keystroke in the sheet.
+  const translateY = useMemo(() => {
+    const outputRange = [isMotionReduced ? 0 : height, 0];
+    return Animated.add(progress.interpolate({ inputRange: [0, 1], outputRange }), dragOffset);
+  }, [progress, dragOffset, isMotionReduced, height]);
   const frameStyle = {
     paddingTop: insets.top + SPACING.md,
     paddingLeft: insets.left,
@@ -105,7 +108,7 @@ function SheetPanel({
     backgroundColor: palette.surface,
     borderColor: palette.border,
     opacity: isMotionReduced ? progress : 1,
-    transform: [{ translateY: Animated.add(slideOffset, dragOffset) }],
+    transform: [{ translateY }],
   };
 
   return (

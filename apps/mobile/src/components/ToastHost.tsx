@@ -10,7 +10,7 @@ import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSystemState } from '../state/useSystemState';
+import { useIsLargeText, useSystemState } from '../state/useSystemState';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -24,8 +24,13 @@ const SCREEN_READER_DURATION_MS = 30_000;
 /** Clears the tab bar, a sheet's footer and the Reader's bottom bar. */
 const BOTTOM_OFFSET = 84;
 
+interface ToastHostProps {
+  /** `top` keeps the toasts off the fields and rows of a sheet that is only as tall as they are. */
+  edge?: 'top' | 'bottom';
+}
+
 /** Displays the toasts. A sheet covers the app's host, so each sheet mounts its own. */
-export function ToastHost() {
+export function ToastHost({ edge = 'bottom' }: ToastHostProps) {
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const toasts = useToastStore((state) => state.toasts);
@@ -37,10 +42,15 @@ export function ToastHost() {
       useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
 
+  const edgeStyle =
+    edge === 'top'
+      ? { marginTop: insets.top + SPACING.sm }
+      : ({ marginTop: 'auto', marginBottom: insets.bottom + BOTTOM_OFFSET } as const);
+
   // It stays mounted, because it would ignore a keyboard that was shown before a toast.
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
-      <View style={[layout.column, styles.stack, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={[layout.column, styles.stack, edgeStyle]}>
         {isTopHost && toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />)}
       </View>
     </KeyboardAvoidingView>
@@ -49,6 +59,7 @@ export function ToastHost() {
 
 function ToastCard({ toast }: { toast: Toast }) {
   const { palette } = useTheme();
+  const isLargeText = useIsLargeText();
   const durationMs = useSystemState('isScreenReaderEnabled')
     ? SCREEN_READER_DURATION_MS
     : DURATION_MS;
@@ -66,7 +77,10 @@ function ToastCard({ toast }: { toast: Toast }) {
   };
   return (
     <View role="status" style={[styles.toast, colorStyle]}>
-      <AppText numberOfLines={4} style={styles.message}>
+      <AppText
+        numberOfLines={4}
+        style={[styles.message, isLargeText && toast.action && styles.fullWidthMessage]}
+      >
         {toast.message}
       </AppText>
       {toast.action && (
@@ -83,7 +97,7 @@ function ToastCard({ toast }: { toast: Toast }) {
 }
 
 const styles = StyleSheet.create({
-  host: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  host: { pointerEvents: 'box-none' },
   stack: { gap: SPACING.sm, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
@@ -96,4 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   message: { flexGrow: 1, flexBasis: 140, paddingVertical: SPACING.md },
+  fullWidthMessage: { flexBasis: '100%', paddingRight: SPACING.md, paddingBottom: 0 },
 });

@@ -1,9 +1,16 @@
-import { useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` through the screen reader when it appears or changes. iOS has no live regions. */
+import { ScreenFocusContext } from './screen-focus';
+
+/**
+ * Speaks `message` through the screen reader when it appears or changes, unless its screen is
+ * hidden. iOS has no live regions.
+ */
 export function useAnnouncement(message: string): void {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  const isScreenFocused = use(ScreenFocusContext);
+  const speakMessage = useEffectEvent((text: string) => {
+    if (isScreenFocused) AccessibilityInfo.announceForAccessibility(text);
+  });
+  useEffect(() => speakMessage(message), [message]);
 }

@@ -18,7 +18,7 @@ import { getIosStatusBarOptions } from '../theme/system-bars';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { MainTabs } from './MainTabs';
-import { renderInErrorBoundary } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './ScreenLayout';
 import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -39,7 +39,7 @@ export function AppNavigator() {
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation, ...getIosStatusBarOptions(theme.isDark) }}
-        screenLayout={renderInErrorBoundary}
+        screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="ImportResults" component={ImportResultsScreen} />

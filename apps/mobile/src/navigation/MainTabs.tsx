@@ -4,7 +4,7 @@ import { LibraryScreen } from '../screens/LibraryScreen';
 import { NotebookScreen } from '../screens/NotebookScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatsScreen } from '../screens/StatsScreen';
-import { renderInErrorBoundary } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
@@ -14,7 +14,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={renderInErrorBoundary}
+      screenLayout={renderScreenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Library" component={LibraryScreen} />

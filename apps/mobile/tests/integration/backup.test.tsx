@@ -115,6 +115,27 @@ it('says so when a directory has no backup', async () => {
   expect(await screen.findByText(/^“Photos” has no Tuckleaf backup/)).toBeOnTheScreen();
 });
 
+it('keeps the outcome of a slow scan until Settings is on screen again', async () => {
+  const { device, user, pressButton } = await openSettings();
+  let finishScan;
+  const listFiles = jest
+    .spyOn(device.platform.directoryScanner, 'listFiles')
+    .mockImplementation(() => new Promise((resolve) => (finishScan = resolve)));
+  device.answerDirectoryPicker('Photos');
+  await pressButton(/^Restore library/);
+  await pressButton(/^From a backup folder/);
+  await waitFor(() => expect(listFiles).toHaveBeenCalled());
+  await user.press(screen.getByRole('tab', { name: 'Library' }));
+  await act(async () => finishScan([]));
+
+  await pressButton('Import');
+  await screen.findByRole('heading', { name: 'Import' });
+  await pressButton('Close');
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByRole('heading', { name: 'No backup here' })).toBeOnTheScreen();
+});
+
 it.each([
   ['{"format":"tuckleaf-export","formatVersion":1,"stor', /damaged or incomplete/],
   ['{"format":"tuckleaf-export","formatVersion":2}', /newer version of Tuckleaf/],

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { FileError } from '@tuckleaf/core';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../support/render-app';
 import { createTestDevice } from '../support/test-device';
@@ -57,6 +58,19 @@ describe('the Library banner', () => {
     await user.press(banner);
 
     expect(await findButton('Import finished, 1 new')).toBeOnTheScreen();
+  });
+
+  test('does not speak over another screen', async () => {
+    const { user, openWith } = await renderApp();
+    await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await openWith('one-shot.epub');
+
+    await screen.findByText('Import finished', { includeHiddenElements: true });
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+      expect.stringMatching(/^Import finished/),
+    );
   });
 
   test('stays dismissed after a restart', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { failWrites } from '../support/database-faults';
 import { renderApp } from '../support/render-app';
@@ -60,6 +61,27 @@ it('clears the filter being edited', async () => {
   await pressControl('Clear');
 
   expect(await screen.findByLabelText('Apply · 3 stories')).toBeOnTheScreen();
+});
+
+it("takes the keyboard from the search field that a facet's list covers", async () => {
+  const freeformTags = Array.from({ length: 20 }, (_, index) => `Trope ${index}`);
+  const { pressControl } = await renderLibrary({ Anchor: { freeformTags } });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await pressControl('Filter');
+
+  await pressControl(/^All 20/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('speaks the number of matches to a screen reader', async () => {
+  const { user } = await renderLibrary();
+
+  await user.paste(screen.getByLabelText('Search library'), 'harbour');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 stories'),
+  );
 });
 
 it('offers every story again when a search matches none', async () => {

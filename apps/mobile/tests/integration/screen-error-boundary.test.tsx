@@ -3,7 +3,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { renderInErrorBoundary } from '../../src/navigation/ScreenErrorBoundary';
+import { renderScreenLayout } from '../../src/navigation/ScreenLayout';
 
 function renderFailingScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -16,7 +16,7 @@ function renderFailingScreen() {
     <SafeAreaProvider>
       <NavigationContainer>
         <Text>Rest of the app</Text>
-        {renderInErrorBoundary({ children: <FailingScreen /> })}
+        {renderScreenLayout({ children: <FailingScreen /> })}
       </NavigationContainer>
     </SafeAreaProvider>,
   );

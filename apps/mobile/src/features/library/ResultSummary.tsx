@@ -1,6 +1,7 @@
 import {
   EMPTY_FILTER,
   isFilterEmpty,
+  isQueryEmpty,
   isSameFilter,
   type StoryQuery,
 } from '@tuckleaf/domain/filters';
@@ -11,8 +12,8 @@ import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { layout } from '../../theme/layout';
+import { ResultCaption } from '../search/ResultCaption';
 import { SaveFilterSheet } from './filter/SaveFilterSheet';
 import { useSavedFilters } from './filter/useSavedFilters';
 import { TextButton } from './TextButton';
@@ -26,15 +27,17 @@ export function ResultSummary({ query }: { query: StoryQuery }) {
   const [view, setView] = useLibraryView();
   const [isSaving, setIsSaving] = useState(false);
   const { data: storyCount, isPlaceholderData } = useStoryCount(query);
+  const countText = storyCount === undefined ? '' : formatStoryCount(storyCount);
   const pendingText = useDebouncedText(isPlaceholderData ? 'Searching…' : '', SLOW_SEARCH_MS);
   const isSaved = useSavedFilters().some(({ filter }) => isSameFilter(filter, query.filter));
   const hasFilter = !isFilterEmpty(query.filter);
 
   return (
     <View style={[layout.wrap, styles.summary]}>
-      <AppText aria-live="polite" variant="caption" tone="textMuted" style={styles.count}>
-        {pendingText || (storyCount !== undefined && formatStoryCount(storyCount))}
-      </AppText>
+      <ResultCaption
+        text={pendingText || countText}
+        isFinal={countText !== '' && !isPlaceholderData && !isQueryEmpty(query)}
+      />
       {hasFilter && (
         <View style={[layout.wrap, styles.actions]}>
           {!isSaved && <TextButton label="Save filter" onPress={() => setIsSaving(true)} />}
@@ -50,7 +53,11 @@ export function ResultSummary({ query }: { query: StoryQuery }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 28, alignContent: 'center', marginBottom: -SPACING.xs },
-  count: { flexGrow: 1 },
+  summary: {
+    minHeight: 28,
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    marginBottom: -SPACING.xs,
+  },
   actions: { flexShrink: 1, columnGap: SPACING.gutter },
 });

@@ -1,5 +1,5 @@
+import { AnnouncedText } from '../../components/AnnouncedText';
 import { AppText } from '../../components/AppText';
-import { useAnnouncement } from '../../components/useAnnouncement';
 
 /** A count of results. The screen reader speaks it once it `isFinal`. */
 export function ResultCaption({ text, isFinal }: { text: string; isFinal: boolean }) {
@@ -8,9 +8,4 @@ export function ResultCaption({ text, isFinal }: { text: string; isFinal: boolea
       {isFinal ? <AnnouncedText text={text} /> : text}
     </AppText>
   );
-}
-
-function AnnouncedText({ text }: { text: string }) {
-  useAnnouncement(text);
-  return text;
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { setIncludesNewImports, type SyncAccount } from '@tuckleaf/core/sync';
 import { formatSyncedCount } from '@tuckleaf/state/sync/sync-text';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
@@ -15,8 +14,6 @@ import { InclusionList } from './InclusionList';
 
 export function InclusionSection({ account }: { account: SyncAccount }) {
   const [isListOpen, setIsListOpen] = useState(false);
-  // The limit's toast opens the upgrade screen, which the sheet would cover.
-  const isFocused = useIsFocused();
   const newImports = useLocalMutation(setIncludesNewImports);
   const syncedCount = formatSyncedCount(account, useSyncCounts()?.syncedStoryCount ?? 0);
 
@@ -38,7 +35,7 @@ export function InclusionSection({ account }: { account: SyncAccount }) {
         />
       </RowCard>
       <Sheet
-        isOpen={isListOpen && isFocused}
+        isOpen={isListOpen}
         title={`${syncedCount} in sync`}
         size="full"
         onClose={() => setIsListOpen(false)}

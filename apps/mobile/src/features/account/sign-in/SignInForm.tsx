@@ -11,6 +11,7 @@ import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 import { ShieldCheck } from 'lucide-react-native';
 import { useState } from 'react';
 
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
@@ -63,8 +64,10 @@ export function SignInForm({ connection: { api, serverUrl } }: { connection: Con
   }
   return (
     <>
-      <AppText aria-live="polite" tone="textMuted">
-        {`We sent ${sentCodeCount > 1 ? 'a new' : 'a'} code to ${email}. It works for 10 minutes.`}
+      <AppText tone="textMuted">
+        <AnnouncedText
+          text={`We sent ${sentCodeCount > 1 ? 'a new' : 'a'} code to ${email}. It works for 10 minutes.`}
+        />
       </AppText>
       <FieldForm
         key="code"

@@ -4,7 +4,7 @@ import { useStoryCount } from '@tuckleaf/state/library/useLiveQuery';
 import { showToast } from '@tuckleaf/state/toast-store';
 import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
@@ -51,6 +51,12 @@ function FilterEditor({ searchText, listing, setListing, onClose }: FilterEditor
   const { data: storyCount } = useStoryCount(draft.query);
   const [limitError] = Object.values(draft.limitErrors);
 
+  function openListing(nextListing: FacetListing) {
+    // Typing would otherwise go on in the field that the list covers.
+    Keyboard.dismiss();
+    setListing(nextListing);
+  }
+
   function applyDraft() {
     // The field with the error may be scrolled out of view.
     if (limitError !== undefined) return showToast({ message: limitError });
@@ -63,7 +69,7 @@ function FilterEditor({ searchText, listing, setListing, onClose }: FilterEditor
       <View style={layout.fill}>
         {/* The overview stays mounted under a facet's list, to keep its scroll position. */}
         <View aria-hidden={listing !== null} style={layout.fill}>
-          <FacetOverview draft={draft} onShowAll={setListing} />
+          <FacetOverview draft={draft} onShowAll={openListing} />
         </View>
         {listing && (
           <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.surface }]}>

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { Button } from '../components/Button';
 import { ErrorState } from '../components/ErrorState';
 import { Screen, ScrollContent } from '../components/Screen';
+import { ScreenFocusContext } from '../components/screen-focus';
 
 function ScreenFailure({ resetErrorBoundary }: FallbackProps) {
   const navigation = useNavigation();
@@ -21,7 +22,16 @@ function ScreenFailure({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** A navigator's `screenLayout`: it confines a rendering error to the screen that threw it. */
-export function renderInErrorBoundary({ children }: { children: ReactNode }) {
-  return <ErrorBoundary FallbackComponent={ScreenFailure}>{children}</ErrorBoundary>;
+/** Provides the screen's focus, and confines a rendering error to the screen that threw it. */
+function ScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <ScreenFocusContext value={useIsFocused()}>
+      <ErrorBoundary FallbackComponent={ScreenFailure}>{children}</ErrorBoundary>
+    </ScreenFocusContext>
+  );
+}
+
+/** A navigator's `screenLayout`, which it calls as a function and not as a component. */
+export function renderScreenLayout({ children }: { children: ReactNode }) {
+  return <ScreenLayout>{children}</ScreenLayout>;
 }
