@@ -23,9 +23,17 @@ export const useToastStore = create<ToastState>(() => ({ toasts: [], hostIds: []
 
 let lastToastId = 0;
 
+/** A repeated message replaces itself. At the limit, a toast that offers Undo is the last to go. */
+function findReplacedToast(toasts: readonly Toast[], message: string): Toast | undefined {
+  const plainToasts = toasts.filter((toast) => !toast.action);
+  const repeatedToast = plainToasts.find((toast) => toast.message === message);
+  if (toasts.length < MAX_VISIBLE_TOASTS) return repeatedToast;
+  return repeatedToast ?? plainToasts[0] ?? toasts[0];
+}
+
 export function showToast(options: ToastOptions): void {
-  const { toasts } = useToastStore.getState();
-  if (toasts[0] && toasts.length >= MAX_VISIBLE_TOASTS) expireToast(toasts[0]);
+  const replacedToast = findReplacedToast(useToastStore.getState().toasts, options.message);
+  if (replacedToast) expireToast(replacedToast);
   lastToastId += 1;
   useToastStore.setState((state) => ({
     toasts: [...state.toasts, { ...options, id: lastToastId }],

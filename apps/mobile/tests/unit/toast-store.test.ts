@@ -33,11 +33,18 @@ it('does not expire a toast whose Undo was pressed', () => {
   expect(onExpire).not.toHaveBeenCalled();
 });
 
-it('keeps an Undo available when another toast appears', () => {
+it('keeps an Undo available while other toasts come and go', () => {
   const { toast, onPress } = showUndoToast();
 
-  showToast({ message: 'Copied' });
+  for (const message of ['Copied', 'Saved', 'Added']) showToast({ message });
   runToastAction(toast);
 
   expect(onPress).toHaveBeenCalled();
+});
+
+it('shows a repeated message once', () => {
+  showToast({ message: 'Still working' });
+  showToast({ message: 'Still working' });
+
+  expect(useToastStore.getState().toasts).toHaveLength(1);
 });
