@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 
 interface BadgeProps {
   label: string;
@@ -22,7 +22,7 @@ export function Badge({ label, icon, tone = 'accent', isTinted = false }: BadgeP
     <View
       style={[styles.badge, isTinted && [styles.tinted, { backgroundColor: palette.accentTint }]]}
     >
-      <Icon icon={icon} size={14} tone={tone} />
+      <InlineIcon icon={icon} size={14} tone={tone} />
       <AppText variant="badge" tone={tone} style={layout.shrink}>
         {label}
       </AppText>

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
@@ -51,7 +51,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette[content]} />
       ) : (
-        icon && <Icon icon={icon} size={18} tone={content} />
+        icon && <InlineIcon icon={icon} size={18} tone={content} />
       )}
       <AppText variant="bodyStrong" tone={content} style={styles.label}>
         {label}

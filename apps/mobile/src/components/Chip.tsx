@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Touchable } from './Touchable';
 
 export type ChipState = 'default' | 'selected' | 'excluded';
@@ -23,6 +23,9 @@ const APPEARANCES: Record<ChipState, ChipAppearance> = {
   selected: { fill: 'accentTint', border: 'accent', content: 'accent', icon: Check },
   excluded: { fill: 'surface', border: 'error', content: 'error', icon: Minus },
 };
+
+/** No-break spaces, so that a count never wraps onto a line of its own. */
+const COUNT_SEPARATOR = '\u00a0\u00a0';
 
 interface ChipProps {
   label: string;
@@ -69,16 +72,18 @@ export function Chip({
           { backgroundColor: palette[fill], borderColor: palette[border] },
         ]}
       >
-        {leadingIcon && <Icon icon={leadingIcon} size={15} tone={content} />}
+        {leadingIcon && <InlineIcon icon={leadingIcon} size={15} tone={content} />}
         <AppText variant="label" tone={content} style={layout.shrink}>
           <AppText variant="label" tone={content} style={isExcluded && styles.excludedLabel}>
             {label}
           </AppText>
           {countText !== '' && (
-            <AppText variant="small" tone="textMuted">{`  ${countText}`}</AppText>
+            <AppText variant="small" tone="textMuted">
+              {COUNT_SEPARATOR + countText}
+            </AppText>
           )}
         </AppText>
-        {trailingIcon && <Icon icon={trailingIcon} size={15} tone={content} />}
+        {trailingIcon && <InlineIcon icon={trailingIcon} size={15} tone={content} />}
       </View>
     </Touchable>
   );

@@ -3,9 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../state/useSystemState';
 import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { useTheme } from '../theme/useTheme';
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { Icon } from './Icon';
 
 interface EmptyStateProps {
@@ -20,16 +21,23 @@ interface EmptyStateProps {
 /** It does not scroll or add gutters: put it in a `ScrollContent` or a list's empty slot. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const { palette } = useTheme();
-  // The icon would push the buttons off the screen.
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  // In either case the icon would push the buttons off the screen.
+  const hasIcon = !isShortWindow && !isLargeText;
   return (
     <View style={styles.container}>
-      {!isShortWindow && (
+      {hasIcon && (
         <View style={[styles.iconTile, { backgroundColor: palette.accentTint }]}>
           <Icon icon={icon} size={40} tone="accent" />
         </View>
       )}
-      <AppText role="heading" variant="title" style={styles.text}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.text}
+      >
         {title}
       </AppText>
       <AppText tone="textMuted" style={styles.text}>

@@ -4,7 +4,7 @@ import { ChevronLeft } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../theme/layout';
+import { layout, MIN_TOUCH_SIZE } from '../theme/layout';
 import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -62,8 +62,9 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   tabHeader: {
-    minHeight: 52,
+    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     paddingTop: SPACING.sm,
   },

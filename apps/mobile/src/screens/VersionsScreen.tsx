@@ -4,6 +4,7 @@ import { EmptyState } from '../components/EmptyState';
 import { QueryFallback } from '../components/QueryFallback';
 import { Screen, ScrollContent } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { ImportFilesButton } from '../features/import/ImportFilesButton';
 import { useVersions } from '../features/versions/useVersions';
 import { VersionList } from '../features/versions/VersionList';
 import type { ScreenProps } from '../navigation/types';
@@ -28,7 +29,9 @@ function StoryVersions({ storyId }: { storyId: string }) {
         icon={History}
         title="No versions on this device"
         message="Import this story's EPUB. Each download that you import is kept here."
-      />
+      >
+        <ImportFilesButton />
+      </EmptyState>
     </ScrollContent>
   );
 }

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { FolderOpen, Leaf, Plus } from 'lucide-react-native';
+import { FolderOpen, Leaf } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/Screen';
-import { useFilePicker } from './useFilePicker';
+import { ImportFilesButton } from './ImportFilesButton';
 import { useDirectoryPicker, useWatchedDirectory } from './useWatchedDirectory';
 
 export function EmptyLibrary() {
   const navigation = useNavigation();
   const { data: directory } = useWatchedDirectory();
-  const filePicker = useFilePicker();
   const directoryPicker = useDirectoryPicker();
 
   return (
@@ -22,7 +21,7 @@ export function EmptyLibrary() {
         title="No stories yet"
         message="Download a story as an EPUB, then bring it here. It stays on this phone, and you need no account."
       >
-        <Button label="Import files" icon={Plus} onPress={filePicker.mutate} />
+        <ImportFilesButton />
         <Button
           label="Choose folder"
           icon={FolderOpen}

@@ -1,12 +1,10 @@
-import { Download, Plus } from 'lucide-react-native';
+import { Download } from 'lucide-react-native';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/Screen';
-import { useFilePicker } from './useFilePicker';
+import { ImportFilesButton } from './ImportFilesButton';
 
 export function NoImportResults({ isFiltered }: { isFiltered: boolean }) {
-  const filePicker = useFilePicker();
   return (
     <ScrollContent>
       {isFiltered ? (
@@ -21,7 +19,7 @@ export function NoImportResults({ isFiltered }: { isFiltered: boolean }) {
           title="No recent imports"
           message="Each file you import is listed here, with what happened to it."
         >
-          <Button label="Import files" icon={Plus} onPress={filePicker.mutate} />
+          <ImportFilesButton />
         </EmptyState>
       )}
     </ScrollContent>

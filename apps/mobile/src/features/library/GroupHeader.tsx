@@ -1,7 +1,7 @@
 import { getGroupLabel, type StoryGroup } from '@tuckleaf/domain/filters';
 import { formatNumber, formatStoryCount } from '@tuckleaf/domain/format';
-import { StyleSheet } from 'react-native';
 import { ChevronDown, ChevronRight } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';

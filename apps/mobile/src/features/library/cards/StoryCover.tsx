@@ -45,7 +45,7 @@ export function StoryCover({ story, width }: StoryCoverProps) {
         <View style={[styles.vein, { backgroundColor: coverStyle.backgroundColor }]} />
       </View>
       {!isLargeText && (
-        <AppText maxFontSizeMultiplier={1} numberOfLines={5} style={[styles.title, titleStyle]}>
+        <AppText allowFontScaling={false} numberOfLines={5} style={[styles.title, titleStyle]}>
           {story.title}
         </AppText>
       )}

@@ -4,10 +4,12 @@ import { X, type LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AnnouncedText } from '../../../components/AnnouncedText';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { useIsLargeText } from '../../../state/useSystemState';
+import { Touchable } from '../../../components/Touchable';
 import { layout } from '../../../theme/layout';
 import { useTheme } from '../../../theme/useTheme';
 import { useHiddenTabBar } from './useHiddenTabBar';
@@ -29,7 +31,6 @@ interface SelectionBarProps {
 /** Replaces the tab bar. */
 export function SelectionBar({ selection, storyCount, actions }: SelectionBarProps) {
   const { palette } = useTheme();
-  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   useHiddenTabBar();
 
@@ -50,8 +51,8 @@ export function SelectionBar({ selection, storyCount, actions }: SelectionBarPro
     <View style={[styles.bar, barStyle]}>
       <View style={[layout.wrap, styles.half]}>
         <IconButton label="Stop selecting" icon={X} onPress={selection.endSelection} />
-        <AppText aria-live="polite" variant="heading" style={styles.grow}>
-          {`${formatNumber(selectedCount)} selected`}
+        <AppText variant="heading" style={styles.grow}>
+          <AnnouncedText text={`${formatNumber(selectedCount)} selected`} />
         </AppText>
         <Button
           label={isAllSelected ? 'Select none' : 'Select all'}
@@ -59,20 +60,21 @@ export function SelectionBar({ selection, storyCount, actions }: SelectionBarPro
           onPress={isAllSelected ? selection.selectNone : selection.selectAll}
         />
       </View>
-      <View style={[layout.wrap, styles.half, styles.actions]}>
-        {actions.map((action) =>
-          isLargeText ? (
-            <IconButton key={action.label} {...action} isDisabled={isEmpty} />
-          ) : (
-            <Button
-              key={action.label}
-              {...action}
-              variant="secondary"
-              isDisabled={isEmpty}
-              style={styles.action}
-            />
-          ),
-        )}
+      <View style={[styles.half, styles.actions]}>
+        {actions.map(({ label, icon, onPress }) => (
+          <Touchable
+            key={label}
+            label={label}
+            isDisabled={isEmpty}
+            onPress={onPress}
+            style={styles.action}
+          >
+            <Icon icon={icon} size={22} />
+            <AppText variant="badge" numberOfLines={1}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
       </View>
     </View>
   );
@@ -88,11 +90,6 @@ const styles = StyleSheet.create({
   },
   half: { flexGrow: 1, flexBasis: 300 },
   grow: { flexGrow: 1 },
-  actions: {
-    justifyContent: 'space-around',
-    rowGap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  actions: { flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });
