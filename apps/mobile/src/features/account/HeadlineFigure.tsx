@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_TITLE_SCALE } from '../../components/AppText';
 
 export function HeadlineFigure({ caption, value }: { caption: string; value: string }) {
   return (
@@ -8,7 +8,7 @@ export function HeadlineFigure({ caption, value }: { caption: string; value: str
       <AppText variant="caption" tone="textMuted">
         {caption}
       </AppText>
-      <AppText variant="display" maxFontSizeMultiplier={1.5}>
+      <AppText variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {value}
       </AppText>
     </View>

@@ -17,6 +17,7 @@ export function ExportRow() {
   const [percent, setPercent] = useState(0);
   const { mutate, isPending } = useLocalMutation(
     async (core) => {
+      setPercent(0);
       const isSaved = await exportLibrary(
         core,
         (sourceUri) => documentPicker.saveFile({ sourceUri, mimeType: EXPORT_MIME_TYPE }),

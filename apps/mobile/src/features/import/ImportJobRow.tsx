@@ -25,6 +25,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../theme/layout';
+import { useIsRestoring } from '../versions/useRestoreVersion';
 import { describeJob } from './import-text';
 
 const CATEGORY_BADGES: Record<ImportCategory, { icon: LucideIcon; tone: keyof Palette }> = {
@@ -44,6 +45,7 @@ interface ImportJobRowProps {
 export function ImportJobRow({ job, onRetry, onRestore }: ImportJobRowProps) {
   const title = job.story?.title ?? job.fileName;
   const restorableVersionId = getVersionIdToRestore(job);
+  const isRestoring = useIsRestoring(restorableVersionId);
 
   return (
     <Card style={styles.card}>
@@ -63,6 +65,7 @@ export function ImportJobRow({ job, onRetry, onRestore }: ImportJobRowProps) {
           label="Restore previous version"
           labelContext={title}
           variant="secondary"
+          isBusy={isRestoring}
           onPress={() => onRestore(restorableVersionId)}
           style={styles.footer}
         />

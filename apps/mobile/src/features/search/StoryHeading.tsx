@@ -12,13 +12,14 @@ import { layout } from '../../theme/layout';
 export function StoryHeading({ story }: { story: Story }) {
   const navigation = useNavigation();
   const byline = listBylines(story).join(' · ');
+  const coverColor = getCoverColor(story.fandoms[0] ?? story.title);
   return (
     <Touchable
       label={[story.title, byline, 'story details'].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('StoryDetails', { storyId: story.id })}
       style={styles.heading}
     >
-      <View style={[styles.colorBar, { backgroundColor: getCoverColor(story.fandoms[0] ?? '') }]} />
+      <View style={[styles.colorBar, { backgroundColor: coverColor }]} />
       <View style={layout.fill}>
         <AppText variant="heading" numberOfLines={2}>
           {story.title}

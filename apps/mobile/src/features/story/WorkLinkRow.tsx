@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { usePlatform } from '../../state/usePlatform';
 
-interface WorkLinkRowProps extends Pick<ListRowProps, 'label' | 'description' | 'icon'> {
+interface WorkLinkRowProps extends Pick<ListRowProps, 'label' | 'description' | 'icon' | 'tone'> {
   workId: string;
 }
 

@@ -1,15 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { findVersion, restoreVersion } from '@tuckleaf/core/versions';
-import { describeHighlightCounts } from '@tuckleaf/domain/changes';
-import { showErrorToast } from '@tuckleaf/state/query-client';
-import { showToast } from '@tuckleaf/state/toast-store';
-import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
+import { findVersion } from '@tuckleaf/core/versions';
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { describeVersion, getVersionErrorMessage } from './version-labels';
-
-export const RESTORE_MUTATION_KEY = ['restoreVersion'];
+import { useRestoreVersion } from './useRestoreVersion';
+import { describeVersion } from './version-labels';
 
 interface RestoreVersionSheetProps {
   /** `null` closes the sheet. */
@@ -27,21 +22,7 @@ export function RestoreVersionSheet({ versionId, onClose }: RestoreVersionSheetP
     // Keeps the text while the sheet closes.
     placeholderData: keepPreviousData,
   });
-  const restore = useLocalMutation(restoreVersion, {
-    mutationKey: RESTORE_MUTATION_KEY,
-    meta: { errorMessage: null },
-    onSuccess(counts) {
-      showToast({
-        message: ['Version restored', describeHighlightCounts(counts)].filter(Boolean).join(' · '),
-      });
-    },
-    onError(error) {
-      showErrorToast(
-        error,
-        getVersionErrorMessage(error, "Couldn't restore this version. Nothing changed."),
-      );
-    },
-  });
+  const restore = useRestoreVersion();
 
   const subject = query.data ? `The version ${describeVersion(query.data)},` : 'This version';
   return (

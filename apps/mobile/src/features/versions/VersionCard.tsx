@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsMutating } from '@tanstack/react-query';
 import type { EpubVersion } from '@tuckleaf/core/versions';
 import { SPACING } from '@tuckleaf/theme';
-import { Check, Ellipsis, FileX } from 'lucide-react-native';
+import { Check, Ellipsis } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,7 +10,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../theme/layout';
-import { RESTORE_MUTATION_KEY } from './RestoreVersionSheet';
+import { FileMissingBadge } from '../library/cards/StoryBadges';
+import { useIsRestoring } from './useRestoreVersion';
 import {
   describeVersion,
   describeVersionChange,
@@ -34,10 +34,7 @@ export function VersionCard({
   onOpenMenu,
 }: VersionCardProps) {
   const navigation = useNavigation();
-  const restoreCount = useIsMutating({
-    mutationKey: RESTORE_MUTATION_KEY,
-    predicate: (mutation) => mutation.state.variables === version.id,
-  });
+  const isRestoring = useIsRestoring(version.id);
   const labelContext = `version ${describeVersion(version)}`;
 
   const openChanges = (fromVersionId: string) =>
@@ -60,9 +57,7 @@ export function VersionCard({
       <AppText variant="small" tone={version.change?.isMostTextRemoved ? 'warning' : 'text'}>
         {describeVersionChange(version)}
       </AppText>
-      {version.isFileMissing && (
-        <Badge label="File not on this device" icon={FileX} tone="warning" />
-      )}
+      {version.isFileMissing && <FileMissingBadge />}
       {(comparedVersionId !== undefined || !version.isCurrent) && (
         <View style={styles.buttons}>
           {comparedVersionId !== undefined && (
@@ -79,7 +74,7 @@ export function VersionCard({
               label="Restore"
               labelContext={labelContext}
               variant="secondary"
-              isBusy={restoreCount > 0}
+              isBusy={isRestoring}
               style={styles.button}
               onPress={onRestore}
             />
