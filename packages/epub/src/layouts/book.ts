@@ -3,9 +3,9 @@ import type { Document } from 'domhandler';
 
 import type { DocumentPart, SectionSource } from '../outline';
 import { findBodyOffset, type DocumentStore } from '../package/document-store';
-import { parseTree } from '../package/dom';
 import type { Navigation } from '../package/navigation';
 import type { PackageDocument } from '../package/package-document';
+import { parseTree } from '../package/parse-tree';
 
 /** An opened file, as the layouts receive it. */
 export interface Book extends PackageDocument, Navigation {
@@ -38,7 +38,8 @@ export async function findFrontPage(
     if (documents.zip.getSize(path) > MAX_FRONT_PAGE_BYTES) continue;
     const source = await documents.readDocument(path, slicer);
     if (!predicate(source)) continue;
-    return { path, source, tree: await parseTree(source.slice(findBodyOffset(source)), slicer) };
+    const body = source.slice(findBodyOffset(source));
+    return { path, source, tree: await parseTree(body, slicer, documents.tagCache) };
   }
   return null;
 }

@@ -3,7 +3,8 @@ import type { TimeSlicer } from '@tuckleaf/domain';
 import { EpubError } from '../errors';
 import { getDirectory } from '../zip/paths';
 import { ZipReader } from '../zip/zip-reader';
-import { findElements, parseTree } from './dom';
+import { findElements } from './dom';
+import { parseTree } from './parse-tree';
 
 const CONTAINER_PATH_PATTERN = /(?:^|\/)META-INF\/container\.xml$/i;
 const PACKAGE_MEDIA_TYPE = 'application/oebps-package+xml';

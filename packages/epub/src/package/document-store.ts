@@ -1,5 +1,6 @@
 import type { TimeSlicer } from '@tuckleaf/domain';
 
+import type { TagCache } from '../text/tokenize';
 import type { ZipReader } from '../zip/zip-reader';
 
 /** In UTF-16 code units. Of longer documents, only the most recent is kept. */
@@ -7,6 +8,9 @@ const MAX_CACHED_LENGTH = 1_000_000;
 
 /** Reads text entries. Metadata and sections can share a document, so recent ones are cached. */
 export class DocumentStore {
+  /** The parsed tags of these documents. */
+  readonly tagCache: TagCache = new Map();
+
   private readonly sourcesByPath = new Map<string, string>();
   private cachedLength = 0;
   private longDocument: { path: string; source: string } | null = null;

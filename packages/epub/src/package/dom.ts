@@ -1,23 +1,8 @@
-import type { TimeSlicer } from '@tuckleaf/domain';
-import { DomHandler, type AnyNode, type Document, type Element, type ParentNode } from 'domhandler';
-import { DomUtils, Parser } from 'htmlparser2';
+import type { AnyNode, Element, ParentNode } from 'domhandler';
+import { DomUtils } from 'htmlparser2';
 
 import { extractText } from '../text';
 import { collapseWhitespace } from '../text/whitespace';
-
-const CHUNK_LENGTH = 8_000;
-
-/** Builds a tree of a small XML or XHTML document, such as a table of contents or a title page. */
-export async function parseTree(source: string, slicer: TimeSlicer): Promise<Document> {
-  const handler = new DomHandler();
-  const parser = new Parser(handler, { recognizeSelfClosing: true, recognizeCDATA: true });
-  for (let offset = 0; offset < source.length; offset += CHUNK_LENGTH) {
-    parser.write(source.slice(offset, offset + CHUNK_LENGTH));
-    await slicer.yieldIfExpired();
-  }
-  parser.end();
-  return handler.root;
-}
 
 /** Returns the descendants of `parent` named `localName`, with any namespace prefix. */
 export function findElements(parent: ParentNode, localName: string): Element[] {

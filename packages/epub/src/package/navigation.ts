@@ -3,9 +3,10 @@ import { isTag, type Element } from 'domhandler';
 
 import type { Reference } from '../zip/paths';
 import type { ZipReader } from '../zip/zip-reader';
-import { findElements, getInlineText, parseTree } from './dom';
+import { findElements, getInlineText } from './dom';
 import { hasToken } from './opf';
 import type { Landmark, PackageDocument } from './package-document';
+import { parseTree } from './parse-tree';
 
 export interface TocEntry extends Reference {
   title: string;

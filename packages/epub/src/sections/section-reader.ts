@@ -77,6 +77,7 @@ export class SectionReader {
       const tokenizeChunk = createChunkTokenizer(
         await removeRedundantClasses(body, getFormat, slicer),
         sanitizer,
+        this.documents.tagCache,
       );
       while (tokenizeChunk()) if (slicer.isExpired()) await slicer.yieldIfExpired();
       sanitizer.endDocument();

@@ -32,6 +32,7 @@ export class Sanitizer implements TokenHandler {
   /** The text of the element with the role `title`. */
   title = '';
 
+  private isBeforeTitle = true;
   private readonly lines: LineWriter;
   private readonly stack: ElementStack;
   private readonly paragraphFormat: string;
@@ -82,7 +83,10 @@ export class Sanitizer implements TokenHandler {
   addText(text: string): void {
     const { zone, tag, isPreformatted } = this.stack.current;
     if (zone === 'hidden') return;
-    if (zone === 'title') this.title += text;
+    if (zone === 'title') {
+      this.title += text;
+      this.isBeforeTitle &&= text.trim() === '';
+    }
     if (TABLE_STRUCTURE_TAGS.has(tag)) {
       if (text.trim() === '') return;
       this.stack.prepareForInline();
@@ -108,7 +112,7 @@ export class Sanitizer implements TokenHandler {
       attributes,
       parentAttributes: this.stack.current.sourceAttributes,
       isBeforeText: this.writer.textLength === 0,
-      isBeforeTitle: !/\S/.test(this.title),
+      isBeforeTitle: this.isBeforeTitle,
     });
   }
 
@@ -173,7 +177,8 @@ export class Sanitizer implements TokenHandler {
     const anchor = attributes.id ?? (name === 'a' ? attributes.name : undefined);
     if (anchor && anchor.length <= MAX_ATTRIBUTE_LENGTH) element.anchor = anchor;
     element.sourceName = name;
-    element.sourceAttributes = attributes;
+    // Role classifiers tell parents apart by the identity of this object.
+    element.sourceAttributes = { ...attributes };
     // The Reader styles the title itself.
     const tokens = element.zone === 'title' ? '' : this.context.getFormat(name, attributes);
     applyAttributes(element, attributes, tokens);
