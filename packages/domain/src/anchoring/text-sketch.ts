@@ -14,12 +14,26 @@ const MIN_PASSAGE_LENGTH = 8;
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
-function hashPassage(passage: string): number {
+/** By code unit: 1 if `normalizeText` keeps it, -1 if it removes it, and 0 until it first occurs. */
+const codeUnitStates = new Int8Array(0x10000);
+
+/**
+ * Returns the FNV-1a hash of `normalizeText(passage)`, or `null` if that is too short. Building that
+ * string would take longer than hashing it.
+ */
+function hashPassage(passage: string): number | null {
+  const { imul } = Math;
+  const text = passage.toLowerCase();
+  const { length } = text;
   let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < passage.length; index += 1) {
-    hash = Math.imul(hash ^ passage.charCodeAt(index), FNV_PRIME);
+  let normalizedLength = length;
+  for (let index = 0; index < length; index += 1) {
+    const codeUnit = text.charCodeAt(index);
+    const state = (codeUnitStates[codeUnit] ||= normalizeText(text.charAt(index)) === '' ? -1 : 1);
+    if (state === 1) hash = imul(hash ^ codeUnit, FNV_PRIME);
+    else normalizedLength -= 1;
   }
-  return hash;
+  return normalizedLength < MIN_PASSAGE_LENGTH ? null : hash;
 }
 
 /** Only the edges of a passage are hashed, so an edit in its middle leaves the hash unchanged. */
@@ -30,10 +44,13 @@ function getEdges(passage: string): string {
 
 export function createTextSketch(text: string): TextSketch {
   const hashes = [...text.slice(0, OPENING_LENGTH).split(SENTENCE_END), ...text.split('\n')]
-    .map((passage) => normalizeText(getEdges(passage)))
-    .filter((passage) => passage.length >= MIN_PASSAGE_LENGTH)
-    .map(hashPassage);
-  return Array.from(Int32Array.from(new Set(hashes)).sort().subarray(0, SKETCH_SIZE));
+    .map((passage) => hashPassage(getEdges(passage)))
+    .filter((hash) => hash !== null);
+  const sketch = new Set<number>();
+  for (const hash of new Int32Array(hashes).sort()) {
+    if (sketch.add(hash).size === SKETCH_SIZE) break;
+  }
+  return [...sketch];
 }
 
 /** Estimates the fraction of the longer text's passages that the other text has too. */

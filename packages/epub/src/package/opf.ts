@@ -26,6 +26,8 @@ const parser = new XMLParser({
   trimValues: false,
   // A document's own entity definitions can expand exponentially, so only HTML's are decoded.
   processEntities: false,
+  // No callback needs the path of each node as a string.
+  jPath: false,
 });
 
 /** The parser is synchronous, so a long manifest or spine is parsed in parts of this length. */

@@ -1,3 +1,5 @@
+import { hasControlWhitespace } from './whitespace';
+
 interface PlainParagraph {
   text: string;
   endOffset: number;
@@ -7,7 +9,6 @@ export const CHUNK_LENGTH = 3_000;
 const MAX_GRAPHEME_LENGTH = 32;
 const PARAGRAPH_START_PATTERN = /[ \r\n]*<p>/y;
 const PARAGRAPH_END_TAG = '</p>';
-const NON_PLAIN_PATTERN = /[&\0\t\n\f\r]/;
 /** Matches two code units that belong to one grapheme: a joiner, a mark or a surrogate pair. */
 const INSEPARABLE_PAIR_PATTERN = /\u200d|.\ufe0f|.[\u0300-\u036f\u0e31-\u0e4e\udc00-\udfff]/;
 
@@ -56,6 +57,9 @@ export function matchPlainParagraph(source: string, offset: number): PlainParagr
 
   const text = source.slice(textOffset, tagOffset);
   const isPlain =
-    text.trim().length === length && !text.includes('  ') && !NON_PLAIN_PATTERN.test(text);
+    text.trim().length === length &&
+    !text.includes('  ') &&
+    !text.includes('&') &&
+    !hasControlWhitespace(text);
   return isPlain ? { text, endOffset: tagOffset + PARAGRAPH_END_TAG.length } : null;
 }

@@ -26,6 +26,9 @@ const PROPERTY_ALIASES = new Map([
   ['text-decoration-line', ['text-decoration']],
 ]);
 
+/** Every supported property contains one of these. Most declarations contain neither. */
+const SUPPORTED_PROPERTY_PATTERN = /font|text-/;
+
 /** Calibre repeats an element's default style in a class. */
 const DEFAULT_TOKENS_BY_NAME = new Map([
   ['em', 'italic'],
@@ -40,6 +43,7 @@ const SELF_ALIGNING_NAMES = new Set(['table', 'img', 'hr']);
 export function parseDeclarations(declarations: string): Format {
   const format: Format = {};
   for (const declaration of declarations.toLowerCase().split(';')) {
+    if (!SUPPORTED_PROPERTY_PATTERN.test(declaration)) continue;
     const [name = '', value = ''] = declaration.split(/[:!]/, 2).map((part) => part.trim());
     for (const property of PROPERTY_ALIASES.get(name) ?? [name]) {
       const patterns = TOKEN_PATTERNS.get(property);
@@ -79,9 +83,11 @@ export function createFormatResolver(rules: readonly FormatRule[]): FormatResolv
 
   const cache = new Map<string, string>();
   return (name, attributes) => {
-    if (attributes.style || attributes.align || attributes.id)
+    const { class: classList, id, style, align } = attributes;
+    if (style || align || (id && formatsBySelector.has(`#${id}`))) {
       return computeTokens(name, attributes);
-    const key = `${name} ${attributes.class ?? ''}`;
+    }
+    const key = classList ? `${name} ${classList}` : name;
     let tokens = cache.get(key);
     if (tokens === undefined) {
       tokens = computeTokens(name, attributes);

@@ -1,9 +1,22 @@
-const CONTROL_WHITESPACE_PATTERN = /[\0\t\n\f\r]/g;
+const CONTROL_WHITESPACE_PATTERN = /[\0\t\n\f\r][\0\t\n\f\r ]*/g;
 const SPACE_RUN_PATTERN = / {2,}/g;
 
-/** Replaces each run of ASCII whitespace with one space. A single space matches no pattern. */
+/** Without a JIT compiler, five native searches are several times faster than one pattern. */
+export function hasControlWhitespace(text: string): boolean {
+  return (
+    text.includes('\n') ||
+    text.includes('\t') ||
+    text.includes('\r') ||
+    text.includes('\f') ||
+    text.includes('\0')
+  );
+}
+
+/** Replaces each run of ASCII whitespace with one space. */
 export function collapseWhitespaceRuns(text: string): string {
-  const spacedText = text.replace(CONTROL_WHITESPACE_PATTERN, ' ');
+  const spacedText = hasControlWhitespace(text)
+    ? text.replace(CONTROL_WHITESPACE_PATTERN, ' ')
+    : text;
   return spacedText.includes('  ') ? spacedText.replace(SPACE_RUN_PATTERN, ' ') : spacedText;
 }
 

@@ -7,31 +7,28 @@ const WORD_PATTERN = new RegExp(
   'gu',
 );
 
-const NON_LATIN_PATTERN = /[\u0250-\u1fff\u203f-\uffff]/;
-const LATIN_CHARACTERS = '\\wªµºÀ-ÖØ-öø-ɏ';
-const LATIN_WORD = `[${LATIN_CHARACTERS}][${LATIN_CHARACTERS}${JOINERS}]*`;
-const LATIN_WORD_PATTERN = new RegExp(LATIN_WORD, 'g');
+/** The usual word characters of the Latin, Greek, Cyrillic, Hebrew, Arabic and Hangul scripts. */
+const COMMON_WORD_CHARACTERS =
+  '\\wªµºÀ-ÖØ-öø-ɏ\\u1e00-\\u1eff\\u038e-\\u03a1\\u03a3-\\u03ce\\u0400-\\u045f\\u05d0-\\u05ea\\u0620-\\u0669\\uac00-\\ud7a3';
+/** Whitespace and the usual punctuation of those scripts, without `JOINERS`. */
+const COMMON_SEPARATORS =
+  '\\0-&(-,./:-@[-^`{-©«»¿\\u060c\\u061b\\u061f\\u2000-\\u2017\\u201a-\\u203e';
+const COMMON_WORD = `[${COMMON_WORD_CHARACTERS}][${COMMON_WORD_CHARACTERS}${JOINERS}]*`;
 const BATCH_WORD_COUNT = 16;
-const LATIN_BATCH_PATTERN = new RegExp(
-  `[^${LATIN_CHARACTERS}]*${LATIN_WORD}[^${LATIN_CHARACTERS}${JOINERS}]`.repeat(BATCH_WORD_COUNT),
+/** Avoids Unicode properties and a string for each word, which are slow without a JIT compiler. */
+const BATCH_PATTERN = new RegExp(
+  `[${COMMON_SEPARATORS}${JOINERS}]*${COMMON_WORD}[${COMMON_SEPARATORS}]`.repeat(BATCH_WORD_COUNT),
   'y',
 );
-
-/** Avoids Unicode properties and a string for each word, which are slow without a JIT compiler. */
-function countLatinWords(text: string): number {
-  let wordCount = 0;
-  let offset = 0;
-  while (LATIN_BATCH_PATTERN.test(text)) {
-    wordCount += BATCH_WORD_COUNT;
-    offset = LATIN_BATCH_PATTERN.lastIndex;
-  }
-  return wordCount + (text.slice(offset).match(LATIN_WORD_PATTERN)?.length ?? 0);
-}
 
 /** Counts words as the archive does. Each Han, Hiragana, Katakana and Thai character is a word. */
 export function countWords(text: string): number {
   const textWithoutDashes = text.replaceAll('--', ' ');
-  return NON_LATIN_PATTERN.test(textWithoutDashes)
-    ? (textWithoutDashes.match(WORD_PATTERN)?.length ?? 0)
-    : countLatinWords(textWithoutDashes);
+  let wordCount = 0;
+  let offset = 0;
+  while (BATCH_PATTERN.test(textWithoutDashes)) {
+    wordCount += BATCH_WORD_COUNT;
+    offset = BATCH_PATTERN.lastIndex;
+  }
+  return wordCount + (textWithoutDashes.slice(offset).match(WORD_PATTERN)?.length ?? 0);
 }
