@@ -18,6 +18,7 @@ import { readNavigation } from './package/navigation';
 import { readPackageDocument } from './package/package-document';
 import { getLanguageCode } from './package/package-metadata';
 import { detectDirection, DIRECTION_SAMPLE_LENGTH } from './sections/direction';
+import { readImageEntry, type EpubImage } from './sections/images';
 import { LinkIndex } from './sections/links';
 import { SectionReader, type SanitizedSection } from './sections/section-reader';
 import { countWords } from './text';
@@ -46,6 +47,7 @@ export interface Epub {
   metadata: Partial<StoryMetadata>;
   /** Parses every section in reading order. Only `onSection` receives text and markup. */
   readSections(onSection?: SectionListener): Promise<ParsedEpub>;
+  readCover(): Promise<EpubImage | null>;
 }
 
 const MAX_TITLE_LENGTH = 300;
@@ -135,9 +137,12 @@ export function openEpub(bytes: Uint8Array): Promise<Epub> {
     const navigation = await readNavigation(zip, packageDocument, slicer);
     const book = { ...packageDocument, ...navigation, documents: new DocumentStore(zip), slicer };
     const content = await readLayout(book);
+    const { coverPath } = book;
     return {
       metadata: content.metadata,
       readSections: (onSection) => readSections(book, content, onSection),
+      readCover: async () =>
+        coverPath === null ? null : translateErrors(() => readImageEntry(zip, coverPath, slicer)),
     };
   });
 }

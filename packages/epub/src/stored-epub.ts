@@ -5,7 +5,7 @@ import type { Outline } from './outline';
 import { openContainer } from './package/container';
 import { DocumentStore } from './package/document-store';
 import { readDataImage } from './sections/data-images';
-import { getImageMediaType, type EpubImage } from './sections/images';
+import { readImageEntry, type EpubImage } from './sections/images';
 import { SectionReader } from './sections/section-reader';
 
 export interface StoredEpub {
@@ -33,16 +33,11 @@ export async function openStoredEpub(bytes: Uint8Array, outline: Outline): Promi
       return { text, segments };
     },
 
-    async readImage(path) {
-      if (!zip.hasEntry(path)) {
-        return translateErrors(() => readDataImage(documents, path, createTimeSlicer()));
-      }
-      const mediaType = getImageMediaType(path);
-      if (mediaType === null) return null;
-      return {
-        bytes: await translateErrors(() => zip.readBytes(path, createTimeSlicer())),
-        mediaType,
-      };
-    },
+    readImage: (path) =>
+      translateErrors(() =>
+        zip.hasEntry(path)
+          ? readImageEntry(zip, path, createTimeSlicer())
+          : readDataImage(documents, path, createTimeSlicer()),
+      ),
   };
 }

@@ -1,10 +1,11 @@
-import { EpubError, MAX_FILE_BYTES, openEpub, openStoredEpub } from '@tuckleaf/epub';
+import { EpubError, MAX_FILE_BYTES, openEpub, type EpubImage } from '@tuckleaf/epub';
 import { v4 as createUuid } from 'uuid';
 
 import type { CoreContext } from '../context';
 import type { Transaction } from '../database/database';
 import type { ExternalFile } from '../ports/files';
 import { insertRemovalCandidate, runWithReservedPath } from '../stored-files';
+import { deleteRemovalCandidates } from '../stored-files/removal-candidate-repository';
 import {
   commitVersion,
   prepareVersion,
@@ -12,6 +13,7 @@ import {
   updateVersionFile,
   type EpubVersion,
   type VersionContent,
+  type VersionRequest,
   type VersionResult,
 } from '../versions';
 
@@ -24,15 +26,7 @@ export interface EpubCopy {
 interface ParsedCopy extends EpubCopy {
   fileSize: number;
   content: VersionContent;
-  cover: { bytes: Uint8Array; mediaType: string } | null;
-}
-
-interface VersionTarget {
-  storyId: string;
-  /** Whether the version becomes current. Otherwise the story is left as it is. */
-  shouldActivate: boolean;
-  /** Defaults to the time of the commit. */
-  importedAt?: number;
+  cover: EpubImage | null;
 }
 
 /** The image formats that both platforms decode. iOS needs the extension to load a local image. */
@@ -81,19 +75,15 @@ export async function copyEpub(
 /** Rejects with an `EpubError` for a bad file. */
 export async function parseCopy(context: CoreContext, copy: EpubCopy): Promise<ParsedCopy> {
   const bytes = await context.libraryFiles.readBytes(copy.filePath);
-  const content = await readVersionContent(await openEpub(bytes));
-  const { outline } = content;
-  const cover =
-    outline.coverPath === null
-      ? null
-      : await (await openStoredEpub(bytes, outline)).readImage(outline.coverPath);
-  return { ...copy, fileSize: bytes.length, content, cover };
+  const epub = await openEpub(bytes);
+  const content = await readVersionContent(epub);
+  return { ...copy, fileSize: bytes.length, content, cover: await epub.readCover() };
 }
 
 /** Stores `cover` for `work`, which must commit a version that refers to `coverPath` to keep it. */
 function runWithStoredCover<Result>(
   context: CoreContext,
-  cover: ParsedCopy['cover'],
+  cover: EpubImage | null,
   work: (coverPath: string | null) => Promise<Result>,
 ): Promise<Result> {
   const coverPath = cover && createCoverPath(cover.mediaType);
@@ -109,7 +99,7 @@ function runWithStoredCover<Result>(
 export function storeVersion(
   context: CoreContext,
   { content, cover, ...file }: ParsedCopy,
-  target: VersionTarget,
+  target: Omit<VersionRequest, 'content' | 'file'>,
   onCommit?: (transaction: Transaction, result: VersionResult) => Promise<void>,
 ): Promise<VersionResult> {
   return runWithStoredCover(context, cover, async (coverPath) => {
@@ -120,6 +110,8 @@ export function storeVersion(
     });
     return context.database.runTransaction(async (transaction) => {
       const result = await commitVersion(transaction, preparedVersion);
+      // Cleanup would otherwise do this in a transaction of its own, which costs a disk flush.
+      if (coverPath !== null) await deleteRemovalCandidates(transaction, [coverPath]);
       await onCommit?.(transaction, result);
       return result;
     });

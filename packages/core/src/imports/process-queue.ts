@@ -1,14 +1,21 @@
 import { createTimeSlicer } from '@tuckleaf/domain';
+import { isIncompleteZip } from '@tuckleaf/epub';
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { CoreContext } from '../context';
 import type { Database } from '../database/database';
 import { insertRemovalCandidate, removeUnreferencedFiles } from '../stored-files';
 import { getImportErrorCode, type ImportErrorCode } from './import-error';
-import { isIncompleteZip } from './incomplete-zip';
 import { createEpubPath } from './pipeline';
-import { claimNextJob, failJob, isJobRunning, type RunningJob } from './queue-repository';
+import {
+  claimNextJob,
+  deleteJob,
+  failJob,
+  isJobRunning,
+  type RunningJob,
+} from './queue-repository';
 import { runJob } from './run-job';
+import { isJobSuperseded } from './scan-repository';
 
 /** A file that has stopped the app this many times is not parsed again unless the user retries. */
 const MAX_ATTEMPT_COUNT = 2;
@@ -32,6 +39,7 @@ async function saveFailure(
   await libraryFiles.removePath(job.copyPath).catch(() => undefined);
   await database.runTransaction(async (transaction) => {
     await insertRemovalCandidate(transaction, job.copyPath);
+    if (await isJobSuperseded(transaction, job.id)) return deleteJob(transaction, job.id);
     await failJob(transaction, job.id, {
       error: isIncomplete ? 'incomplete' : errorCode,
       isDismissed: isIncomplete,

@@ -134,7 +134,8 @@ async function importVersion(context: CoreContext, job: RunningJob, copy: EpubCo
     }
   }
 
-  await storeVersion(context, parsedCopy, { storyId, shouldActivate }, (transaction, result) =>
+  const target = { storyId, shouldActivate, isNewStory };
+  await storeVersion(context, parsedCopy, target, (transaction, result) =>
     saveResult(transaction, job, copy, {
       storyId,
       versionId: result.versionId,

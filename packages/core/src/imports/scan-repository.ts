@@ -18,6 +18,16 @@ export async function deleteUnimportedScanJobs(
   return rows.map((row) => row.watchedPath);
 }
 
+/** Whether a scan has queued the file of the job again, because it has changed since. */
+export async function isJobSuperseded(reader: SqlReader, jobId: string): Promise<boolean> {
+  const rows = await reader.query(
+    `SELECT 1 FROM import_job AS job JOIN import_job AS later USING (watched_path)
+     WHERE job.id = ? AND later.batch_number > job.batch_number`,
+    [jobId],
+  );
+  return rows.length > 0;
+}
+
 export function insertScannedHash(transaction: Transaction, fileHash: string): Promise<void> {
   return transaction.execute('INSERT OR IGNORE INTO scanned_hash VALUES (?)', [fileHash]);
 }

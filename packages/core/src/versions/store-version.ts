@@ -2,6 +2,7 @@ import {
   createTextSketch,
   createTimeSlicer,
   EMPTY_METADATA,
+  type Story,
   type Timestamp,
 } from '@tuckleaf/domain';
 import {
@@ -24,20 +25,27 @@ import { insertChapters, type SketchedChapter } from './chapter-repository';
 import type { LoadedVersion } from './loaded-version';
 import { prepareReanchoring } from './reanchoring';
 import { applyFileMetadata } from './version-metadata';
-import { insertVersion, type VersionFile } from './version-repository';
-import { loadTransition, refreshTransition, type VersionTransition } from './version-transition';
+import { insertVersion, isStoryStored, type VersionFile } from './version-repository';
+import {
+  createTransition,
+  loadTransition,
+  refreshTransition,
+  type VersionTransition,
+} from './version-transition';
 
 export interface VersionContent extends ParsedEpub {
   chapterTexts: string[];
 }
 
-interface VersionRequest {
+export interface VersionRequest {
   /** An existing story, or the id to create one with. */
   storyId: string;
   content: VersionContent;
   file: VersionFile;
   /** If false, a story that has a current version keeps it, and the file is only stored. */
   shouldActivate: boolean;
+  /** Skips loading the story and its records. The commit still finds a story created meanwhile. */
+  isNewStory?: boolean;
   /** Defaults to the current time. */
   importedAt?: Timestamp;
 }
@@ -104,15 +112,18 @@ export async function prepareVersion(
   { database, libraryFiles, clock }: CoreContext,
   request: VersionRequest,
 ): Promise<PreparedVersion> {
+  const { shouldActivate, isNewStory = false, importedAt = clock.now() } = request;
   // Without these yields, the last slice of one step and the first of the next would run together.
   const slicer = createTimeSlicer();
-  const version = await buildVersion(request, request.importedAt ?? clock.now());
+  const version = await buildVersion(request, importedAt);
   await slicer.yieldIfExpired();
-  const transition = await loadTransition(database, libraryFiles, version);
+  const transition = isNewStory
+    ? await createTransition(null, version)
+    : await loadTransition(database, libraryFiles, version);
   await slicer.yieldIfExpired();
-  if (request.shouldActivate) await prepareReanchoring(database, transition);
+  if (shouldActivate && !isNewStory) await prepareReanchoring(database, transition);
   await slicer.yieldIfExpired();
-  return { transition, shouldActivate: request.shouldActivate, libraryFiles };
+  return { transition, shouldActivate, libraryFiles };
 }
 
 /** Marks the chapters that this update brings, and those of earlier updates that are unread. */
@@ -125,13 +136,28 @@ function markNewChapters({ previous, next, matches }: VersionTransition): Sketch
   });
 }
 
-async function insertStory(transaction: Transaction, version: LoadedVersion): Promise<void> {
-  const { id, storyId } = version;
+/** Creates the story of `version`, with `version` as its current one. */
+async function insertStory(
+  transaction: Transaction,
+  version: LoadedVersion,
+): Promise<VersionResult> {
+  const { id: versionId, storyId } = version;
+  const slicer = createTimeSlicer();
   const metadata = applyFileMetadata(EMPTY_METADATA, version.metadata);
   await saveStoryMetadata(transaction, [{ storyId, metadata, addedAt: transaction.startedAt }]);
-  await updateStoryState(transaction, [storyId], { currentVersionId: id });
+  await insertVersion(transaction, version);
+  await insertChapters(transaction, version.chapters, slicer);
+  await updateStoryState(transaction, [storyId], { currentVersionId: versionId });
   // The default status and rating are no edits, so they cannot overwrite a synced record's.
   await recordStoryEdits(transaction, [storyId], ['metadata', 'isDeleted']);
+  return { versionId, previousVersionId: null, change: null, ...NO_HIGHLIGHTS };
+}
+
+/** Importing a story whose deletion can still be undone brings it back with its records. */
+async function undeleteStory(transaction: Transaction, storyId: string): Promise<Story | null> {
+  if (!(await isStoryStored(transaction, storyId))) return null;
+  await updateStoryState(transaction, [storyId], { deletedAt: null });
+  return findStory(transaction, storyId);
 }
 
 /** Writes the story, the version, its chapters and the re-anchored records. */
@@ -139,6 +165,9 @@ export async function commitVersion(
   transaction: Transaction,
   prepared: PreparedVersion,
 ): Promise<VersionResult> {
+  const story = await undeleteStory(transaction, prepared.transition.next.storyId);
+  if (!story) return insertStory(transaction, prepared.transition.next);
+
   const slicer = createTimeSlicer();
   const transition = await refreshTransition(
     transaction,
@@ -150,10 +179,6 @@ export async function commitVersion(
   const change = previous && summarizeComparison(compareVersions(previous, next, matches));
   const cause = change?.isOlderCopy || change?.isMostTextRemoved ? 'regression' : 'update';
 
-  // Importing a story whose deletion can still be undone brings it back with its records.
-  await updateStoryState(transaction, [next.storyId], { deletedAt: null });
-  const story = await findStory(transaction, next.storyId);
-  if (!story) await insertStory(transaction, next);
   await insertVersion(transaction, { ...next, previousVersionId, change });
   await insertChapters(
     transaction,
@@ -162,7 +187,7 @@ export async function commitVersion(
   );
 
   const counts =
-    story && (prepared.shouldActivate || !previous)
+    prepared.shouldActivate || !previous
       ? await activateVersion(transaction, story, transition, cause)
       : NO_HIGHLIGHTS;
   return { versionId: next.id, previousVersionId, change, ...counts };

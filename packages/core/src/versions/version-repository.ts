@@ -117,6 +117,11 @@ export async function findVersionDetails(
   };
 }
 
+/** Like the version queries, this includes a story whose deletion can still be undone. */
+export async function isStoryStored(reader: SqlReader, storyId: string): Promise<boolean> {
+  return (await reader.query('SELECT 1 FROM story WHERE id = ?', [storyId])).length > 0;
+}
+
 export async function insertVersion(
   transaction: Transaction,
   version: VersionDetails,

@@ -16,13 +16,14 @@ import {
 const OPENING = 'A new opening.\n';
 
 /** Prepares an update that moves and edits the second chapter, and returns its commit. */
-async function prepareUpdate({ context, storyId }) {
+async function prepareUpdate({ context, storyId }, options = {}) {
   const epub = await openEpub(await generateVersion([FOUR, ONE, OPENING + TWO]));
   const prepared = await prepareVersion(context, {
     storyId,
     content: await readVersionContent(epub),
     file: { filePath: 'update.epub', fileHash: 'update', fileSize: 1, coverPath: null },
     shouldActivate: true,
+    ...options,
   });
   return () =>
     context.database.runTransaction((transaction) => commitVersion(transaction, prepared));
@@ -61,5 +62,14 @@ test('an update starts from the version that is current when it commits', async 
   const interveningVersionId = await importVersion(story.context, [TWO, THREE]);
 
   expect(await commitUpdate()).toMatchObject({ previousVersionId: interveningVersionId });
+  expect(await story.records.listNotes()).toMatchObject([{ chapterIndex: 2, orphaned: false }]);
+});
+
+test('a file prepared as a new story updates the story that exists when it commits', async () => {
+  const story = await createVersionedStory([ONE, TWO]);
+  await story.records.addChapterNote(1);
+  const commitUpdate = await prepareUpdate(story, { isNewStory: true });
+  await commitUpdate();
+
   expect(await story.records.listNotes()).toMatchObject([{ chapterIndex: 2, orphaned: false }]);
 });

@@ -167,6 +167,18 @@ test.each([
   expect(await library.importDirectory()).toMatchObject([{ outcome: 'New' }]);
 });
 
+test('a file that a scan finds whole while its first half is being imported has one row', async () => {
+  const library = await createWatchedLibrary();
+  await library.writeFile('a.epub', HALF_STORY);
+  vi.spyOn(library.context.libraryFiles, 'readBytes').mockImplementationOnce(async () => {
+    await library.writeFile('a.epub', STORY);
+    await library.scanDirectory();
+    return HALF_STORY;
+  });
+
+  expect(await library.importDirectory()).toMatchObject([{ outcome: 'New' }]);
+});
+
 test('the row of an incomplete file goes with the file', async () => {
   const library = await createWatchedLibrary();
   await library.writeFile('a.epub', HALF_STORY);

@@ -1,3 +1,7 @@
+import type { TimeSlicer } from '@tuckleaf/domain';
+
+import type { ZipReader } from '../zip/zip-reader';
+
 export interface EpubImage {
   bytes: Uint8Array;
   mediaType: string;
@@ -25,4 +29,14 @@ export function getImageMediaType(path: string): string | null {
   if (NON_IMAGE_PATH_PATTERN.test(path)) return null;
   const extension = path.slice(path.lastIndexOf('.') + 1).toLowerCase();
   return MEDIA_TYPES_BY_EXTENSION.get(extension) ?? DEFAULT_MEDIA_TYPE;
+}
+
+/** Returns the image in the zip entry at `path`, or `null` if that is no image. */
+export async function readImageEntry(
+  zip: ZipReader,
+  path: string,
+  slicer: TimeSlicer,
+): Promise<EpubImage | null> {
+  const mediaType = getImageMediaType(path);
+  return mediaType === null ? null : { bytes: await zip.readBytes(path, slicer), mediaType };
 }

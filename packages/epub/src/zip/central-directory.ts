@@ -32,13 +32,13 @@ export const END_RECORD = {
   signature: 0x06054b50,
   length: 22,
   entryCount: 10,
-
   directoryOffset: 16,
 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20, endRecordOffset: 8 };
 const ZIP64_END_RECORD = { entryCount: 32, directoryOffset: 48 };
 const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
+const SIGNATURE_LENGTH = 4;
 const ENCRYPTED_FLAG = 1;
 const MAX_COMMENT_LENGTH = 0xffff;
 
@@ -50,7 +50,7 @@ function readUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-function findEndRecord(view: DataView): number {
+function findEndRecord(view: DataView): number | null {
   const lastOffset = view.byteLength - END_RECORD.length;
   for (
     let offset = lastOffset;
@@ -59,11 +59,24 @@ function findEndRecord(view: DataView): number {
   ) {
     if (view.getUint32(offset, true) === END_RECORD.signature) return offset;
   }
-  throw new EpubError('unreadable', 'The file has no zip end of central directory record');
+  return null;
+}
+
+/** Whether `bytes` can be the start of a zip file whose end record has not been written yet. */
+export function isIncompleteZip(bytes: Uint8Array): boolean {
+  const getSignatureByte = (index: number) => (LOCAL_HEADER.signature >>> (8 * index)) & 0xff;
+  // A download can allocate its full size first, which leaves zeros in the unwritten part.
+  const hasZipStart = bytes
+    .subarray(0, SIGNATURE_LENGTH)
+    .every((byte, index) => byte === 0 || byte === getSignatureByte(index));
+  return hasZipStart && findEndRecord(createView(bytes)) === null;
 }
 
 function locateDirectory(view: DataView): { entryCount: number; directoryOffset: number } {
   const endOffset = findEndRecord(view);
+  if (endOffset === null) {
+    throw new EpubError('unreadable', 'The file has no zip end of central directory record');
+  }
   const locatorOffset = endOffset - ZIP64_LOCATOR.length;
   if (locatorOffset < 0 || view.getUint32(locatorOffset, true) !== ZIP64_LOCATOR.signature) {
     return {
