@@ -17,6 +17,8 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
   await database.query('PRAGMA foreign_keys = ON');
   await database.query('PRAGMA journal_mode = WAL');
   await database.query(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
+  // Sorts and statement journals otherwise need a temporary directory, which Android lacks.
+  await database.query('PRAGMA temp_store = MEMORY');
 
   const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
   const schemaVersion = row?.user_version ?? 0;

@@ -1,4 +1,8 @@
+import sql from 'sql-template-tag';
+
 import type { SqlReader, Transaction } from '../database/database';
+import { buildValueList, querySql, queryValues } from '../database/sql-fragments';
+import { applyTagDecrements, removeTagLinks } from '../stories';
 
 /** What deleting some stories removes with them. */
 export interface DeletionCounts {
@@ -25,25 +29,37 @@ export async function countStoryRecords(
 }
 
 /** Lists the stories that have `deleted_at`: those among `storyIds`, or all of them. */
-export async function listDeletedStoryIds(
+export function listDeletedStoryIds(
   reader: SqlReader,
   storyIds?: readonly string[],
 ): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>(
-    `SELECT id FROM story WHERE deleted_at IS NOT NULL
-     ${storyIds ? 'AND id IN (SELECT value FROM json_each(?))' : ''}`,
-    storyIds ? [JSON.stringify(storyIds)] : [],
+  // The unary plus keeps SQLite from scanning every deleted story for a few `storyIds`.
+  const condition = storyIds
+    ? sql`id IN ${buildValueList(storyIds)} AND +deleted_at IS NOT NULL`
+    : sql`deleted_at IS NOT NULL`;
+  return queryValues(
+    reader,
+    sql`SELECT id AS value FROM story WHERE ${condition} ORDER BY deleted_at, key`,
   );
-  return rows.map((row) => row.id);
 }
 
-/** Removes the stories and, by cascade, every row that refers to them. */
+/** Like `removeStories`, but leaves `applyTagDecrements` to the caller. */
+export async function removeStoryRows(
+  transaction: Transaction,
+  storyIds: readonly string[],
+): Promise<void> {
+  const stories = sql`FROM story WHERE id IN ${buildValueList(storyIds)}`;
+  const storyKeys = await queryValues<number>(transaction, sql`SELECT key AS value ${stories}`);
+  await removeTagLinks(transaction, storyKeys);
+  await querySql(transaction, sql`DELETE ${stories}`);
+  transaction.markChanged('stories', 'versions', 'annotations', 'progress', 'sessions', 'imports');
+}
+
+/** Removes the stories, every row that refers to them, and the tags that no other story has. */
 export async function removeStories(
   transaction: Transaction,
   storyIds: readonly string[],
 ): Promise<void> {
-  await transaction.execute('DELETE FROM story WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(storyIds),
-  ]);
-  transaction.markChanged('stories', 'versions', 'annotations', 'progress', 'sessions', 'imports');
+  await removeStoryRows(transaction, storyIds);
+  await applyTagDecrements(transaction);
 }

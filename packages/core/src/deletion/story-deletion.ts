@@ -1,11 +1,12 @@
 import type { CoreContext, RecordContext } from '../context';
-import { recordStoryEdits, updateStoryState } from '../stories';
+import { runBatches } from '../database/run-batches';
+import { applyTagDecrements, recordStoryEdits, updateStoryState } from '../stories';
 import { removeUnreferencedFiles } from '../stored-files';
 import { listVersions, removeVersionCaches } from '../versions';
-import { listDeletedStoryIds, removeStories } from './deletion-repository';
+import { listDeletedStoryIds, removeStoryRows } from './deletion-repository';
 
-/** Every query waits for a transaction, and removing thousands of stories takes seconds. */
-const PURGE_BATCH_SIZE = 400;
+const STORY_BATCH_SIZE = 100;
+const TAG_BATCH_SIZE = 1_000;
 
 function setDeleted(context: RecordContext, storyIds: readonly string[], isDeleted: boolean) {
   return context.database.runTransaction(async (transaction) => {
@@ -36,14 +37,16 @@ export async function purgeStoryRecords(
   storyIds?: readonly string[],
 ): Promise<void> {
   const pendingIds = await listDeletedStoryIds(context.database, storyIds);
-  while (pendingIds.length > 0) {
-    const batchIds = pendingIds.splice(0, PURGE_BATCH_SIZE);
-    await context.database.runTransaction(async (transaction) => {
-      const deletedIds = await listDeletedStoryIds(transaction, batchIds);
-      await recordStoryEdits(transaction, deletedIds, ['isDeleted']);
-      await removeStories(transaction, deletedIds);
-    });
-  }
+  await runBatches(context, async (transaction) => {
+    const batchIds = await listDeletedStoryIds(transaction, pendingIds.splice(0, STORY_BATCH_SIZE));
+    if (batchIds.length > 0) {
+      await recordStoryEdits(transaction, batchIds, ['isDeleted']);
+      await removeStoryRows(transaction, batchIds);
+    }
+    return pendingIds.length > 0;
+  });
+  // Afterwards, so that each tag is written once and not once for every batch of stories.
+  await runBatches(context, (transaction) => applyTagDecrements(transaction, TAG_BATCH_SIZE));
 }
 
 /** Like `purgeStoryRecords`, and removes their files too. The launch calls it without `storyIds`. */
@@ -52,7 +55,6 @@ export async function purgeDeletedStories(
   storyIds?: readonly string[],
 ): Promise<void> {
   const deletedIds = await listDeletedStoryIds(context.database, storyIds);
-  if (deletedIds.length === 0) return;
   const versions = await listVersions(context.database, deletedIds);
   await removeVersionCaches(
     context,

@@ -3,7 +3,7 @@ import type { SortField, StoryOrder } from '@tuckleaf/domain/filters';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { querySql } from '../database/sql-fragments';
+import { querySql, queryValues } from '../database/sql-fragments';
 import { NEW_CHAPTER_COUNT_SQL } from '../versions/chapter-repository';
 import { UPDATE_DATE } from './filter-repository';
 
@@ -174,7 +174,6 @@ export async function selectLibrarySize(reader: SqlReader): Promise<number> {
   return row?.storyCount ?? 0;
 }
 
-export async function selectStoryIds(reader: SqlReader, condition: Sql): Promise<string[]> {
-  const rows = await querySql<{ id: string }>(reader, sql`SELECT id FROM story WHERE ${condition}`);
-  return rows.map((row) => row.id);
+export function selectStoryIds(reader: SqlReader, condition: Sql): Promise<string[]> {
+  return queryValues(reader, sql`SELECT id AS value FROM story WHERE ${condition}`);
 }

@@ -1,13 +1,15 @@
 import { TAG_FACETS, type FacetCount, type TagFacet } from '@tuckleaf/domain/filters';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { buildValueList, querySql } from '../database/sql-fragments';
+import { buildValueList, querySql, queryValues } from '../database/sql-fragments';
+import { hasTagDecrements } from '../stories';
 import { buildMembershipTest, type MatchingStories } from './facet-repository';
 import { buildMatchExpression } from './search-syntax';
+import { KIND_BIT_COUNT, listMostLinkedTags } from './tag-histogram';
 
 /** Below this share of the library, reading the matching stories' tags is the faster plan. */
-const BY_STORY_MAX_SHARE = 0.08;
+const BY_STORY_MAX_SHARE = 0.12;
 /** A filter removes some of the library's popular tags, so more than `limit` are counted first. */
 const EXTRA_POPULAR_COUNT = 16;
 
@@ -16,6 +18,12 @@ const POPULARITY_ORDER = sql`link_count DESC, name COLLATE NOCASE, id`;
 
 /** Seeking one link costs as much as scanning about this many. */
 const SEEK_COST = 6;
+
+/** `CASE` compares in order, so the kinds that have most of the links come first. */
+const KINDS = [...new Set<TagFacet>(['freeform', 'character', 'relationship', ...TAG_FACETS])];
+const KIND_INDEX = raw(
+  `CASE tag_kind ${KINDS.map((kind, index) => `WHEN '${kind}' THEN ${index}`).join(' ')} END`,
+);
 
 interface TagCountRequest {
   facets: readonly TagFacet[];
@@ -33,27 +41,45 @@ function buildLinkCount(matching: MatchingStories): Sql {
     (SELECT count(*) FROM story_tag WHERE tag_id = tag.id AND ${isMatching}))`;
 }
 
-/**
- * Counts every tag of the matching stories, and adds the popular tags that none of them has. Most
- * tags occur once, and those are looked up only for a kind that has fewer than `limit` without them.
- */
-function buildCountsByStory({ facets, limit }: TagCountRequest, nameCondition: Sql): Sql {
+function buildNameCondition(nameText: string, tagId: Sql = sql`tag.id`): Sql {
+  const matchExpression = buildMatchExpression(nameText);
+  return matchExpression === null
+    ? sql`true`
+    : sql`+${tagId} IN (SELECT rowid FROM tag_search(${matchExpression}))`;
+}
+
+function selectEncodedLinks(
+  reader: SqlReader,
+  matching: MatchingStories,
+  { facets, nameText }: TagCountRequest,
+): Promise<number[]> {
   // Without a condition on the kind, each story takes one seek instead of one for each kind.
-  const kindCondition = facets.length === TAG_FACETS.length ? sql`true` : sql`tag_kind IN facet`;
-  return sql`WITH linked AS MATERIALIZED (
-        SELECT tag_id, count(*) AS story_count FROM story_tag
-        WHERE story_key IN matching AND ${kindCondition}
-        GROUP BY tag_id HAVING story_count > 1 OR tag_id IN (SELECT id FROM popular)),
-      frequent AS MATERIALIZED (
-        SELECT tag.*, story_count FROM linked CROSS JOIN tag ON tag.id = tag_id
-          WHERE ${nameCondition}
-        UNION ALL SELECT *, 0 FROM popular WHERE id NOT IN (SELECT tag_id FROM linked))
-    SELECT * FROM frequent
-    UNION ALL SELECT tag.*, 1 FROM story_tag CROSS JOIN tag ON tag.id = tag_id
-      WHERE story_key IN matching
-        AND tag_kind IN (SELECT kind FROM frequent GROUP BY kind
-          HAVING sum(story_count > 0) < ${limit} AND count(*) >= ${limit + EXTRA_POPULAR_COUNT})
-        AND tag_id NOT IN (SELECT id FROM frequent) AND ${nameCondition}`;
+  const kindCondition =
+    facets.length > TAG_FACETS.length / 2 ? sql`true` : sql`tag_kind IN (${join(facets)})`;
+  return queryValues(
+    reader,
+    sql`SELECT tag_id << ${KIND_BIT_COUNT} | ${KIND_INDEX} AS value FROM story_tag
+      WHERE story_key IN ${matching.keyList} AND ${kindCondition}
+        AND ${buildNameCondition(nameText, sql`tag_id`)}`,
+  );
+}
+
+/**
+ * Counts every tag of the matching stories, and adds the popular tags as zeros for a kind that has
+ * fewer than `limit`. JavaScript counts the links in half the time that `GROUP BY` sorts them in.
+ */
+async function resolveCountsByStory(
+  reader: SqlReader,
+  matching: MatchingStories,
+  request: TagCountRequest,
+): Promise<Sql> {
+  const links = await selectEncodedLinks(reader, matching, request);
+  const [lastTag] = await reader.query<{ id: number | null }>('SELECT max(id) AS id FROM tag');
+  const countsJson = JSON.stringify(listMostLinkedTags(links, lastTag?.id ?? 0, request.limit));
+  return sql`WITH linked (tag_id, story_count) AS MATERIALIZED (
+      SELECT value ->> 0, value ->> 1 FROM json_each(${countsJson}))
+    SELECT tag.*, story_count FROM linked CROSS JOIN tag ON tag.id = tag_id
+    UNION ALL SELECT *, 0 FROM popular WHERE id NOT IN (SELECT tag_id FROM linked)`;
 }
 
 /**
@@ -61,9 +87,12 @@ function buildCountsByStory({ facets, limit }: TagCountRequest, nameCondition: S
  * the kind must exceed, and a tag cannot match more stories than it has links. That usually leaves
  * few tags to count. Where it leaves many, the kind is counted from the matching stories instead.
  */
-function buildCountsByThreshold(matching: MatchingStories, nameCondition: Sql, limit: number): Sql {
+function buildCountsByThreshold(
+  matching: MatchingStories,
+  { nameText, limit }: TagCountRequest,
+): Sql {
   const linkCount = buildLinkCount(matching);
-  const isCandidate = sql`${nameCondition} AND tag.id NOT IN (SELECT id FROM popular)`;
+  const isCandidate = sql`${buildNameCondition(nameText)} AND tag.id NOT IN (SELECT id FROM popular)`;
   return sql`WITH popular_counted AS MATERIALIZED (
         SELECT tag.*, ${linkCount} AS story_count FROM popular AS tag),
       lowest AS MATERIALIZED (
@@ -84,34 +113,36 @@ function buildCountsByThreshold(matching: MatchingStories, nameCondition: Sql, l
       ) CROSS JOIN tag ON tag.id = tag_id WHERE ${isCandidate}`;
 }
 
-function buildCounts(matching: MatchingStories, request: TagCountRequest, nameCondition: Sql): Sql {
-  if (matching.share === 1) return sql`SELECT *, link_count AS story_count FROM popular`;
-  if (matching.share < BY_STORY_MAX_SHARE) return buildCountsByStory(request, nameCondition);
-  return buildCountsByThreshold(matching, nameCondition, request.limit);
+async function resolveCounts(
+  reader: SqlReader,
+  matching: MatchingStories,
+  request: TagCountRequest,
+): Promise<Sql> {
+  if (matching.share === 1 && !(await hasTagDecrements(reader))) {
+    return sql`SELECT *, link_count AS story_count FROM popular`;
+  }
+  return matching.share < BY_STORY_MAX_SHARE
+    ? resolveCountsByStory(reader, matching, request)
+    : buildCountsByThreshold(matching, request);
 }
 
 /** Returns the most frequent tags of each facet among the matching stories, zero counts last. */
-export function selectTagCounts(
+export async function selectTagCounts(
   reader: SqlReader,
   matching: MatchingStories,
   request: TagCountRequest,
 ): Promise<FacetCount[]> {
   const { facets, nameText, limit } = request;
-  const matchExpression = buildMatchExpression(nameText);
-  const nameCondition =
-    matchExpression === null
-      ? sql`true`
-      : sql`+tag.id IN (SELECT rowid FROM tag_search(${matchExpression}))`;
-
+  const counts = await resolveCounts(reader, matching, request);
   return querySql<FacetCount>(
     reader,
     sql`WITH matching (key) AS NOT MATERIALIZED ${matching.keyList},
         facet (kind) AS ${buildValueList(facets)},
         popular AS MATERIALIZED (
           SELECT chosen.* FROM facet CROSS JOIN tag AS chosen ON chosen.id IN (
-            SELECT id FROM tag WHERE tag.kind = facet.kind AND ${nameCondition}
+            SELECT id FROM tag WHERE tag.kind = facet.kind AND ${buildNameCondition(nameText)}
             ORDER BY ${POPULARITY_ORDER} LIMIT ${limit + EXTRA_POPULAR_COUNT})),
-        counted AS MATERIALIZED (${buildCounts(matching, request, nameCondition)})
+        counted AS MATERIALIZED (${counts})
       SELECT facet.kind AS facet, entry.value ->> 0 AS value, entry.value ->> 1 AS storyCount
       FROM facet CROSS JOIN json_each((
         SELECT json_group_array(json_array(name, story_count)) FROM (

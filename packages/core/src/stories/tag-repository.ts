@@ -1,7 +1,9 @@
 import type { StoryMetadata } from '@tuckleaf/domain';
 
-import type { Transaction } from '../database/database';
+import type { SqlReader, Transaction } from '../database/database';
 import { listStoryTags, type TagKind } from './story-tags';
+
+const NO_LIMIT = -1;
 
 type TagLink = [storyKey: number, position: number, seriesPart: number | null];
 type TagRow = [kind: TagKind, name: string, links: TagLink[]];
@@ -21,16 +23,60 @@ function groupLinksByTag(metadataByKey: ReadonlyMap<number, StoryMetadata>): Tag
   return [...rows.values()];
 }
 
-/** Replaces the tags of each story. A trigger lowers `tag.link_count` for the removed links. */
+/** Removes the tag links of the stories. `tag.link_count` is too high until `applyTagDecrements`. */
+export async function removeTagLinks(
+  transaction: Transaction,
+  storyKeys: readonly number[],
+): Promise<void> {
+  const links = 'FROM story_tag WHERE story_key IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(storyKeys)];
+  await transaction.execute(
+    `INSERT INTO tag_decrement SELECT tag_id, count(*) ${links} GROUP BY +tag_id
+     ON CONFLICT DO UPDATE SET amount = amount + excluded.amount`,
+    parameters,
+  );
+  await transaction.execute(`DELETE ${links}`, parameters);
+}
+
+export async function hasTagDecrements(reader: SqlReader): Promise<boolean> {
+  return (await reader.query('SELECT 1 FROM tag_decrement LIMIT 1')).length > 0;
+}
+
+/**
+ * Corrects `link_count` for up to `maxTagCount` tags, or for all, and removes those that have no
+ * link left. Returns whether more may remain.
+ */
+export async function applyTagDecrements(
+  transaction: Transaction,
+  maxTagCount = NO_LIMIT,
+): Promise<boolean> {
+  const [batch] = await transaction.query<{ lastTagId: number; tagCount: number }>(
+    `SELECT max(tag_id) AS lastTagId, count(*) AS tagCount
+     FROM (SELECT tag_id FROM tag_decrement ORDER BY tag_id LIMIT ?) HAVING tagCount > 0`,
+    [maxTagCount],
+  );
+  if (!batch) return false;
+  const parameters = [batch.lastTagId];
+  await transaction.execute(
+    `DELETE FROM tag WHERE id IN (SELECT id FROM tag_decrement CROSS JOIN tag ON id = tag_id
+       WHERE tag_id <= ? AND link_count = amount)`,
+    parameters,
+  );
+  await transaction.execute(
+    `UPDATE tag SET link_count = link_count - (SELECT amount FROM tag_decrement WHERE tag_id = id)
+     WHERE id IN (SELECT tag_id FROM tag_decrement WHERE tag_id <= ?)`,
+    parameters,
+  );
+  await transaction.execute('DELETE FROM tag_decrement WHERE tag_id <= ?', parameters);
+  return batch.tagCount === maxTagCount;
+}
+
 export async function replaceTags(
   transaction: Transaction,
   metadataByKey: ReadonlyMap<number, StoryMetadata>,
 ): Promise<void> {
   const tagRows = JSON.stringify(groupLinksByTag(metadataByKey));
-  await transaction.execute(
-    'DELETE FROM story_tag WHERE story_key IN (SELECT value FROM json_each(?))',
-    [JSON.stringify([...metadataByKey.keys()])],
-  );
+  await removeTagLinks(transaction, [...metadataByKey.keys()]);
   // In index order, consecutive tags share their pages.
   await transaction.execute(
     `INSERT INTO tag (kind, name, link_count)
@@ -46,4 +92,5 @@ export async function replaceTags(
      CROSS JOIN json_each(input.value, '$[2]') AS link`,
     [tagRows],
   );
+  await applyTagDecrements(transaction);
 }

@@ -3,6 +3,9 @@ import type { SqlReader, Transaction } from '../database/database';
 /** Matches no row once the version is replaced or deleted, which makes a late write a no-op. */
 const STORY_KEY_OF_VERSION = '(SELECT key FROM story WHERE current_version_id = ?)';
 
+/** Well below the 64 deleted rows for which FTS5 rewrites a few hundred pages. */
+const REMOVAL_BATCH_SIZE = 16;
+
 export interface TextDocument {
   textHash: string;
   foldedText: string;
@@ -66,6 +69,20 @@ export async function finishVersion(transaction: Transaction, versionId: string)
     [versionId],
   );
   transaction.markChanged('textIndex');
+}
+
+/** Deletes a batch of removed texts from the index, and returns whether more may remain. */
+export async function deleteRemovedTexts(transaction: Transaction): Promise<boolean> {
+  const textKeys = `SELECT text_key FROM text_removal_queue ORDER BY text_key LIMIT ${REMOVAL_BATCH_SIZE}`;
+  // A key that a new text has reused already has that text's row.
+  await transaction.execute(
+    `DELETE FROM text_search WHERE rowid IN (${textKeys})
+     AND rowid NOT IN (SELECT key FROM indexed_text)`,
+  );
+  const rows = await transaction.query(
+    `DELETE FROM text_removal_queue WHERE text_key IN (${textKeys}) RETURNING text_key`,
+  );
+  return rows.length === REMOVAL_BATCH_SIZE;
 }
 
 export async function markUnreadable(transaction: Transaction, versionId: string): Promise<void> {

@@ -4,9 +4,11 @@ import { EpubError } from '@tuckleaf/epub';
 
 import { openContent } from '../content';
 import type { CoreContext } from '../context';
+import { runBatches } from '../database/run-batches';
 import { FileError } from '../ports/files';
 import { VersionError } from '../versions';
 import {
+  deleteRemovedTexts,
   findQueuedVersionId,
   finishVersion,
   listUnindexedChapters,
@@ -55,14 +57,14 @@ function isUnreadableFileError(error: unknown): boolean {
 }
 
 /**
- * Indexes the queued stories until none is left or `signal` is aborted. Each batch is committed
- * separately, so the next call continues where this one ended. An unreadable file is skipped.
+ * Indexes the queued stories and deletes the removed texts, until none is left or `signal` is
+ * aborted. The next call continues where this one ended. An unreadable file is skipped.
  */
 export async function updateTextIndex(context: CoreContext, signal?: AbortSignal): Promise<void> {
   const slicer = createTimeSlicer();
   while (!signal?.aborted) {
     const versionId = await findQueuedVersionId(context.database);
-    if (versionId === null) return;
+    if (versionId === null) break;
     try {
       await indexVersion(context, versionId, slicer, signal);
     } catch (error) {
@@ -73,4 +75,5 @@ export async function updateTextIndex(context: CoreContext, signal?: AbortSignal
     }
     await slicer.yieldIfExpired();
   }
+  await runBatches(context, deleteRemovedTexts, signal);
 }

@@ -69,3 +69,18 @@ it('refuses a database from a later release', async () => {
 
   await expect(createTestContext({ rootDirectory })).rejects.toThrow(NewerSchemaError);
 });
+
+it('has an index for every foreign key, so that no cascade scans a table', async () => {
+  const { database } = await createTestContext();
+  const foreignKeys = await database.query(
+    `SELECT name AS tableName, "from" AS columnName FROM sqlite_schema, pragma_foreign_key_list(name)`,
+  );
+
+  expect(foreignKeys).not.toEqual([]);
+  for (const { tableName, columnName } of foreignKeys) {
+    const [step] = await database.query(
+      `EXPLAIN QUERY PLAN SELECT 1 FROM ${tableName} WHERE ${columnName} = 'id'`,
+    );
+    expect(step.detail).toMatch(/^SEARCH/);
+  }
+});

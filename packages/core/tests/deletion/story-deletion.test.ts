@@ -1,7 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { generateStories } from '../../dev/generate-library';
-import { seedLibrary } from '../../dev/seed-library';
 import {
   countStoryRecords,
   deleteStories,
@@ -84,22 +82,4 @@ test('an update during the Undo window returns the story with its records', asyn
   await purgeDeletedStories(context);
 
   expect(await records.listHighlights()).toHaveLength(1);
-});
-
-test('the purge of many stories lets other queries run between its transactions', async () => {
-  const context = await createTestContext();
-  const stories = [...generateStories(1, 450)];
-  await seedLibrary(context, stories);
-  await deleteStories(
-    context,
-    stories.map((story) => story.id),
-  );
-  const counts = [];
-  context.database.subscribe(() =>
-    counts.push(context.database.query('SELECT count(*) AS storyCount FROM story')),
-  );
-
-  await purgeDeletedStories(context);
-
-  expect((await Promise.all(counts)).map(([row]) => row.storyCount)).toEqual([50, 0]);
 });

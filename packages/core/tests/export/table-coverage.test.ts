@@ -34,9 +34,11 @@ const DEVICE_ONLY_TABLES = [
   'tag_search',
   'personal_tag_search',
   'story_search_queue',
+  'tag_decrement',
   'indexed_text',
   'text_search',
   'text_index_queue',
+  'text_removal_queue',
   'notebook_document',
   'notebook_search',
   // Imports and file access.

@@ -127,6 +127,7 @@ describe('deletion', () => {
 
     await deleteStories(context, [storyId]);
     await purgeDeletedStories(context);
+    await updateTextIndex(context);
 
     expect(await listIndexRows(context, 'tide')).toEqual([]);
   });

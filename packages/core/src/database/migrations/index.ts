@@ -7,6 +7,7 @@ import { SYNC_TABLES } from './006-sync';
 import { TEXT_INDEX_TABLES } from './007-text-index';
 import { NAME_REPLACEMENT_TABLES } from './008-name-replacements';
 import { PERSONAL_TAG_SEARCH_TABLES } from './009-personal-tag-search';
+import { REMOVAL_QUEUE_TABLES } from './010-removal-queues';
 
 /**
  * The statements of each migration, in order. `PRAGMA user_version` is the number applied.
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   TEXT_INDEX_TABLES,
   NAME_REPLACEMENT_TABLES,
   PERSONAL_TAG_SEARCH_TABLES,
+  REMOVAL_QUEUE_TABLES,
 ];
