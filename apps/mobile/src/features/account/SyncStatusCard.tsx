@@ -16,10 +16,10 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { HeadlineFigure } from '../../components/HeadlineFigure';
 import { InlineError } from '../../components/InlineError';
 import { ProgressBar } from '../../components/ProgressBar';
 import { layout } from '../../theme/layout';
-import { HeadlineFigure } from './HeadlineFigure';
 import { useAccount } from './useAccount';
 
 const STATUS_BADGES = {

@@ -12,9 +12,9 @@ import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { CircleCheck, Download, FolderX, TriangleAlert } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { layout } from '../../theme/layout';
-import { Banner } from './Banner';
 import { describeCounts, describeProgress } from './import-text';
 import { useImportQueue } from './useImportQueue';
 import { useDirectoryPicker, useWatchedDirectory } from './useWatchedDirectory';
@@ -89,7 +89,7 @@ function SummaryBanner({ counts }: { counts: ImportCounts }) {
       title="Import finished"
       description={description}
       onPress={() => navigation.navigate('ImportResults')}
-      onDismiss={dismissal.mutate}
+      dismissAction={{ label: 'Dismiss import summary', onPress: dismissal.mutate }}
     />
   );
 }

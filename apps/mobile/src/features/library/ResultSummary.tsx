@@ -12,11 +12,11 @@ import { SPACING } from '@tuckleaf/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ResultCaption } from '../../components/ResultCaption';
+import { TextButton } from '../../components/TextButton';
 import { layout } from '../../theme/layout';
-import { ResultCaption } from '../search/ResultCaption';
 import { SaveFilterSheet } from './filter/SaveFilterSheet';
 import { useSavedFilters } from './filter/useSavedFilters';
-import { TextButton } from './TextButton';
 import { useLibraryView } from './useLibraryView';
 
 /** A search takes this long only while it waits for thousands of new stories to be indexed. */

@@ -9,10 +9,10 @@ import { FileDown } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { ResultCaption } from '../../components/ResultCaption';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { layout } from '../../theme/layout';
-import { ResultCaption } from '../search/ResultCaption';
 import { FacetChip } from './FacetChip';
 import { useEntryCount } from './useNotebook';
 import { useNotebookExport } from './useNotebookExport';

@@ -14,8 +14,8 @@ import { Trash2 } from 'lucide-react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { NameForm } from '../../components/NameForm';
 import { Sheet, type SheetProps } from '../../components/Sheet';
-import { NameForm } from '../library/NameForm';
 import { useTagEdit } from './useTagEdit';
 
 interface EditTagSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {

@@ -9,9 +9,9 @@ import { useId } from 'react';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipSection } from '../../components/ChipSection';
+import { NameForm, type SetText } from '../../components/NameForm';
 import { Sheet, type SheetProps } from '../../components/Sheet';
-import { ChipSection } from '../library/ChipSection';
-import { NameForm, type SetText } from '../library/NameForm';
 
 interface TagEditorProps extends Pick<SheetProps, 'onClose'> {
   storyIds: readonly string[];

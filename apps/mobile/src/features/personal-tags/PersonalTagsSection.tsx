@@ -5,7 +5,7 @@ import { Pencil, Plus } from 'lucide-react-native';
 import { useState } from 'react';
 
 import { Chip } from '../../components/Chip';
-import { ChipSection } from '../library/ChipSection';
+import { ChipSection } from '../../components/ChipSection';
 import { useShowInLibrary } from '../library/useShowInLibrary';
 import { PersonalTagSheet } from './PersonalTagSheet';
 
@@ -13,7 +13,7 @@ export function PersonalTagsSection({ storyId }: { storyId: string }) {
   const [isEditing, setIsEditing] = useState(false);
   const { data: tags = [] } = usePersonalTags([storyId]);
   const showInLibrary = useShowInLibrary();
-  // No Undo toast: it would cover the open sheet, where one tap reverses the edit.
+  // No Undo toast: the sheet stays open, and one tap in it reverses the edit.
   const editTags = useLocalMutation((core, edit: UndoableEdit) => edit.write(core));
 
   return (

@@ -8,10 +8,10 @@ import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { ResultCaption } from '../../components/ResultCaption';
 import { Skeleton } from '../../components/Skeleton';
 import { getSectionTitle } from '../reader/section-text';
 import { HitRow } from './HitRow';
-import { ResultCaption } from './ResultCaption';
 import type { StoryHitResults } from './useStoryHits';
 
 interface StoryHitListProps {

@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { HeadlineFigure } from '../../components/HeadlineFigure';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../theme/layout';
-import { HeadlineFigure } from '../account/HeadlineFigure';
 import { BarChart } from './BarChart';
 import { TopFandoms } from './TopFandoms';
 

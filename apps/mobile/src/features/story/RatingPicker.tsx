@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../theme/layout';
-import { TextButton } from '../library/TextButton';
 
 const RATINGS = Array.from({ length: MAX_USER_RATING + 1 }, (_, rating) => rating);
 

@@ -4,8 +4,8 @@ import { STATUS_LABELS } from '@tuckleaf/domain/format';
 import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 import { Chip } from '../../components/Chip';
+import { ChipSection } from '../../components/ChipSection';
 import { STATUS_APPEARANCES } from '../library/cards/StoryBadges';
-import { ChipSection } from '../library/ChipSection';
 
 export function StatusPicker({ story }: { story: Story }) {
   const setStatus = useLocalMutation((core, status: ReadingStatus) =>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { TabView } from 'react-native-tab-view';
 
+import { useIsCompactHeight } from '../../theme/useIsCompactHeight';
 import { useReducedMotion } from '../../theme/useReducedMotion';
-import { useIsCompactHeight } from '../library/useIsCompactHeight';
 import { RecordTab } from './RecordTab';
 import { StoryHeader } from './StoryHeader';
 import { StoryTab } from './StoryTab';

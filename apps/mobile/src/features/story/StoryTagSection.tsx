@@ -3,7 +3,7 @@ import { ChevronDown, ChevronUp } from 'lucide-react-native';
 import { useState } from 'react';
 
 import { Chip } from '../../components/Chip';
-import { ChipSection } from '../library/ChipSection';
+import { ChipSection } from '../../components/ChipSection';
 import { useShowInLibrary } from '../library/useShowInLibrary';
 
 const COLLAPSED_TAG_COUNT = 30;

@@ -15,9 +15,9 @@ import { Fragment, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
+import { ChipSection } from '../../../components/ChipSection';
 import { layout } from '../../../theme/layout';
-import { ChipSection } from '../ChipSection';
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '../../../theme/useIsCompactHeight';
 import { FacetControls, FacetStatus } from './FacetControls';
 import { FacetOptionChip } from './FacetOptionChip';
 import type { FacetListing } from './FacetValueList';

@@ -9,7 +9,7 @@ import { AppList } from '../../../components/AppList';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../theme/layout';
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '../../../theme/useIsCompactHeight';
 import { FacetControls, FacetStatus } from './FacetControls';
 import { FacetOptionRow } from './FacetOptionRow';
 import type { FilterDraft } from './useFilterDraft';

@@ -10,8 +10,8 @@ import { useLocalMutation } from '@tuckleaf/state/useLocalMutation';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { NameForm } from '../../../components/NameForm';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { NameForm } from '../NameForm';
 import { useSavedFilters } from './useSavedFilters';
 
 interface SaveFilterSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {

@@ -5,9 +5,9 @@ import { TriangleAlert } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Banner } from '../../import/Banner';
 import { useTextIndexer } from '../useTextIndexer';
 
 /** Says why the results may lack a story. */

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../../components/AppList';
 import { ErrorState } from '../../../components/ErrorState';
+import { ResultCaption } from '../../../components/ResultCaption';
 import { layout } from '../../../theme/layout';
 import { ActiveFilters } from '../../library/filter/ActiveFilters';
 import { useLibraryView } from '../../library/useLibraryView';
-import { ResultCaption } from '../ResultCaption';
 import { CoverageNotice } from './CoverageNotice';
 import { NoMatches } from './NoMatches';
 import { StoryHitsSheet } from './StoryHitsSheet';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { TextSearch } from 'lucide-react-native';
 
-import { Banner } from '../../import/Banner';
+import { Banner } from '../../../components/Banner';
 
 /** Offers to look for the Library's search text in the stories' own text. */
 export function TextSearchLink({ searchText }: { searchText: string }) {

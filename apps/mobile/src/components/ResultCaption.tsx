@@ -1,5 +1,5 @@
-import { AnnouncedText } from '../../components/AnnouncedText';
-import { AppText } from '../../components/AppText';
+import { AnnouncedText } from './AnnouncedText';
+import { AppText } from './AppText';
 
 /** A count of results. The screen reader speaks it once it `isFinal`. */
 export function ResultCaption({ text, isFinal }: { text: string; isFinal: boolean }) {

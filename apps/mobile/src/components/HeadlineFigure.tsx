@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, MAX_TITLE_SCALE } from '../../components/AppText';
+import { AppText, MAX_TITLE_SCALE } from './AppText';
 
 export function HeadlineFigure({ caption, value }: { caption: string; value: string }) {
   return (

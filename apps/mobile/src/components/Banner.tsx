@@ -2,13 +2,13 @@ import { RADIUS, SPACING, type Palette } from '@tuckleaf/theme';
 import { ChevronRight, X, type LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Touchable } from '../../components/Touchable';
-import { layout } from '../../theme/layout';
+import { layout } from '../theme/layout';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { ProgressBar } from './ProgressBar';
+import { Touchable } from './Touchable';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -17,7 +17,8 @@ interface BannerProps {
   description?: string;
   percent?: number;
   onPress: () => void;
-  onDismiss?: () => void;
+  /** Replaces the chevron with a button that removes the banner. */
+  dismissAction?: { label: string; onPress: () => void };
 }
 
 export function Banner({
@@ -27,7 +28,7 @@ export function Banner({
   description,
   percent,
   onPress,
-  onDismiss,
+  dismissAction,
 }: BannerProps) {
   return (
     <Card style={styles.card}>
@@ -48,11 +49,9 @@ export function Banner({
           ) : null}
           {percent !== undefined && <ProgressBar percent={percent} style={styles.progress} />}
         </View>
-        {!onDismiss && <Icon icon={ChevronRight} size={18} />}
+        {!dismissAction && <Icon icon={ChevronRight} size={18} />}
       </Touchable>
-      {onDismiss && (
-        <IconButton label="Dismiss import summary" icon={X} tone="textMuted" onPress={onDismiss} />
-      )}
+      {dismissAction && <IconButton {...dismissAction} icon={X} tone="textMuted" />}
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { SPACING } from '@tuckleaf/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Section } from '../../components/Section';
-import { layout } from '../../theme/layout';
+import { layout } from '../theme/layout';
+import { Section } from './Section';
 
 interface ChipSectionProps {
   title: string;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../../state/useSystemState';
+import { useIsLargeText } from '../state/useSystemState';
 
 const MIN_REGULAR_HEIGHT = 700;
 

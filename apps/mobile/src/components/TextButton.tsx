@@ -1,8 +1,8 @@
 import { SPACING } from '@tuckleaf/theme';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 /** A small action at the end of a line of text. Its touch target overflows the line. */
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { TextField } from '../../components/TextField';
+import { TextField } from './TextField';
 
 export type SetText = (text: string) => void;
 
