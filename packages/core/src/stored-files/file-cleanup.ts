@@ -1,6 +1,7 @@
 import type { CoreContext } from '../context';
 import { FileError } from '../ports/files';
 import {
+  deleteReferencedCandidates,
   deleteRemovalCandidates,
   insertRemovalCandidate,
   listRemovalCandidates,
@@ -17,20 +18,23 @@ const reservedPaths = new Set<string>();
 export async function removeUnreferencedFiles(context: CoreContext): Promise<void> {
   // Statements run in call order, so this query cannot return a path that is reserved after it.
   const candidates = await listRemovalCandidates(context.database, [...reservedPaths]);
-  const settledPaths: string[] = [];
+  if (candidates.length === 0) return;
 
+  const removedPaths: string[] = [];
   for (const { path, isReferenced } of candidates) {
+    if (isReferenced) continue;
     try {
-      if (!isReferenced) await context.libraryFiles.removePath(path);
-      settledPaths.push(path);
+      await context.libraryFiles.removePath(path);
+      removedPaths.push(path);
     } catch (error) {
       if (!(error instanceof FileError)) throw error;
     }
   }
-  if (settledPaths.length === 0) return;
-  await context.database.runTransaction((transaction) =>
-    deleteRemovalCandidates(transaction, settledPaths),
-  );
+  await context.database.runTransaction(async (transaction) => {
+    await deleteRemovalCandidates(transaction, removedPaths);
+    // Tested again, because a version may have been deleted since the query.
+    await deleteReferencedCandidates(transaction);
+  });
 }
 
 /** Reserves an unused path of `libraryFiles`. */

@@ -1,2 +1,2 @@
 export * from './file-cleanup';
-export { insertRemovalCandidate } from './removal-candidate-repository';
+export { deleteRemovalCandidates, insertRemovalCandidate } from './removal-candidate-repository';

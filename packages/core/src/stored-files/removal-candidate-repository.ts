@@ -1,5 +1,8 @@
 import type { SqlReader, Transaction } from '../database/database';
 
+const IS_REFERENCED = `(EXISTS (SELECT 1 FROM epub_version WHERE file_path = path)
+  OR EXISTS (SELECT 1 FROM epub_version WHERE cover_path = path))`;
+
 interface RemovalCandidate {
   path: string;
   isReferenced: boolean;
@@ -15,8 +18,7 @@ export async function listRemovalCandidates(
   excludedPaths: readonly string[],
 ): Promise<RemovalCandidate[]> {
   const rows = await reader.query<{ path: string; isReferenced: number }>(
-    `SELECT path, EXISTS (SELECT 1 FROM epub_version WHERE file_path = path)
-       OR EXISTS (SELECT 1 FROM epub_version WHERE cover_path = path) AS isReferenced
+    `SELECT path, ${IS_REFERENCED} AS isReferenced
      FROM removal_candidate WHERE path NOT IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(excludedPaths)],
   );
@@ -31,4 +33,8 @@ export function deleteRemovalCandidates(
     'DELETE FROM removal_candidate WHERE path IN (SELECT value FROM json_each(?))',
     [JSON.stringify(paths)],
   );
+}
+
+export function deleteReferencedCandidates(transaction: Transaction): Promise<void> {
+  return transaction.execute(`DELETE FROM removal_candidate WHERE ${IS_REFERENCED}`);
 }

@@ -44,6 +44,22 @@ test('a version can be deleted while its file is already a candidate', async () 
   expect(await listStoredPaths(context.libraryFiles)).toEqual([]);
 });
 
+test('the file of a version that is deleted during a cleanup is removed by the next', async () => {
+  const context = await createTestContext();
+  await importFixture(context, 'one-shot.epub');
+  await context.database.query(
+    "INSERT INTO removal_candidate SELECT file_path FROM epub_version UNION SELECT 'other.epub'",
+  );
+  vi.spyOn(context.libraryFiles, 'removePath').mockImplementationOnce(() =>
+    context.database.query('DELETE FROM story'),
+  );
+
+  await removeUnreferencedFiles(context);
+  await removeUnreferencedFiles(context);
+
+  expect(await listStoredPaths(context.libraryFiles)).toEqual([]);
+});
+
 test('a failed removal is repeated by the next cleanup', async () => {
   const context = await createTestContext();
   await importFixture(context, 'one-shot.epub');
