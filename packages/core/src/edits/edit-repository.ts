@@ -86,7 +86,6 @@ export async function recordTagReplacement(
   oldTagId: string,
   newTagId: string,
 ): Promise<void> {
-  if (oldTagId === newTagId) return;
   await transaction.execute('UPDATE sync_tag SET replaced_by = ? WHERE ? IN (id, replaced_by)', [
     newTagId,
     oldTagId,

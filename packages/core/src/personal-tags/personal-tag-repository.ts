@@ -35,16 +35,18 @@ export async function findPersonalTag(
   return tag ?? null;
 }
 
-/** Returns the tags that any of `storyIds` has, ordered by name, each counted among `storyIds`. */
+/** Returns the tags of the distinct `storyIds`, ordered by name, each counted among `storyIds`. */
 export async function listPersonalTagsOfStories(
   reader: SqlReader,
   storyIds: readonly string[],
 ): Promise<CountedPersonalTag[]> {
   return sortByName(
     await reader.query<CountedPersonalTag>(
-      `SELECT id, name, count(*) AS storyCount
-       FROM story_personal_tag CROSS JOIN personal_tag ON personal_tag.id = personal_tag_id
-       WHERE story_id IN (SELECT value FROM json_each(?)) GROUP BY id`,
+      `SELECT id, name, storyCount FROM (
+         SELECT personal_tag_id, count(*) AS storyCount
+         FROM json_each(?) CROSS JOIN story_personal_tag ON story_id = value
+         GROUP BY personal_tag_id
+       ) CROSS JOIN personal_tag ON id = personal_tag_id`,
       [JSON.stringify(storyIds)],
     ),
   );

@@ -90,9 +90,26 @@ export function deletePersonalTag(
 }
 
 /**
- * Renames a tag, or merges it into the tag that already has `name`. Ids derive from names, so the
- * stories move to the new name's id and the old id becomes a tombstone. Saved filters follow.
+ * Ids derive from names, so the stories move to the id of `newTag` and the old id becomes a
+ * tombstone. A change of case keeps the id and the links. Returns the function that reverts it.
  */
+async function replaceTag(transaction: Transaction, oldTag: PersonalTag, newTag: PersonalTag) {
+  if (newTag.id === oldTag.id) {
+    await writePersonalTags(transaction, [newTag]);
+    return (undoTransaction: Transaction) => writePersonalTags(undoTransaction, [oldTag]);
+  }
+  const links = await tombstonePersonalTag(transaction, oldTag.id);
+  const storyIds = links.map((link) => link.storyId);
+  const detachNewTag = await attachTag(transaction, storyIds, newTag);
+  await recordTagReplacement(transaction, oldTag.id, newTag.id);
+
+  return async (undoTransaction: Transaction) => {
+    await detachNewTag(undoTransaction);
+    await attachTag(undoTransaction, storyIds, oldTag);
+  };
+}
+
+/** Renames a tag, or merges it into the tag that already has `name`. Saved filters follow. */
 export function renamePersonalTag(
   { database }: RecordContext,
   personalTagId: string,
@@ -101,16 +118,12 @@ export function renamePersonalTag(
   return database.runTransaction(async (transaction) => {
     const newTag = createPersonalTag(name);
     const oldTag = await getPersonalTag(transaction, personalTagId);
-    const links = await tombstonePersonalTag(transaction, personalTagId);
-    const storyIds = links.map((link) => link.storyId);
-    const detachNewTag = await attachTag(transaction, storyIds, newTag);
-    await recordTagReplacement(transaction, personalTagId, newTag.id);
+    const restoreOldTag = await replaceTag(transaction, oldTag, newTag);
     const previousFilters = await renameTagInSavedFilters(transaction, oldTag.name, newTag.name);
 
     return () =>
       database.runTransaction(async (undoTransaction) => {
-        await detachNewTag(undoTransaction);
-        await attachTag(undoTransaction, storyIds, oldTag);
+        await restoreOldTag(undoTransaction);
         await saveFilters(undoTransaction, previousFilters);
       });
   });

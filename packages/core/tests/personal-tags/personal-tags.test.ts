@@ -18,6 +18,7 @@ import {
   includeValue,
   listTitles,
 } from '../support/library';
+import { createSyncedPair, synchronizeInOrder } from '../support/sync';
 
 const COSY_ID = derivePersonalTagId('cosy');
 const INITIAL_TAGS = { cosy: ['A', 'B'], warm: ['B', 'C'] };
@@ -133,6 +134,19 @@ it('records a rename as edits of both tags and of their links', async () => {
       createdAt,
     );
   }
+});
+
+it('does not revert a removal on another device by changing the case of the tag', async () => {
+  const { first, second, storyId } = await createSyncedPair();
+  await addPersonalTag(first, [storyId], 'cosy');
+  await synchronizeInOrder(first, second);
+  await removePersonalTag(second, [storyId], COSY_ID);
+  await second.synchronize();
+
+  await renamePersonalTag(first, COSY_ID, 'Cosy');
+  await synchronizeInOrder(first, second);
+
+  expect(await listPersonalTags(second.database)).toMatchObject([{ name: 'Cosy', storyCount: 0 }]);
 });
 
 it('undoes the deletion of a tag after one of its stories was purged', async () => {
