@@ -3,24 +3,26 @@ import { createTimeSlicer } from '@tuckleaf/domain';
 import type { RecordContext } from '../context';
 import type { Transaction } from './database';
 
-/** Every other query waits for a transaction, and each commit flushes the disk. */
-const TRANSACTION_DURATION_MS = 50;
+const DEFAULT_COMMIT_INTERVAL_MS = 40;
 
 /** Does a small part of a long job, and returns whether any of the job may remain. */
 export type BatchRunner = (transaction: Transaction) => Promise<boolean>;
 
-/**
- * Repeats `runBatch` until its job is done or `signal` is aborted, in transactions that are short
- * on any device.
- */
+interface BatchOptions {
+  /** Other queries wait about this long. A shorter interval means more flushes to disk. */
+  commitIntervalMs?: number;
+  signal?: AbortSignal;
+}
+
+/** Repeats `runBatch` until its job is done, in transactions that are short on any device. */
 export async function runBatches(
   { database, clock }: RecordContext,
   runBatch: BatchRunner,
-  signal?: AbortSignal,
+  { commitIntervalMs = DEFAULT_COMMIT_INTERVAL_MS, signal }: BatchOptions = {},
 ): Promise<void> {
   async function fillTransaction(transaction: Transaction): Promise<boolean> {
     while (await runBatch(transaction)) {
-      if (clock.now() - transaction.startedAt >= TRANSACTION_DURATION_MS) return true;
+      if (clock.now() - transaction.startedAt >= commitIntervalMs) return true;
     }
     return false;
   }

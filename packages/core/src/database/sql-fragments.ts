@@ -3,8 +3,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../ports/sql-connection';
 import type { SqlReader } from './database';
 
-export type { Sql };
-
 export function querySql<Row>(reader: SqlReader, statement: Sql): Promise<Row[]> {
   return reader.query<Row>(statement.sql, statement.values as SqlValue[]);
 }

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 import type { SqlReader, Transaction } from '../database/database';
 import { buildValueList, querySql, queryValues } from '../database/sql-fragments';
-import { applyTagDecrements, removeTagLinks } from '../stories';
+import { applyTagDecrements } from '../stories';
 
 /** What deleting some stories removes with them. */
 export interface DeletionCounts {
@@ -49,8 +49,11 @@ export async function removeStoryRows(
   storyIds: readonly string[],
 ): Promise<void> {
   const stories = sql`FROM story WHERE id IN ${buildValueList(storyIds)}`;
-  const storyKeys = await queryValues<number>(transaction, sql`SELECT key AS value ${stories}`);
-  await removeTagLinks(transaction, storyKeys);
+  // The cascade would take longer for these, which are most of the rows.
+  await querySql(
+    transaction,
+    sql`DELETE FROM story_tag WHERE story_key IN (SELECT key ${stories})`,
+  );
   await querySql(transaction, sql`DELETE ${stories}`);
   transaction.markChanged('stories', 'versions', 'annotations', 'progress', 'sessions', 'imports');
 }

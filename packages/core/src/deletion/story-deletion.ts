@@ -1,5 +1,5 @@
 import type { CoreContext, RecordContext } from '../context';
-import { runBatches } from '../database/run-batches';
+import { runBatches, type BatchRunner } from '../database/run-batches';
 import { applyTagDecrements, recordStoryEdits, updateStoryState } from '../stories';
 import { removeUnreferencedFiles } from '../stored-files';
 import { listVersions, removeVersionCaches } from '../versions';
@@ -7,6 +7,8 @@ import { listDeletedStoryIds, removeStoryRows } from './deletion-repository';
 
 const STORY_BATCH_SIZE = 100;
 const TAG_BATCH_SIZE = 1_000;
+/** Each of these commits rewrites much of the index of tag links, however few stories it has. */
+const STORY_COMMIT_INTERVAL_MS = 100;
 
 function setDeleted(context: RecordContext, storyIds: readonly string[], isDeleted: boolean) {
   return context.database.runTransaction(async (transaction) => {
@@ -37,14 +39,15 @@ export async function purgeStoryRecords(
   storyIds?: readonly string[],
 ): Promise<void> {
   const pendingIds = await listDeletedStoryIds(context.database, storyIds);
-  await runBatches(context, async (transaction) => {
+  const purgeBatch: BatchRunner = async (transaction) => {
     const batchIds = await listDeletedStoryIds(transaction, pendingIds.splice(0, STORY_BATCH_SIZE));
     if (batchIds.length > 0) {
       await recordStoryEdits(transaction, batchIds, ['isDeleted']);
       await removeStoryRows(transaction, batchIds);
     }
     return pendingIds.length > 0;
-  });
+  };
+  await runBatches(context, purgeBatch, { commitIntervalMs: STORY_COMMIT_INTERVAL_MS });
   // Afterwards, so that each tag is written once and not once for every batch of stories.
   await runBatches(context, (transaction) => applyTagDecrements(transaction, TAG_BATCH_SIZE));
 }

@@ -66,7 +66,7 @@ function selectEncodedLinks(
 
 /**
  * Counts every tag of the matching stories, and adds the popular tags as zeros for a kind that has
- * fewer than `limit`. JavaScript counts the links in half the time that `GROUP BY` sorts them in.
+ * fewer than `limit`. The links are counted in JavaScript, because `GROUP BY` would sort them.
  */
 async function resolveCountsByStory(
   reader: SqlReader,
@@ -74,8 +74,7 @@ async function resolveCountsByStory(
   request: TagCountRequest,
 ): Promise<Sql> {
   const links = await selectEncodedLinks(reader, matching, request);
-  const [lastTag] = await reader.query<{ id: number | null }>('SELECT max(id) AS id FROM tag');
-  const countsJson = JSON.stringify(listMostLinkedTags(links, lastTag?.id ?? 0, request.limit));
+  const countsJson = JSON.stringify(listMostLinkedTags(links, request.limit));
   return sql`WITH linked (tag_id, story_count) AS MATERIALIZED (
       SELECT value ->> 0, value ->> 1 FROM json_each(${countsJson}))
     SELECT tag.*, story_count FROM linked CROSS JOIN tag ON tag.id = tag_id

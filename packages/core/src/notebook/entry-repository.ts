@@ -1,9 +1,9 @@
 import type { Timestamp } from '@tuckleaf/domain';
 import type { NotebookFacet, NotebookFacetValue, NotebookQuery } from '@tuckleaf/domain/notebook';
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { buildValueList, querySql, type Sql } from '../database/sql-fragments';
+import { buildValueList, querySql } from '../database/sql-fragments';
 import { buildMatchExpression } from '../library';
 
 /** The id and time of an entry's highlight or note. */

@@ -2,4 +2,4 @@ export * from './metadata-repository';
 export * from './story-edits';
 export * from './story-repository';
 export * from './story-tags';
-export { applyTagDecrements, hasTagDecrements, removeTagLinks } from './tag-repository';
+export { applyTagDecrements, hasTagDecrements } from './tag-repository';

@@ -2,10 +2,8 @@ import type { StoryMetadata } from '@tuckleaf/domain';
 import { normalizeWarning } from '@tuckleaf/domain/archive';
 import type { TagFacet } from '@tuckleaf/domain/filters';
 
-export type TagKind = TagFacet;
-
 export interface StoryTag {
-  kind: TagKind;
+  kind: TagFacet;
   name: string;
   seriesPart: number | null;
 }
@@ -26,7 +24,7 @@ type TagFields = Pick<
 
 /** Flattens the metadata fields that are stored as tag rows. */
 export function listStoryTags(fields: TagFields): StoryTag[] {
-  const createTags = (kind: TagKind, names: string[]): StoryTag[] =>
+  const createTags = (kind: TagFacet, names: string[]): StoryTag[] =>
     names.filter((name) => name !== '').map((name) => ({ kind, name, seriesPart: null }));
 
   return [
@@ -49,8 +47,8 @@ export function listStoryTags(fields: TagFields): StoryTag[] {
 
 /** The inverse of `listStoryTags`. */
 export function groupStoryTags(tags: readonly StoryTag[]): TagFields {
-  const getTags = (kind: TagKind) => tags.filter((tag) => tag.kind === kind);
-  const getNames = (kind: TagKind) => getTags(kind).map((tag) => tag.name);
+  const getTags = (kind: TagFacet) => tags.filter((tag) => tag.kind === kind);
+  const getNames = (kind: TagFacet) => getTags(kind).map((tag) => tag.name);
 
   return {
     authors: getNames('author'),

@@ -1,12 +1,13 @@
 import type { StoryMetadata } from '@tuckleaf/domain';
+import type { TagFacet } from '@tuckleaf/domain/filters';
 
 import type { SqlReader, Transaction } from '../database/database';
-import { listStoryTags, type TagKind } from './story-tags';
+import { listStoryTags } from './story-tags';
 
 const NO_LIMIT = -1;
 
 type TagLink = [storyKey: number, position: number, seriesPart: number | null];
-type TagRow = [kind: TagKind, name: string, links: TagLink[]];
+type TagRow = [kind: TagFacet, name: string, links: TagLink[]];
 
 /** Returns one row for each distinct tag, with at most one link to each story. */
 function groupLinksByTag(metadataByKey: ReadonlyMap<number, StoryMetadata>): TagRow[] {
@@ -23,21 +24,7 @@ function groupLinksByTag(metadataByKey: ReadonlyMap<number, StoryMetadata>): Tag
   return [...rows.values()];
 }
 
-/** Removes the tag links of the stories. `tag.link_count` is too high until `applyTagDecrements`. */
-export async function removeTagLinks(
-  transaction: Transaction,
-  storyKeys: readonly number[],
-): Promise<void> {
-  const links = 'FROM story_tag WHERE story_key IN (SELECT value FROM json_each(?))';
-  const parameters = [JSON.stringify(storyKeys)];
-  await transaction.execute(
-    `INSERT INTO tag_decrement SELECT tag_id, count(*) ${links} GROUP BY +tag_id
-     ON CONFLICT DO UPDATE SET amount = amount + excluded.amount`,
-    parameters,
-  );
-  await transaction.execute(`DELETE ${links}`, parameters);
-}
-
+/** Whether any `tag.link_count` still includes removed links. */
 export async function hasTagDecrements(reader: SqlReader): Promise<boolean> {
   return (await reader.query('SELECT 1 FROM tag_decrement LIMIT 1')).length > 0;
 }
@@ -76,7 +63,10 @@ export async function replaceTags(
   metadataByKey: ReadonlyMap<number, StoryMetadata>,
 ): Promise<void> {
   const tagRows = JSON.stringify(groupLinksByTag(metadataByKey));
-  await removeTagLinks(transaction, [...metadataByKey.keys()]);
+  await transaction.execute(
+    'DELETE FROM story_tag WHERE story_key IN (SELECT value FROM json_each(?))',
+    [JSON.stringify([...metadataByKey.keys()])],
+  );
   // In index order, consecutive tags share their pages.
   await transaction.execute(
     `INSERT INTO tag (kind, name, link_count)

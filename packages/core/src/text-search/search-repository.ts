@@ -1,8 +1,8 @@
 import type { SearchPhrase } from '@tuckleaf/domain/text-search';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlReader } from '../database/database';
-import { querySql, type Sql } from '../database/sql-fragments';
+import { querySql } from '../database/sql-fragments';
 
 export interface TextIndexCoverage {
   storyCount: number;

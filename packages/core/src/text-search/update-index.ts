@@ -75,5 +75,5 @@ export async function updateTextIndex(context: CoreContext, signal?: AbortSignal
     }
     await slicer.yieldIfExpired();
   }
-  await runBatches(context, deleteRemovedTexts, signal);
+  await runBatches(context, deleteRemovedTexts, { signal });
 }

@@ -15,7 +15,7 @@ async function runJob({ batchDuration, isAbortedByBatch = false }) {
     return transactions.push(transaction) < 4;
   }
 
-  await runBatches(context, runBatch, controller.signal);
+  await runBatches(context, runBatch, { signal: controller.signal });
   return transactions;
 }
 

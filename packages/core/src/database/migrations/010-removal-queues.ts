@@ -2,6 +2,9 @@ export const REMOVAL_QUEUE_TABLES = [
   // The number of removed `story_tag` rows that `tag.link_count` still includes.
   'CREATE TABLE tag_decrement (tag_id INTEGER PRIMARY KEY, amount INTEGER NOT NULL)',
   'DROP TRIGGER story_tag_after_delete',
+  `CREATE TRIGGER story_tag_after_delete AFTER DELETE ON story_tag BEGIN
+    INSERT INTO tag_decrement VALUES (old.tag_id, 1) ON CONFLICT DO UPDATE SET amount = amount + 1;
+  END`,
 
   // The rowids to delete from `text_search`, which can take seconds for a few hundred stories.
   'CREATE TABLE text_removal_queue (text_key INTEGER PRIMARY KEY)',
