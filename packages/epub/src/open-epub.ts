@@ -51,6 +51,8 @@ export interface Epub {
 }
 
 const MAX_TITLE_LENGTH = 300;
+/** A layout can read every document to find the sections, which should not inflate them again. */
+const MAX_CACHED_LENGTH = 10_000_000;
 
 function chooseTitle(
   { kind, label, template }: SectionSource,
@@ -59,10 +61,8 @@ function chooseTitle(
 ): string {
   // Converters truncate labels, but the heading of an arbitrary book may be only a number.
   const title = template === 'generic' ? label || heading : heading || label;
-  if (title !== '')
-    return Array.from(title.slice(0, 2 * MAX_TITLE_LENGTH))
-      .slice(0, MAX_TITLE_LENGTH)
-      .join('');
+  const codePoints = Array.from(title.slice(0, 2 * MAX_TITLE_LENGTH));
+  if (title !== '') return codePoints.slice(0, MAX_TITLE_LENGTH).join('');
   if (kind === 'chapter') return `Chapter ${chapterCount + 1}`;
   return kind === 'front' ? 'Front Matter' : 'Back Matter';
 }
@@ -95,6 +95,9 @@ async function readSections(
 
   for (const [sectionIndex, source] of sources.entries()) {
     const content = await translateErrors(() => reader.readSection(source, slicer));
+    for (const { path, endOffset } of source.parts) {
+      if (endOffset === undefined) book.documents.evictDocument(path);
+    }
     const section: HashedSection = {
       kind: source.kind,
       title: chooseTitle(source, content.heading, chapterCount),
@@ -135,7 +138,8 @@ export function openEpub(bytes: Uint8Array): Promise<Epub> {
     const zip = await openContainer(bytes, slicer);
     const packageDocument = await readPackageDocument(zip, slicer);
     const navigation = await readNavigation(zip, packageDocument, slicer);
-    const book = { ...packageDocument, ...navigation, documents: new DocumentStore(zip), slicer };
+    const documents = new DocumentStore(zip, MAX_CACHED_LENGTH);
+    const book = { ...packageDocument, ...navigation, documents, slicer };
     const content = await readLayout(book);
     const { coverPath } = book;
     return {

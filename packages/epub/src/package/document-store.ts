@@ -3,8 +3,7 @@ import type { TimeSlicer } from '@tuckleaf/domain';
 import type { TagCache } from '../text/tokenize';
 import type { ZipReader } from '../zip/zip-reader';
 
-/** In UTF-16 code units. Of longer documents, only the most recent is kept. */
-const MAX_CACHED_LENGTH = 1_000_000;
+const DEFAULT_MAX_CACHED_LENGTH = 1_000_000;
 
 /** Reads text entries. Metadata and sections can share a document, so recent ones are cached. */
 export class DocumentStore {
@@ -15,7 +14,11 @@ export class DocumentStore {
   private cachedLength = 0;
   private longDocument: { path: string; source: string } | null = null;
 
-  constructor(readonly zip: ZipReader) {}
+  /** `maxCachedLength` is in UTF-16 code units. Of longer documents, only the latest is kept. */
+  constructor(
+    readonly zip: ZipReader,
+    private readonly maxCachedLength = DEFAULT_MAX_CACHED_LENGTH,
+  ) {}
 
   async readDocument(path: string, slicer: TimeSlicer): Promise<string> {
     if (this.longDocument?.path === path) return this.longDocument.source;
@@ -23,17 +26,22 @@ export class DocumentStore {
     if (cachedSource !== undefined) return cachedSource;
 
     const source = await this.zip.readText(path, slicer);
-    if (source.length > MAX_CACHED_LENGTH) {
+    if (source.length > this.maxCachedLength) {
       this.longDocument = { path, source };
       return source;
     }
-    if (this.cachedLength + source.length > MAX_CACHED_LENGTH) {
+    if (this.cachedLength + source.length > this.maxCachedLength) {
       this.sourcesByPath.clear();
       this.cachedLength = 0;
     }
     this.sourcesByPath.set(path, source);
     this.cachedLength += source.length;
     return source;
+  }
+
+  evictDocument(path: string): void {
+    this.cachedLength -= this.sourcesByPath.get(path)?.length ?? 0;
+    this.sourcesByPath.delete(path);
   }
 }
 

@@ -1,6 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { formatNavigationPoint, formatNcx } from '../../dev/package-files';
+import { ZipReader } from '../../src/zip/zip-reader';
 import {
   listChapterTexts,
   listSectionNames,
@@ -184,4 +185,19 @@ describe('sections', () => {
     const pages = texts.map((body, index) => ({ path: `${index}.xhtml`, label: body, body }));
     expect(listChapterTexts(await parsePlainBook({ pages }))).toEqual(texts);
   });
+});
+
+it('inflates each document of a long book once, although the entries name fragments', async () => {
+  const paths = ['a.xhtml', 'b.xhtml', 'c.xhtml'];
+  const body = `<h1 id="top">Title</h1>${'<p>The tide came in.</p>'.repeat(25_000)}`;
+  const points = paths.map((path) => formatNavigationPoint(path, `${path}#top`));
+  const readText = vi.spyOn(ZipReader.prototype, 'readText');
+
+  await parsePlainBook({
+    pages: paths.map((path) => ({ path, body })),
+    files: { 'toc.ncx': formatNcx(points) },
+  });
+
+  const inflatedPaths = readText.mock.calls.map(([path]) => path);
+  expect(inflatedPaths.filter((path) => paths.includes(path))).toEqual(paths);
 });
