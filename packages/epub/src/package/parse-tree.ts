@@ -2,12 +2,8 @@ import type { TimeSlicer } from '@tuckleaf/domain';
 import { DomHandler, type Document } from 'domhandler';
 
 import { getElementRule, SIBLING_ITEM_TAGS } from '../text/elements';
-import {
-  createChunkTokenizer,
-  type Attributes,
-  type TagCache,
-  type TokenHandler,
-} from '../text/tokenize';
+import { createChunkTokenizer, type TagCache, type TokenHandler } from '../text/tokenize';
+import type { Attributes } from '../text/tokens';
 
 /** An end tag closes at most this many elements, so that unmatched ones take linear time. */
 const MAX_CLOSED_ELEMENT_COUNT = 64;

@@ -1,7 +1,7 @@
 import type { TimeSlicer } from '@tuckleaf/domain';
 
 import type { FormatResolver } from '../text/formats';
-import { NO_ATTRIBUTES } from '../text/tokenize';
+import { NO_ATTRIBUTES } from '../text/tokens';
 import { isChapterByline } from './templates';
 
 const SLICE_LENGTH = 100_000;
@@ -25,7 +25,7 @@ function removeFromSlice(source: string, getFormat: FormatResolver): string {
 
 /**
  * Calibre and word processors give every element a class. Removing those that have no effect from
- * the most frequent elements, with a native search, halves the tokenizer's work.
+ * the most frequent elements, with a native search, makes most paragraphs plain ones.
  */
 export async function removeRedundantClasses(
   source: string,

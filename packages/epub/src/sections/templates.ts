@@ -1,7 +1,7 @@
 import type { TemplateName } from '../outline';
 import { HEADING_TAGS } from '../text/elements';
 import { hasClass, type RoleClassifier } from '../text/roles';
-import type { Attributes } from '../text/tokenize';
+import type { Attributes } from '../text/tokens';
 
 const MAX_HEADING_COUNT = 3;
 const FANFICFARE_NOTES_CLASSES = ['fff_chapter_notes', 'fff_head_notes', 'fff_foot_notes'];

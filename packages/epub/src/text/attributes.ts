@@ -2,7 +2,7 @@ import { getLanguageTag } from '@tuckleaf/domain/archive';
 
 import type { OpenElement } from './element-stack';
 import { formatAttribute } from './markup-writer';
-import type { Attributes } from './tokenize';
+import type { Attributes } from './tokens';
 
 /** A longer id or URL is discarded, and longer alternative text is truncated. */
 export const MAX_ATTRIBUTE_LENGTH = 2_000;

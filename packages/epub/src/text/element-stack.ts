@@ -6,7 +6,7 @@ import {
 } from './elements';
 import type { LineWriter } from './line-writer';
 import { SPLIT_LENGTHS_BY_TAG, type MarkupWriter, type OutputElement } from './markup-writer';
-import { NO_ATTRIBUTES, type Attributes } from './tokenize';
+import { NO_ATTRIBUTES, type Attributes } from './tokens';
 
 /**
  * What an element's content is. The section's text consists of `story`, which the author wrote,

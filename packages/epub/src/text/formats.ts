@@ -1,4 +1,4 @@
-import type { Attributes } from './tokenize';
+import type { Attributes } from './tokens';
 
 /** Maps a CSS property to the `data-format` tokens of its value; `''` resets the property. */
 export type Format = Record<string, string>;

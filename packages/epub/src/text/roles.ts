@@ -1,4 +1,4 @@
-import type { Attributes } from './tokenize';
+import type { Attributes } from './tokens';
 
 /**
  * The function of an element in a layout's template.

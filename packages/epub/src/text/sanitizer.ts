@@ -11,7 +11,8 @@ import type { FormatResolver } from './formats';
 import { LineWriter } from './line-writer';
 import type { MarkupWriter } from './markup-writer';
 import type { Role, RoleClassifier } from './roles';
-import { NO_ATTRIBUTES, type Attributes, type TokenHandler } from './tokenize';
+import type { TokenHandler } from './tokenize';
+import { NO_ATTRIBUTES, type Attributes } from './tokens';
 
 /** What the sanitiser needs to know about the document that it reads. */
 interface DocumentContext {

@@ -1,15 +1,7 @@
-import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { Tokenizer, type TokenizerCallbacks } from 'htmlparser2';
+import { Tokenizer } from 'htmlparser2';
 
-import { CHUNK_LENGTH, findChunkEnd, matchPlainParagraph, splitIntoChunks } from './chunks';
-
-export type Attributes = Readonly<Record<string, string | undefined>>;
-
-interface Tag {
-  kind: 'start' | 'self-closing' | 'end';
-  name: string;
-  attributes: Attributes;
-}
+import { CHUNK_LENGTH, findChunkEnd, matchPlainParagraph } from './chunks';
+import { createCallbacks, decodeText, type Attributes, type Tag } from './tokens';
 
 /** Parsed tags by their source. A book repeats a few tags, and each is parsed only once. */
 export type TagCache = Map<string, Tag>;
@@ -24,79 +16,13 @@ export interface TokenHandler {
   addPlainParagraph(text: string): boolean;
 }
 
-export const NO_ATTRIBUTES: Attributes = {};
-
 const MAX_CACHED_TAG_COUNT = 2_000;
+const TAG_START_PATTERN = /^<\/?[a-z]/i;
 
 /** After these start tags, htmlparser2 reads the markup up to the matching end tag as text. */
 const RAW_TEXT_NAMES = new Set(
   'iframe noembed noframes plaintext script style textarea title xmp'.split(' '),
 );
-
-/** Decoding entities per token lets htmlparser2 skip text with a native search. */
-function decodeText(text: string): string {
-  return text.includes('&') ? decodeHTML(text) : text;
-}
-
-/** `getSlice` returns the source between two of htmlparser2's indexes. */
-function createCallbacks(
-  getSlice: (start: number, end: number) => string,
-  onTag: (tag: Tag, start: number, end: number) => void,
-  handler: TokenHandler,
-): TokenizerCallbacks {
-  let tagStart = 0;
-  let name = '';
-  let attributes: Record<string, string> | null = null;
-  let attributeName = '';
-  let attributeValue = '';
-  const ignoreToken = () => undefined;
-
-  return {
-    onopentagname(start, end) {
-      tagStart = start - '<'.length;
-      name = getSlice(start, end).toLowerCase();
-      attributes = null;
-    },
-    onattribname(start, end) {
-      attributeName = getSlice(start, end).toLowerCase();
-      attributeValue = '';
-    },
-    onattribdata(start, end) {
-      attributeValue += getSlice(start, end);
-    },
-    onattribend() {
-      attributes ??= {};
-      attributes[attributeName] = attributeValue.includes('&')
-        ? decodeHTMLAttribute(attributeValue)
-        : attributeValue;
-    },
-    onopentagend(end) {
-      onTag({ kind: 'start', name, attributes: attributes ?? NO_ATTRIBUTES }, tagStart, end + 1);
-    },
-    onselfclosingtag(end) {
-      const kind = 'self-closing';
-      onTag({ kind, name, attributes: attributes ?? NO_ATTRIBUTES }, tagStart, end + 1);
-    },
-    onclosetag(start, end) {
-      name = getSlice(start, end).toLowerCase();
-      onTag({ kind: 'end', name, attributes: NO_ATTRIBUTES }, start - '</'.length, end + 1);
-    },
-    ontext(start, end) {
-      handler.addText(decodeText(getSlice(start, end)));
-    },
-    oncdata(start, end, delimiterLength) {
-      for (const text of splitIntoChunks(getSlice(start, end - delimiterLength))) {
-        handler.addText(text);
-      }
-    },
-    onattribentity: ignoreToken,
-    oncomment: ignoreToken,
-    ondeclaration: ignoreToken,
-    onend: ignoreToken,
-    onprocessinginstruction: ignoreToken,
-    ontextentity: ignoreToken,
-  };
-}
 
 /**
  * Returns a function that tokenizes the next chunk of `source` and returns `false` at its end.
@@ -113,6 +39,8 @@ export function createChunkTokenizer(
   let skippedLength = 0;
   /** The offset after the most recent end tag. */
   let endTagOffset = -1;
+  /** The offset after the most recent tag that htmlparser2 parsed. */
+  let parsedTagOffset = -1;
   /** `false` while htmlparser2 may be inside a tag, a comment or raw text. */
   let canBypass = true;
 
@@ -132,35 +60,41 @@ export function createChunkTokenizer(
     canBypass = isComplete && !(tag.kind === 'start' && RAW_TEXT_NAMES.has(tag.name));
     if (tagCache.size === MAX_CACHED_TAG_COUNT) tagCache.clear();
     if (canBypass && tagSource.length <= CHUNK_LENGTH) tagCache.set(tagSource, tag);
-    emitTag(tag, isComplete ? end + skippedLength : -1);
+    parsedTagOffset = end + skippedLength;
+    emitTag(tag, isComplete ? parsedTagOffset : -1);
   }
 
   const tokenizer = new Tokenizer(
     { decodeEntities: false, recognizeSelfClosing: true, recognizeCDATA: true },
-    createCallbacks(getSlice, receiveTag, handler),
+    createCallbacks(getSlice, receiveTag, (text) => handler.addText(text)),
   );
 
   /** `chunk` starts at `offset`. Each iteration reads the text before a tag, and then the tag. */
   function tokenizeChunk(chunk: string): void {
-    for (let index = 0; index < chunk.length;) {
-      const tagIndex = canBypass ? chunk.indexOf('<', index) : index;
-      if (tagIndex !== index) {
-        const text = chunk.slice(index, tagIndex === -1 ? undefined : tagIndex);
-        skippedLength += text.length;
-        handler.addText(decodeText(text));
-        if (tagIndex === -1) return;
-      }
-      index = chunk.indexOf('>', tagIndex) + 1 || chunk.length;
-      const tagSource = chunk.slice(tagIndex, index);
-      const cachedTag = canBypass && tagCache.get(tagSource);
+    let index = 0;
+    while (canBypass) {
+      const tagIndex = chunk.indexOf('<', index);
+      const text = chunk.slice(index, tagIndex === -1 ? undefined : tagIndex);
+      if (text !== '') handler.addText(decodeText(text));
+      skippedLength += text.length;
+      if (tagIndex === -1) return;
+
+      index = tagIndex;
+      const tagSource = chunk.slice(index, chunk.indexOf('>', index) + 1);
+      const cachedTag = tagCache.get(tagSource);
       if (cachedTag) {
         skippedLength += tagSource.length;
-        emitTag(cachedTag, offset + index);
+        emitTag(cachedTag, offset + index + tagSource.length);
       } else {
         canBypass = false;
+        if (!TAG_START_PATTERN.test(tagSource)) break;
         tokenizer.write(tagSource);
       }
+      index += tagSource.length;
     }
+    // The rest is written whole, because the end of a write would split a text token.
+    tokenizer.write(chunk.slice(index));
+    canBypass &&= !chunk.includes('<', parsedTagOffset - offset);
   }
 
   function skipPlainParagraphs(): void {

@@ -14,9 +14,10 @@ export function hasControlWhitespace(text: string): boolean {
 
 /** Replaces each run of ASCII whitespace with one space. */
 export function collapseWhitespaceRuns(text: string): string {
-  const spacedText = hasControlWhitespace(text)
-    ? text.replace(CONTROL_WHITESPACE_PATTERN, ' ')
-    : text;
+  const line = text.replaceAll('\n', ' ');
+  const spacedText = hasControlWhitespace(line)
+    ? line.replace(CONTROL_WHITESPACE_PATTERN, ' ')
+    : line;
   return spacedText.includes('  ') ? spacedText.replace(SPACE_RUN_PATTERN, ' ') : spacedText;
 }
 

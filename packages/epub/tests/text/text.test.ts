@@ -38,6 +38,11 @@ describe('extractText', () => {
     expect(extractText(html)).toBe(expected);
   });
 
+  it('reads a tag that the end of a chunk divides, after a comment', () => {
+    const html = `<!-- -->${'<b class="x">a</b>'.repeat(1_000)}`;
+    expect(extractText(html)).toBe('a'.repeat(1_000));
+  });
+
   it('decodes every entity of a long run without spaces', () => {
     expect(extractText('a&hellip;'.repeat(5_000))).toBe('a…'.repeat(5_000));
   });
