@@ -7,7 +7,7 @@ import {
   undoStoryDeletion,
 } from '../../src/deletion';
 import { findVersion, getVersionCacheDirectory } from '../../src/versions';
-import { createTestContext, saveTestStory } from '../support/context';
+import { saveTestStory } from '../support/context';
 import { createVersionedStory, importVersion, ONE, THREE, TWO } from '../support/versions';
 
 async function createAnnotatedStory() {
