@@ -1,4 +1,3 @@
-/** Also the longest turn of a busy worker while another one waits. */
 const REQUEST_INTERVAL_MS = 40;
 const FILE_RELEASE_TIMEOUT_MS = 10_000;
 

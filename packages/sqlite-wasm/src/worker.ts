@@ -5,15 +5,22 @@ import { acquireLock, openRequestChannel, waitForFiles } from './pool-lock';
 import type { SqliteWorker } from './worker-api';
 
 const HIDDEN_IDLE_TIMEOUT_MS = 200;
-/** The pool has no shared memory, so write-ahead logging requires exclusive locking. */
-const CONNECTION_SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = ON;
-  PRAGMA cache_size = -65536`;
+const REQUESTED_IDLE_TIMEOUT_MS = 50;
+/** Reopening costs more than most statements, so a busy worker keeps a requested lease this long. */
+const RELEASE_DEADLINE_MS = 400;
+/**
+ * Each page written is a slow call into the browser, so a new database gets large pages. The pool
+ * has no shared memory, so write-ahead logging requires exclusive locking.
+ */
+const CONNECTION_SETTINGS = `PRAGMA page_size = 32768; PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536`;
 
 /** This worker's exclusive use of the database files. */
 interface Lease {
   database: Database;
   isInTransaction: () => boolean;
-  isRequested: boolean;
+  /** When another worker first asked for the files. */
+  requestedAt: number | null;
   release: () => void;
 }
 
@@ -51,7 +58,7 @@ async function startLease(): Promise<Lease> {
   lease = {
     database,
     isInTransaction: () => capi.sqlite3_txn_state(database, 'main') !== capi.SQLITE_TXN_NONE,
-    isRequested: false,
+    requestedAt: null,
     release() {
       database.close();
       releasePool();
@@ -69,8 +76,13 @@ function endLease(): void {
 function scheduleRelease(): void {
   clearTimeout(idleTimeoutId);
   if (!lease || lease.isInTransaction()) return;
-  if (lease.isRequested) endLease();
-  else if (isPageHidden) idleTimeoutId = setTimeout(endLease, HIDDEN_IDLE_TIMEOUT_MS);
+  if (lease.requestedAt === null) {
+    if (isPageHidden) idleTimeoutId = setTimeout(endLease, HIDDEN_IDLE_TIMEOUT_MS);
+  } else if (isPageHidden || performance.now() - lease.requestedAt > RELEASE_DEADLINE_MS) {
+    endLease();
+  } else {
+    idleTimeoutId = setTimeout(endLease, REQUESTED_IDLE_TIMEOUT_MS);
+  }
 }
 
 expose({
@@ -79,7 +91,8 @@ expose({
     await startLease();
     if (!isShared) return;
     openRequestChannel(name).onmessage = () => {
-      if (lease) lease.isRequested = true;
+      if (!lease || lease.requestedAt !== null) return;
+      lease.requestedAt = performance.now();
       scheduleRelease();
     };
   },
