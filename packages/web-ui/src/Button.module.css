@@ -62,6 +62,11 @@
     padding: 0;
   }
 
+  .iconOnly > svg {
+    width: min(1.25rem, 32px);
+    height: auto;
+  }
+
   :is(.plain, .iconOnly):hover:not(:disabled, :active) {
     background: var(--color-elevated);
     opacity: 1;

@@ -64,7 +64,7 @@ export function IconButton({ label, icon: Icon, className, ...props }: IconButto
       className={clsx(styles.button, styles.iconOnly, className)}
       {...props}
     >
-      <Icon aria-hidden size={20} />
+      <Icon aria-hidden />
     </button>
   );
 }

@@ -14,6 +14,8 @@ const codeFormSchema = z.object({ code: codeSchema });
 interface SignInFormProps {
   /** The address that awaits its code, or `null`. The caller keeps it, so that it can store it. */
   pendingEmail: string | null;
+  /** The address of an ended session. Any other one replaces that account's stored data. */
+  defaultEmail?: string;
   /** Sends a code and sets `pendingEmail`. A rejection is shown beside the field. */
   onRequestCode: (email: string) => Promise<unknown>;
   onVerifyCode: (email: string, code: string) => Promise<unknown>;
@@ -21,17 +23,21 @@ interface SignInFormProps {
   onChangeEmail: () => void;
 }
 
-export function SignInForm({ pendingEmail, ...handlers }: SignInFormProps) {
+export function SignInForm({ pendingEmail, defaultEmail, ...handlers }: SignInFormProps) {
   return pendingEmail === null ? (
-    <EmailStep onRequestCode={handlers.onRequestCode} />
+    <EmailStep defaultEmail={defaultEmail} onRequestCode={handlers.onRequestCode} />
   ) : (
     <CodeStep email={pendingEmail} {...handlers} />
   );
 }
 
-function EmailStep({ onRequestCode }: Pick<SignInFormProps, 'onRequestCode'>) {
+function EmailStep({
+  defaultEmail = '',
+  onRequestCode,
+}: Pick<SignInFormProps, 'defaultEmail' | 'onRequestCode'>) {
   const { register, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailFormSchema),
+    values: { email: defaultEmail },
   });
   const submitEmail = handleSubmit(({ email }) =>
     onRequestCode(email).catch((error: unknown) =>
@@ -42,6 +48,8 @@ function EmailStep({ onRequestCode }: Pick<SignInFormProps, 'onRequestCode'>) {
   return (
     <form noValidate className={styles.form} onSubmit={(event) => void submitEmail(event)}>
       <TextField
+        // eslint-disable-next-line jsx-a11y/no-autofocus -- It is the only field of its screen.
+        autoFocus
         label="Email"
         type="email"
         autoComplete="email"
