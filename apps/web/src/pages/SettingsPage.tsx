@@ -1,9 +1,11 @@
 import { PageHeading } from '../components/PageHeading';
 import { Section } from '../components/Section';
 import { DeleteAccountButton } from '../features/account/DeleteAccountButton';
+import { RefusedChangesNotice } from '../features/account/RefusedChangesNotice';
 import { SignOutButton } from '../features/account/SignOutButton';
 import { SyncSummary } from '../features/account/SyncSummary';
 import { useSyncState } from '../features/account/useAccount';
+import { UnsavedNotesNotice } from '../features/annotations/UnsavedNotesNotice';
 import { AppearancePicker } from '../features/settings/AppearancePicker';
 import { ExportButton } from '../features/settings/ExportButton';
 import { SettingsRow } from '../features/settings/SettingsRow';
@@ -14,6 +16,8 @@ export function SettingsPage() {
   return (
     <div className={styles.page}>
       <PageHeading title="Settings" />
+      <RefusedChangesNotice />
+      <UnsavedNotesNotice />
       <SyncSummary />
       <Section title="Appearance">
         <AppearancePicker />

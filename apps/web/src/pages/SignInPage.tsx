@@ -50,6 +50,7 @@ export function SignInPage({ expiredAccount }: { expiredAccount: SyncAccount | n
         )}
         <SignInForm
           pendingEmail={pendingEmail}
+          defaultEmail={expiredAccount?.email}
           onRequestCode={requestCode}
           onVerifyCode={verifyCode}
           onChangeEmail={clearEmail}

@@ -21,15 +21,16 @@ export function StoryPage() {
 
   if (isError) return <ErrorState isPage title="Couldn't load this story" onRetry={refetch} />;
   if (!story) {
-    return isPending || syncStatus === 'syncing' ? (
-      <Skeleton label="Loading the story" />
-    ) : (
+    return (
       <>
-        {' '}
-        <NotFoundPage
-          title="Story not found"
-          message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
-        />
+        {isPending || syncStatus === 'syncing' ? (
+          <Skeleton label="Loading the story" />
+        ) : (
+          <NotFoundPage
+            title="Story not found"
+            message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
+          />
+        )}
         <OrphanedDrafts storyId={storyId} />
       </>
     );

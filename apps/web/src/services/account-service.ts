@@ -42,7 +42,10 @@ function createSharedEngine(core: RecordContext, api: ApiClient): SyncEngine {
 }
 
 /** A reload drops every copy of the records in memory, and the filter or story in the address. */
-const restartApp = () => location.replace('/');
+function restartApp(): void {
+  sessionStorage.clear();
+  location.replace('/');
+}
 
 export async function createAccountService(
   core: RecordContext,
@@ -95,6 +98,8 @@ export async function createAccountService(
 
   sessionChannel.onmessage = refreshState;
   restartChannel.onmessage = restartApp;
+  // A page in the back-forward cache receives no messages, so it may have missed a sign-out.
+  window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
   core.database.subscribe((topics) => topics.has('sync') && refreshState());
   await loadState();
 

@@ -85,6 +85,39 @@ test('Sign out removes the account from every tab and from storage', async ({
   await expect(async () => expect(await findStoredTexts(page)).toEqual([])).toPass();
 });
 
+test('Sign out removes the address from a tab that had requested a code', async ({
+  visitor,
+  openTab,
+}) => {
+  const secondTab = await openTab('/');
+  await secondTab.submitEmail(EMAIL);
+  await visitor.signIn(EMAIL, '/settings');
+
+  await visitor.getButton('Sign out').click();
+  await visitor.confirmDialog('Sign out');
+
+  await expect(secondTab.getField('Email')).toBeEmpty();
+});
+
+test('a page that returns from the back-forward cache reloads', async ({ library, page }) => {
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate(() => dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true }))),
+  ]);
+
+  await expect(library.storyLinks).toHaveText(ALL_TITLES);
+});
+
+test('Settings leads to an unsaved note', async ({ library, page }) => {
+  await library.openStory(SALT_ROAD.title);
+  await typeDraft(library);
+  await library.openPage('Settings');
+
+  await page.getByRole('link', { name: 'Continue writing' }).click();
+
+  await expect(library.getField('Story note')).toHaveValue('Private draft');
+});
+
 test('Sign out warns about unsent edits and unsaved notes', async ({ library, context }) => {
   await context.setOffline(true);
   await library.openStory(SALT_ROAD.title);
@@ -154,6 +187,10 @@ test.describe('after the session expires with an unsent edit', () => {
     serverClock.offsetMs += 400 * DAY_MS;
     await context.setOffline(false);
     await expect(library.getText(/This browser has kept 1 unsent change/)).toBeVisible();
+  });
+
+  test("the form starts with the account's email", async ({ library }) => {
+    await expect(library.getField('Email')).toHaveValue(EMAIL);
   });
 
   test('the same account sends the edit', async ({ library, remote, server }) => {

@@ -21,6 +21,23 @@ test.describe('when another device deletes the open story', () => {
       .toMatchObject([{ body: { value: 'Written offline' } }]);
   });
 
+  test('Sign out warns about the note that only this browser has', async ({
+    library,
+    context,
+    remote,
+  }) => {
+    await context.setOffline(true);
+    await library.addStoryNote('Written offline');
+    await remote.sync.deleteStory(SALT_ROAD.id, Date.now());
+    await context.setOffline(false);
+    await expect(library.getText("This story isn't syncing")).toBeVisible();
+    await library.openPage('Settings');
+
+    await library.getButton('Sign out').click();
+
+    await expect(library.dialog).toContainText('any changes to 1 story outside sync');
+  });
+
   test('a note that is being typed can still be copied', async ({ library, remote }) => {
     await library.getButton('Add story note').click();
     await library.getField('Story note').fill('Half a thought');

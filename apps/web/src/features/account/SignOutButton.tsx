@@ -32,8 +32,8 @@ export function SignOutButton(appearance: ButtonAppearance) {
         >
           {unsentWork && (
             <Notice tone="warning" title={`You'll lose ${unsentWork}`}>
-              Only this browser has them. To keep them, cancel, save your notes and let Tuckleaf
-              sync.
+              To keep your work, cancel and save your notes. Then let Tuckleaf sync, or export your
+              records.
             </Notice>
           )}
           <p>

@@ -1,12 +1,11 @@
 import { FREE_LIMIT_MESSAGE, TIER_LABELS } from '@tuckleaf/domain/account';
 import {
   describeLastSync,
-  describeRefusedChanges,
   describeUnsentChanges,
   formatSyncedCount,
 } from '@tuckleaf/state/sync/sync-text';
 import { useCore } from '@tuckleaf/state/useCore';
-import { useRefusedRecordCount, useSyncCounts } from '@tuckleaf/state/useSyncCounts';
+import { useSyncCounts } from '@tuckleaf/state/useSyncCounts';
 import { Notice, ProgressBar } from '@tuckleaf/web-ui';
 
 import { Section } from '../../components/Section';
@@ -16,7 +15,6 @@ export function SyncSummary() {
   const { clock } = useCore();
   const { account } = useSyncState();
   const { syncedStoryCount = 0, unsentCount = 0 } = useSyncCounts() ?? {};
-  const refusedCount = useRefusedRecordCount();
   const { storyLimit, tier } = account;
 
   return (
@@ -33,11 +31,6 @@ export function SyncSummary() {
           <p>{describeLastSync(account, clock.now())}</p>
           {unsentCount > 0 && <p>{describeUnsentChanges(unsentCount)}</p>}
         </div>
-        {refusedCount > 0 && (
-          <Notice tone="warning" title="Some changes haven't synced">
-            {describeRefusedChanges(refusedCount)}
-          </Notice>
-        )}
         {storyLimit !== null && syncedStoryCount >= storyLimit && (
           <Notice title={FREE_LIMIT_MESSAGE}>
             Choose which ones in the Tuckleaf app, under Account &amp; Sync.

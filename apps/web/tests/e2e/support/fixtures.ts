@@ -8,6 +8,8 @@ import { EMAIL, pushSampleLibrary } from './sample-library';
 interface Fixtures {
   /** Raise `offsetMs` to move the server's clock forward. */
   serverClock: { offsetMs: number };
+  /** The most records that an account on `server` may hold. */
+  recordLimit: number | undefined;
   /** The real server, with the release build and a PostgreSQL database of its own. */
   server: TestServer;
   /** Another client of the account, which has pushed the sample library. */
@@ -23,9 +25,12 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   serverClock: ({ browserName: _browserName }, provide) => provide({ offsetMs: 0 }),
 
-  async server({ serverClock }, provide) {
+  recordLimit: [undefined, { option: true }],
+
+  async server({ serverClock, recordLimit }, provide) {
     const server = await startTestServer({
       webDirectory: process.env.WEB_DIRECTORY,
+      recordLimit,
       getTime: () => Date.now() + serverClock.offsetMs,
     });
     await provide(server);
