@@ -11,7 +11,7 @@
   background: var(--color-surface);
   color: var(--color-text);
   font:
-    600 12px / 18px system-ui,
+    600 0.75em / 1.5 system-ui,
     sans-serif;
   direction: ltr;
 }
@@ -51,7 +51,7 @@
   padding: 8px 8px 8px 18px;
   border-radius: 22px;
   box-shadow: 0 6px 24px var(--color-shadow);
-  font-size: 14px;
+  font-size: 0.875em;
 }
 
 .prompt .mark {

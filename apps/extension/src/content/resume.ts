@@ -1,4 +1,4 @@
-import { isFurther, type SyncedPosition } from '@tuckleaf/domain/reading';
+import type { SyncedPosition } from '@tuckleaf/domain/reading';
 
 import { CHAPTER_TEXT_FRAGMENT } from '../archive/chapters';
 import type { WorkState } from '../messages/replies';
@@ -9,42 +9,49 @@ import type { WorkView } from './work-view';
 /** The archive's "Next Chapter" links have the second. Any other fragment is the user's target. */
 const PAGE_START_FRAGMENTS = ['', '#workskin'];
 
-function findResumePosition({ story }: WorkState, chapterCount: number): SyncedPosition | null {
-  return story?.position ? getResumePosition(story.position, chapterCount) : null;
-}
+/** Brings the reader of one page to the stored position. */
+export function createResumer(view: WorkView, chapterCount: number) {
+  let offeredPositionJson = '';
 
-/** Offers the stored position if it is beyond the text on screen. It never moves the page. */
-export function offerPosition(view: WorkView, state: WorkState, chapterCount: number): void {
-  const storedPosition = state.story?.position;
-  const position = findResumePosition(state, chapterCount);
-  const { top, end } = view.sampleViewport();
-  if (state.stopReason || !storedPosition || !position || !isFurther(storedPosition, end ?? top))
-    return;
-  showPrompt({
-    message: 'You’ve read further',
-    actionLabel: formatContinueLabel(position),
-    onAction: () => view.goToPosition(position),
-  });
-}
-
-/** Moves a page that has just opened to the stored position, or else offers that position. */
-export function restorePosition(view: WorkView, state: WorkState, chapterCount: number): void {
-  const position = findResumePosition(state, chapterCount);
-  if (!position) return;
-
-  const isRequested = location.hash === CHAPTER_TEXT_FRAGMENT;
-  // Unrequested, a move to a chapter's start would only skip its notes, which can hold warnings.
-  const isExpected =
-    PAGE_START_FRAGMENTS.includes(location.hash) && position.offsetRatio > 0 && !state.stopReason;
-  const hasScrolledIntoText = view.sampleViewport().top.textOffset > 0;
-
-  if (
-    view.hasChapter(position.chapterIndex) &&
-    !hasScrolledIntoText &&
-    (isRequested || isExpected)
-  ) {
-    view.goToPosition(position);
-  } else {
-    offerPosition(view, state, chapterCount);
+  function findResumePosition({ story }: WorkState): SyncedPosition | null {
+    return story?.position ? getResumePosition(story.position, chapterCount) : null;
   }
+
+  /** Offers the stored position, once, if it is beyond the text on screen. It never scrolls. */
+  function offerPosition(state: WorkState): void {
+    const storedPosition = state.story?.position;
+    const position = findResumePosition(state);
+    if (state.stopReason || !storedPosition || !position || !view.isAhead(storedPosition)) return;
+    if (JSON.stringify(position) === offeredPositionJson) return;
+    offeredPositionJson = JSON.stringify(position);
+    showPrompt({
+      message: 'You’ve read further',
+      actionLabel: formatContinueLabel(position),
+      onAction: () => view.goToPosition(position),
+    });
+  }
+
+  /** Moves a page that has just opened to the stored position, or else offers that position. */
+  function restorePosition(state: WorkState): void {
+    const position = findResumePosition(state);
+    if (!position) return;
+
+    const isRequested = location.hash === CHAPTER_TEXT_FRAGMENT;
+    // Unrequested, a move to a chapter's start would only skip its notes, which can hold warnings.
+    const isExpected =
+      PAGE_START_FRAGMENTS.includes(location.hash) && position.offsetRatio > 0 && !state.stopReason;
+    const hasScrolledIntoText = view.sampleViewport().top.textOffset > 0;
+
+    if (
+      view.hasChapter(position.chapterIndex) &&
+      !hasScrolledIntoText &&
+      (isRequested || isExpected)
+    ) {
+      view.goToPosition(position);
+    } else {
+      offerPosition(state);
+    }
+  }
+
+  return { offerPosition, restorePosition };
 }

@@ -42,15 +42,22 @@ export function findTopOffset({ tokensByNode, textLength }: TextIndex): number {
   return textLength;
 }
 
-/** Scrolls the line that contains `textOffset` to the top of the viewport. */
-export function scrollToOffset({ tokensByNode }: TextIndex, textOffset: number): void {
+/** Returns the box of the first rendered character from `textOffset` on, if there is one. */
+export function measureOffset(
+  { tokensByNode }: TextIndex,
+  textOffset: number,
+): DOMRect | undefined {
   const token = [...tokensByNode.values()]
     .flat()
     .find(
       (candidate) =>
         candidate.textOffset + candidate.length > textOffset && isRendered(candidate.node),
     );
-  if (!token) return;
-  const { top } = measureCharacter(token, Math.max(textOffset - token.textOffset, 0));
-  window.scrollBy({ top: top - TOP_MARGIN_PX, behavior: 'instant' });
+  return token && measureCharacter(token, Math.max(textOffset - token.textOffset, 0));
+}
+
+/** Scrolls the line that contains `textOffset` to the top of the viewport. */
+export function scrollToOffset(index: TextIndex, textOffset: number): void {
+  const box = measureOffset(index, textOffset);
+  if (box) window.scrollBy({ top: box.top - TOP_MARGIN_PX, behavior: 'instant' });
 }

@@ -4,7 +4,7 @@ import type { TabRequest } from '../messages/tab-requests';
 import { sendToBackground } from '../messages/transport';
 import { hidePrompt } from './prompt';
 import { startReadingTracker, type ReadingTracker } from './reading-tracker';
-import { offerPosition, restorePosition } from './resume';
+import { createResumer } from './resume';
 import { createWorkView, type WorkView } from './work-view';
 
 /** Restores the position first, so that the top of the page is never recorded in its place. */
@@ -14,13 +14,14 @@ async function startReading(metadata: WorkMetadata, view: WorkView): Promise<Rea
     return sendToBackground({ type: 'openWork', metadata });
   }
 
+  const { offerPosition, restorePosition } = createResumer(view, metadata.chaptersPublished);
   const openedWork = await openWork();
-  restorePosition(view, openedWork, metadata.chaptersPublished);
+  restorePosition(openedWork);
 
   // The user may have read on another device while this tab was hidden.
   document.addEventListener('visibilitychange', () => {
     if (document.hidden || !chrome.runtime?.id) return;
-    void openWork().then((state) => offerPosition(view, state, metadata.chaptersPublished));
+    void openWork().then(offerPosition);
   });
   return startReadingTracker(metadata, view, openedWork.readingMs);
 }

@@ -10,13 +10,15 @@ import { countWords } from '@tuckleaf/epub/text';
 import { findChapterPath, readChapters, type PageChapter } from '../archive/chapters';
 import type { WorkMetadata } from '../messages/requests';
 import type { TextLocation, ViewportSample } from '../reading/visit';
-import { findTopOffset, scrollToOffset } from './text-geometry';
-import { getTextIndex } from './text-index';
+import { findTopOffset, measureOffset, scrollToOffset } from './text-geometry';
+import { getTextIndex, type TextIndex } from './text-index';
 
 /** Translates between the scroll position of a work's page and positions in its text. */
 export interface WorkView {
   sampleViewport(): ViewportSample;
   hasChapter(chapterIndex: number): boolean;
+  /** Whether `position` is below the viewport, on this page or a later one. */
+  isAhead(position: SyncedPosition): boolean;
   /** Scrolls to `position`, or opens the page of its chapter. */
   goToPosition(position: SyncedPosition): void;
 }
@@ -33,6 +35,10 @@ function estimateChapterWords(
   const knownTotal = [...knownCounts.values()].reduce((total, count) => total + count, 0);
   const estimate = Math.max((words - knownTotal) / (chapterCount - chapters.length), 1);
   return Array.from({ length: chapterCount }, (_, index) => knownCounts.get(index) ?? estimate);
+}
+
+function getTextOffset({ textLength }: TextIndex, offsetRatio: number): number {
+  return resolveTextOffset({ textOffset: null, offsetRatio }, textLength);
 }
 
 /** Returns `null` if the page has no chapter whose index is known. */
@@ -82,14 +88,19 @@ export function createWorkView(metadata: WorkMetadata): WorkView | null {
 
     hasChapter: (chapterIndex) => findChapter(chapterIndex) !== undefined,
 
+    isAhead({ chapterIndex, offsetRatio }) {
+      const chapter = findChapter(chapterIndex);
+      if (!chapter) return chapterIndex > lastChapter.chapterIndex;
+      const index = getTextIndex(chapter.element);
+      const box = measureOffset(index, getTextOffset(index, offsetRatio));
+      return (box ?? chapter.element.getBoundingClientRect()).bottom > window.innerHeight;
+    },
+
     goToPosition({ chapterIndex, offsetRatio }) {
       const chapter = findChapter(chapterIndex);
       if (chapter) {
         const index = getTextIndex(chapter.element);
-        scrollToOffset(
-          index,
-          resolveTextOffset({ textOffset: null, offsetRatio }, index.textLength),
-        );
+        scrollToOffset(index, getTextOffset(index, offsetRatio));
         resumedScrollY = window.scrollY;
         return;
       }

@@ -50,6 +50,32 @@ test('an earlier chapter offers the passage', async ({ tab, page }) => {
   await expect.poll(() => tab.getDistanceFromTop(passage)).toBeLessThan(10);
 });
 
+test.describe('on a return to the tab', () => {
+  test('a passage that is on screen is not offered', async ({ extension, tab, page }) => {
+    await tab.openChapter(work, 2);
+    await tab.read(1, -100);
+    await tab.notifyVisible();
+    await extension.synchronize();
+    await expect(page.locator('tuckleaf-prompt')).toHaveCount(0);
+  });
+
+  test('a dismissed offer is not repeated', async ({ extension, tab, page }) => {
+    await tab.openChapter(work, 0);
+    await page.getByRole('button', { name: 'Dismiss' }).click();
+    await tab.notifyVisible();
+    await extension.synchronize();
+    await expect(page.locator('tuckleaf-prompt')).toHaveCount(0);
+  });
+
+  test('reading on another device is offered', async ({ tab, page, otherDevice }) => {
+    await tab.openChapter(work, 2);
+    await tab.read(1);
+    await otherDevice.setPosition(work.metadata, 2, 0.95);
+    await tab.notifyVisible();
+    await expect(page.getByRole('button', { name: 'Continue from chapter 3' })).toBeVisible();
+  });
+});
+
 test("after a finished chapter, the popup continues at the next one's text", async ({
   extension,
   tab,

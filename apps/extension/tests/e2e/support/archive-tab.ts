@@ -51,6 +51,11 @@ export class ArchiveTab {
     );
   }
 
+  /** Sends the event of a return to the tab. Playwright never hides a page. */
+  notifyVisible() {
+    return this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
   /** Scrolls a paragraph of the page's `textIndex`th chapter to the top, and returns its text. */
   scrollToParagraph(paragraphIndex: number, textIndex = 0) {
     const paragraph = this.page
