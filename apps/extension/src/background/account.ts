@@ -17,7 +17,8 @@ export async function getOverview(context: BackgroundContext): Promise<Overview>
     serverUrl: await getServerUrl(context),
     email: session?.email ?? null,
     pendingEmail: isAwaitingCode ? pendingSignIn.email : null,
-    expiredEmail: account && !session ? account.email : null,
+    expiredAccount:
+      account && !session ? { email: account.email, serverUrl: account.serverUrl } : null,
     isPaused,
     hasSyncFailed: account?.hasSyncFailed ?? false,
     queuedStoryCount: entries.length - refusedStoryCount,

@@ -8,16 +8,26 @@ import { CURRENT, loadSettings, type Database } from './database';
 import { loadWorkEntry, updateWorkEntry } from './library';
 import { applyListedCounts, applyPageMetadata, getSeenChapterCount } from './metadata-edits';
 import { applyReadingReport } from './reading-edits';
-import { getCurrentStory, toWorkState } from './story-entry';
+import { createEntry, getCurrentStory, toWorkState, type StoryEntry } from './story-entry';
 
 /** Decides what the archive's pages may add to the library. */
 export function createPageService(database: Database) {
   /** Lets short chapters add up to the threshold. It is in memory, so a glance leaves no trace. */
   const recentReading = new Map<string, { readingMs: number; reportedAt: Timestamp }>();
 
+  async function isSignedIn(): Promise<boolean> {
+    return (await database.get('session', CURRENT)) !== undefined;
+  }
+
   async function isRecordingEnabled(): Promise<boolean> {
     const { isPaused } = await loadSettings(database);
-    return !isPaused && (await database.get('session', CURRENT)) !== undefined;
+    return !isPaused && isSignedIn();
+  }
+
+  /** The library of an ended session is kept for its next sign-in, and no page shows it. */
+  async function loadVisibleEntry(workId: string): Promise<StoryEntry> {
+    const entry = await loadWorkEntry(database, workId);
+    return (await isSignedIn()) ? entry : createEntry(entry.storyId);
   }
 
   function getRecentReadingMs(workId: string): number {
@@ -31,7 +41,7 @@ export function createPageService(database: Database) {
     { workId, chapterCounts }: ListedWork,
     canRecord: boolean,
   ): Promise<ListingLabel | null> {
-    const entry = await loadWorkEntry(database, workId);
+    const entry = await loadVisibleEntry(workId);
     const story = getCurrentStory(entry);
     if (!story) return null;
 
@@ -61,7 +71,7 @@ export function createPageService(database: Database) {
             applyPageMetadata(entry, account, metadata);
         });
       }
-      const state = toWorkState(await loadWorkEntry(database, workId));
+      const state = toWorkState(await loadVisibleEntry(workId));
       return { ...state, readingMs: getRecentReadingMs(workId) };
     },
 
@@ -76,7 +86,7 @@ export function createPageService(database: Database) {
           endStatus: isBelowThreshold ? null : applyReadingReport(entry, account, metadata, report),
         };
       });
-      const state = toWorkState(await loadWorkEntry(database, workId));
+      const state = toWorkState(await loadVisibleEntry(workId));
       return { ...state, isAccepted: outcome !== undefined, endStatus: outcome?.endStatus ?? null };
     },
   };

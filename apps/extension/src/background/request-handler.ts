@@ -12,6 +12,9 @@ import { createSynchronizer } from './sync';
 /** A page waits this long for other devices' changes, and then uses the stored library. */
 const REFRESH_TIMEOUT_MS = 3_000;
 
+/** The popup polls with the first two, which must not repeat a failed push every second. */
+const REQUESTS_WITHOUT_EDITS = ['getOverview', 'getWorkState', 'refreshLibrary', 'synchronize'];
+
 type RequestHandler = (request: ContentRequest | PopupRequest) => Promise<unknown>;
 
 export function createRequestHandler(context: BackgroundContext): RequestHandler {
@@ -78,7 +81,7 @@ export function createRequestHandler(context: BackgroundContext): RequestHandler
   return async (request) => {
     const reply = await routeRequest(request);
     // The edit is already in the outbox, so the reply need not wait for the server.
-    void synchronizer.flushOutbox();
+    if (!REQUESTS_WITHOUT_EDITS.includes(request.type)) void synchronizer.flushOutbox();
     return reply;
   };
 }

@@ -88,6 +88,7 @@ export function createSynchronizer(context: BackgroundContext): Synchronizer {
     flushOutbox: coalesceRuns(async () => {
       if (await loadNextBatch(database)) await runRequests([pushOutbox]);
     }),
-    synchronize: coalesceRuns(() => runRequests([pushOutbox, pullStories])),
+    // A pull can queue a position, so the outbox is checked again after it.
+    synchronize: coalesceRuns(() => runRequests([pushOutbox, pullStories, pushOutbox])),
   };
 }

@@ -11,7 +11,7 @@ export interface Overview {
   /** The address that awaits its sign-in code. */
   pendingEmail: string | null;
   /** The account whose session the server ended. Its outbox waits for it to sign in again. */
-  expiredEmail: string | null;
+  expiredAccount: { email: string; serverUrl: string } | null;
   isPaused: boolean;
   hasSyncFailed: boolean;
   /** The stories whose changes the next sync will send. */

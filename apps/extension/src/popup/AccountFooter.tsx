@@ -1,10 +1,11 @@
 import { formatStoryCount } from '@tuckleaf/domain/format';
-import { Badge, ConfirmDialog, getButtonClassName, IconButton } from '@tuckleaf/web-ui';
-import { CloudCheck, CloudOff, LogOut, RefreshCw } from 'lucide-react';
-import { useEffect, useState } from 'react';
+import { Badge, getButtonClassName } from '@tuckleaf/web-ui';
+import { CloudCheck, CloudOff, RefreshCw } from 'lucide-react';
+import { useEffect } from 'react';
 
 import type { Overview } from '../messages/replies';
-import { sendCommand, useCommand } from './queries';
+import { useCommand } from './queries';
+import { SignOutButton } from './SignOutButton';
 
 function SyncBadge({ overview, isSyncing }: { overview: Overview; isSyncing: boolean }) {
   const { hasSyncFailed, queuedStoryCount, refusedStoryCount } = overview;
@@ -27,8 +28,6 @@ function SyncBadge({ overview, isSyncing }: { overview: Overview; isSyncing: boo
 }
 
 export function AccountFooter({ overview }: { overview: Overview }) {
-  const unsentStoryCount = overview.queuedStoryCount + overview.refusedStoryCount;
-  const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, isPending } = useCommand();
   useEffect(() => mutate({ type: 'synchronize' }), [mutate]);
 
@@ -46,22 +45,7 @@ export function AccountFooter({ overview }: { overview: Overview }) {
       >
         Open library
       </a>
-      <IconButton label="Sign out" icon={LogOut} onClick={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmDialog
-          title="Sign out?"
-          confirmLabel="Sign out"
-          confirmVariant={unsentStoryCount > 0 ? 'danger' : 'primary'}
-          onConfirm={() => sendCommand({ type: 'signOut' })}
-          onClose={() => setIsConfirming(false)}
-        >
-          <p>
-            {unsentStoryCount > 0
-              ? `Your changes to ${formatStoryCount(unsentStoryCount)} haven’t synced, and will be lost.`
-              : 'Your library stays in your account, and is removed from this extension.'}
-          </p>
-        </ConfirmDialog>
-      )}
+      <SignOutButton overview={overview} />
     </footer>
   );
 }

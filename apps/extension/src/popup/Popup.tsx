@@ -5,6 +5,7 @@ import { AccountFooter } from './AccountFooter';
 import { CurrentPage } from './CurrentPage';
 import { overviewQuery, useCommand } from './queries';
 import { SignIn } from './SignIn';
+import { SignOutButton } from './SignOutButton';
 
 export function Popup() {
   const { data: overview, isError } = useQuery(overviewQuery);
@@ -22,6 +23,7 @@ export function Popup() {
             onChange={(isPaused) => command.mutate({ type: 'setPaused', isPaused })}
           />
         )}
+        {overview?.expiredAccount && <SignOutButton overview={overview} />}
       </header>
       <main className="stack">
         {isError && (

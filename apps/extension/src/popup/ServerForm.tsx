@@ -30,7 +30,10 @@ export function ServerForm({ serverUrl, onClose }: ServerFormProps) {
         <p className="text-muted">Use the Tuckleaf server that your phone syncs with.</p>
       </div>
       <TextField
+        // eslint-disable-next-line jsx-a11y/no-autofocus -- It is the only field of its screen.
+        autoFocus
         label="Server address"
+        placeholder="https://sync.example.com"
         inputMode="url"
         autoComplete="url"
         spellCheck={false}

@@ -1,15 +1,14 @@
 import { NOT_ARCHIVE_LOGIN_MESSAGE } from '@tuckleaf/domain/account';
-import { formatStoryCount } from '@tuckleaf/domain/format';
-import { Button, Notice, SignInForm } from '@tuckleaf/web-ui';
+import { Button, SignInForm } from '@tuckleaf/web-ui';
 import { useState } from 'react';
 
 import type { Overview } from '../messages/replies';
+import { ExpiredSessionNotice } from './ExpiredSessionNotice';
 import { sendCommand, useCommand } from './queries';
 import { ServerForm } from './ServerForm';
 
 export function SignIn({ overview }: { overview: Overview }) {
-  const { serverUrl, pendingEmail, expiredEmail } = overview;
-  const unsentStoryCount = overview.queuedStoryCount + overview.refusedStoryCount;
+  const { serverUrl, pendingEmail } = overview;
   const [isEditingServer, setIsEditingServer] = useState(false);
   const command = useCommand();
 
@@ -26,23 +25,10 @@ export function SignIn({ overview }: { overview: Overview }) {
             : 'Sign in, and what you read on the archive’s site joins the library on your phone.'}
         </p>
       </div>
-      {expiredEmail && !pendingEmail && (
-        <Notice tone="warning" title="You’ve been signed out">
-          Sign in as {expiredEmail} to{' '}
-          {unsentStoryCount > 0
-            ? `sync your changes to ${formatStoryCount(unsentStoryCount)}`
-            : 'keep tracking'}
-          .
-        </Notice>
-      )}
-      {pendingEmail && pendingEmail !== expiredEmail && unsentStoryCount > 0 && (
-        <Notice tone="warning" title="This is a different account">
-          Signing in discards the unsynced changes that {expiredEmail} made to{' '}
-          {formatStoryCount(unsentStoryCount)}.
-        </Notice>
-      )}
+      <ExpiredSessionNotice overview={overview} />
       <SignInForm
         pendingEmail={pendingEmail}
+        defaultEmail={overview.expiredAccount?.email}
         onRequestCode={(email) => sendCommand({ type: 'requestCode', email })}
         onVerifyCode={(email, code) => sendCommand({ type: 'verifyCode', email, code })}
         onChangeEmail={() => command.mutate({ type: 'cancelSignIn' })}

@@ -1,3 +1,5 @@
+import { startTestServer } from '@tuckleaf/api-client/dev/test-server';
+
 import { createWork } from './support/archive-pages';
 import { expectAccessible } from './support/extension';
 import { expect, test } from './support/fixtures';
@@ -50,26 +52,47 @@ test('Sign out asks first, and returns to the sign-in form', async ({ extension 
   await expectAccessible(popup);
 });
 
-test('signing in as another account warns about unsent changes', async ({
-  context,
-  extension,
-  tab,
-  server,
-  otherDevice,
-}) => {
-  await tab.openChapter(createWork(), 0);
-  await context.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
-  await (await extension.trackWork()).close();
-  await otherDevice.deleteAccount();
-  await context.unroute(`${server.url}/**`);
+test.describe('after the server ends a session with unsent changes', () => {
+  test.beforeEach(async ({ context, extension, tab, server, otherDevice }) => {
+    await tab.openChapter(createWork(), 0);
+    await context.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
+    await (await extension.trackWork()).close();
+    await otherDevice.deleteAccount();
+    await context.unroute(`${server.url}/**`);
+  });
 
-  const popup = await extension.openPopup();
-  await expect(popup.getByText('sync your changes to 1 story')).toBeVisible();
-  await popup.getByLabel('Email').fill('someone-else@example.com');
-  await popup.getByRole('button', { name: 'Send code' }).click();
+  test('signing in as another account warns about them', async ({ extension }) => {
+    const popup = await extension.openPopup();
+    await expect(popup.getByText('sync your changes to 1 story')).toBeVisible();
+    await popup.getByLabel('Email').fill('someone-else@example.com');
+    await popup.getByRole('button', { name: 'Send code' }).click();
 
-  await expect(popup.getByText('discards the unsynced changes')).toBeVisible();
-  await expectAccessible(popup);
+    await expect(popup.getByText('discards the unsynced changes')).toBeVisible();
+    await expectAccessible(popup);
+  });
+
+  test('the same email on another server warns about them', async ({ extension, email }) => {
+    const otherServer = await startTestServer();
+    try {
+      const popup = await extension.openPopup();
+      await popup.getByRole('button', { name: 'Change server' }).press('Enter');
+      await extension.requestCode(otherServer.url, email, popup);
+
+      await expect(popup.getByText('discards the unsynced changes')).toBeVisible();
+    } finally {
+      await otherServer.close();
+    }
+  });
+
+  test('Sign out removes the account from the extension', async ({ extension, email }) => {
+    const popup = await extension.openPopup();
+    await expect(popup.getByText('Your session has ended')).toBeVisible();
+    await popup.getByRole('button', { name: 'Sign out' }).press('Enter');
+    await popup.getByRole('dialog').getByRole('button', { name: 'Sign out' }).press('Enter');
+
+    await expect(popup.getByText(email)).toBeHidden();
+    await expect(popup.getByLabel('Email')).toBeEmpty();
+  });
 });
 
 test("a content script can use neither the popup's requests nor the extension's storage", async ({

@@ -24,12 +24,18 @@ export async function startBackground(serverOptions = {}) {
   globalThis.indexedDB = new IDBFactory();
   const server = createFakeServer(serverOptions);
   const database = await openDatabase();
-  const browser = { isOnline: true, isAlarmSet: false, beforeReply: async () => {} };
+  const browser = {
+    isOnline: true,
+    isAlarmSet: false,
+    requestCount: 0,
+    beforeReply: async () => {},
+  };
 
   const sendRequest = createRequestHandler({
     database,
     defaultServerUrl: server.url,
     async fetch(url, init) {
+      browser.requestCount += 1;
       if (!browser.isOnline) throw new TypeError('Failed to fetch');
       const response = await server.fetch(url, init);
       await browser.beforeReply();

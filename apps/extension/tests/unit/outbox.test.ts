@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { EMAIL, startBackground, WORK } from '../support/background';
 import { createWorks, signInOtherDevice } from '../support/other-device';
@@ -19,6 +19,16 @@ test('the retry alarm stays set until the outbox is sent', async () => {
   expect(browser.isAlarmSet).toBe(true);
   await synchronize();
   expect(browser.isAlarmSet).toBe(false);
+});
+
+test("the popup's polling does not repeat a failed push", async () => {
+  const { browser, sendRequest } = await startWithUnsentReading();
+  browser.isOnline = false;
+  browser.requestCount = 0;
+  await sendRequest({ type: 'getOverview' });
+  await sendRequest({ type: 'getWorkState', workId });
+  await sendRequest({ type: 'synchronize' });
+  expect(browser.requestCount).toBe(1);
 });
 
 test('an edit made during a push is not lost', async () => {
@@ -68,9 +78,31 @@ test('a session that the server ends asks for sign-in and stops recording', asyn
   await synchronize();
   expect(await sendRequest({ type: 'getOverview' })).toMatchObject({
     email: null,
-    expiredEmail: EMAIL,
+    expiredAccount: { email: EMAIL },
   });
   expect(await readTo(0, 0.5)).toMatchObject({ isAccepted: false, story: null });
+});
+
+describe('after the server ends the session', () => {
+  async function startWithEndedSession() {
+    const background = await startBackground();
+    await background.readTo(1, 0.5);
+    await background.synchronize();
+    await background.otherDevice.deleteAccount();
+    await background.synchronize();
+    return background;
+  }
+
+  test('a listing gets no label', async () => {
+    const { sendRequest } = await startWithEndedSession();
+    const works = [{ workId, chapterCounts: null }];
+    expect(await sendRequest({ type: 'openListing', works })).toEqual([]);
+  });
+
+  test("a work's page gets no position", async () => {
+    const { sendRequest } = await startWithEndedSession();
+    expect(await sendRequest({ type: 'openWork', metadata: WORK })).toMatchObject({ story: null });
+  });
 });
 
 test('an earlier position does not replace a further one', async () => {

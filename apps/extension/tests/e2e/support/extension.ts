@@ -19,8 +19,8 @@ export class Extension {
     return popup;
   }
 
-  async requestCode(serverUrl: string, email: string) {
-    const popup = await this.openPopup();
+  async requestCode(serverUrl: string, email: string, openedPopup?: Page) {
+    const popup = openedPopup ?? (await this.openPopup());
     await popup.getByLabel('Server address').fill(serverUrl);
     await popup.getByRole('button', { name: 'Use this server' }).press('Enter');
     await popup.getByLabel('Email').fill(email);
