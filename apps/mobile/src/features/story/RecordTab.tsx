@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { layout } from '../../theme/layout';
+import { useScrollEndStyle } from '../../theme/useScrollEndStyle';
 import { IncludeInSyncRow } from '../account/inclusion/IncludeInSyncRow';
 import { AnnotationsSection } from '../annotations/AnnotationsSection';
 import { PersonalTagsSection } from '../personal-tags/PersonalTagsSection';
@@ -21,7 +22,7 @@ interface RecordTabProps {
 
 export const RecordTab = memo(function RecordTab({ story, hasTitle }: RecordTabProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useScrollEndStyle()}>
       <View style={[layout.column, styles.sections]}>
         {hasTitle && (
           <AppText role="heading" variant="heading" numberOfLines={2}>
@@ -43,6 +44,6 @@ export const RecordTab = memo(function RecordTab({ story, hasTitle }: RecordTabP
 });
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
+  sections: { gap: SPACING.lg, paddingTop: SPACING.lg },
   progressCard: { gap: SPACING.xs, marginTop: -SPACING.sm, paddingBottom: 6 },
 });
