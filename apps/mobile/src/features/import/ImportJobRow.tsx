@@ -16,6 +16,7 @@ import {
   TriangleAlert,
   type LucideIcon,
 } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -42,7 +43,11 @@ interface ImportJobRowProps {
   onRestore: (versionId: string) => void;
 }
 
-export function ImportJobRow({ job, onRetry, onRestore }: ImportJobRowProps) {
+export const ImportJobRow = memo(function ImportJobRow({
+  job,
+  onRetry,
+  onRestore,
+}: ImportJobRowProps) {
   const title = job.story?.title ?? job.fileName;
   const restorableVersionId = getVersionIdToRestore(job);
   const isRestoring = useIsRestoring(restorableVersionId);
@@ -77,7 +82,7 @@ export function ImportJobRow({ job, onRetry, onRestore }: ImportJobRowProps) {
       )}
     </Card>
   );
-}
+});
 
 function ChangesButton({ job, title }: { job: ImportJob; title: string }) {
   const navigation = useNavigation();

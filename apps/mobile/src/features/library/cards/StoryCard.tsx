@@ -29,40 +29,43 @@ export const StoryCard = memo(function StoryCard(props: StoryControlProps) {
         <StoryCover story={story} width={isLargeText ? 32 : 68} />
         {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>
-      <View style={styles.body}>
-        <View>
-          <AppText variant="heading" numberOfLines={isLargeText ? 4 : 2}>
-            {story.title}
+      <CardBody story={story} />
+    </TouchableCard>
+  );
+});
+
+/** Memoised apart from the card, so that a change of selection does not render it again. */
+const CardBody = memo(function CardBody({ story }: Pick<StoryControlProps, 'story'>) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.body}>
+      <View>
+        <AppText variant="heading" numberOfLines={isLargeText ? 4 : 2}>
+          {story.title}
+        </AppText>
+        {listBylines(story).map((line, index) => (
+          <AppText key={index} variant="small" tone="textMuted" numberOfLines={isLargeText ? 2 : 1}>
+            {line}
           </AppText>
-          {listBylines(story).map((line, index) => (
-            <AppText
-              key={index}
-              variant="small"
-              tone="textMuted"
-              numberOfLines={isLargeText ? 2 : 1}
-            >
-              {line}
-            </AppText>
-          ))}
-        </View>
-        <View style={layout.wrap}>
-          <AppText variant="small" tone="textMuted" style={layout.shrink}>
-            {describeStoryLength(story)}
+        ))}
+      </View>
+      <View style={layout.wrap}>
+        <AppText variant="small" tone="textMuted" style={layout.shrink}>
+          {describeStoryLength(story)}
+        </AppText>
+        {story.hasUpdate && <UpdatedBadge />}
+      </View>
+      {!story.hasFile && <FileMissingBadge />}
+      <View style={layout.wrap}>
+        <StatusBadge status={story.status} />
+        <View style={[layout.row, styles.progress]}>
+          <ProgressBar percent={story.overallPercent} style={layout.fill} />
+          <AppText variant="mono" tone="textMuted">
+            {formatPercent(story.overallPercent)}
           </AppText>
-          {story.hasUpdate && <UpdatedBadge />}
-        </View>
-        {!story.hasFile && <FileMissingBadge />}
-        <View style={layout.wrap}>
-          <StatusBadge status={story.status} />
-          <View style={[layout.row, styles.progress]}>
-            <ProgressBar percent={story.overallPercent} style={layout.fill} />
-            <AppText variant="mono" tone="textMuted">
-              {formatPercent(story.overallPercent)}
-            </AppText>
-          </View>
         </View>
       </View>
-    </TouchableCard>
+    </View>
   );
 });
 

@@ -1,6 +1,7 @@
 import type { StorySummary } from '@tuckleaf/core/library';
 import { useLocalQuery } from '@tuckleaf/state/useLocalQuery';
 import { COVER_LEAF_COLOR, COVER_TEXT_COLOR, getCoverColor, RADIUS } from '@tuckleaf/theme';
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -17,7 +18,7 @@ interface StoryCoverProps {
 }
 
 /** A decorative cover. The drawn one stays under the file's, in case that fails to load. */
-export function StoryCover({ story, width }: StoryCoverProps) {
+export const StoryCover = memo(function StoryCover({ story, width }: StoryCoverProps) {
   // The title on a cover cannot scale, so it is left out for those who need large text.
   const isLargeText = useIsLargeText();
   const coverStyle = {
@@ -52,7 +53,7 @@ export function StoryCover({ story, width }: StoryCoverProps) {
       {story.coverPath !== null && <CoverImage key={story.coverPath} path={story.coverPath} />}
     </View>
   );
-}
+});
 
 function CoverImage({ path }: { path: string }) {
   const { data: uri } = useLocalQuery({
