@@ -44,3 +44,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser scrolls `overflow: hidden` to reveal a control on a tab that is still sliding in. */
+div:has(> [role='tablist']) {
+  overflow: clip;
+}
