@@ -83,6 +83,19 @@ it('saves the position in the background, and displays it on return', async () =
   });
 });
 
+it('leaves no sentence marked when the story ends in the background', async () => {
+  const { readerHost, setSystem, finishUntil, finishUtterance, expectProgress } =
+    await renderPlaying();
+  await setSystem({ isForeground: false });
+  await finishUntil('Miss L/N slept.');
+  await finishUtterance();
+  await expectProgress({ overallPercent: 100 });
+
+  await setSystem({ isForeground: true });
+
+  expect(readerHost.getLastCommand('setTransientMark').range).toBeNull();
+});
+
 it('returns to the spoken sentence after the system ends the WebView', async () => {
   const { readerHost, setSystem, finishUntil } = await renderPlaying();
   await setSystem({ isForeground: false });

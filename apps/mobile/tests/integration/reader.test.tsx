@@ -59,6 +59,15 @@ describe('position', () => {
     expect(screen.queryByRole('button', { name: /^Return to/ })).toBeNull();
   });
 
+  it('counts a turn past the end as reading the last page', async () => {
+    const { moveTo, emitEvent, expectProgress } = await renderReader();
+    await moveTo(5, 6_000, { cause: 'jump', isAtStoryEnd: true });
+
+    await emitEvent({ type: 'turnedPastEnd' });
+
+    await expectProgress({ overallPercent: 100 });
+  });
+
   it('offers Undo for the status that the end of the story sets', async () => {
     const { context, storyId, moveTo, pressControl } = await renderReader();
     await moveTo(5, 6_900, { isAtStoryEnd: true });

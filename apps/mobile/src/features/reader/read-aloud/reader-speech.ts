@@ -107,7 +107,9 @@ export function createReaderSpeech(reader: ReaderController, platform: AppPlatfo
 
   function handleForegroundChange() {
     if (!isForeground.getValue() || !undisplayedSentence) return;
-    displaySentence(undisplayedSentence);
+    // A player that has reached the story's end has no sentence to mark.
+    if (player.store.getState().sentence) displaySentence(undisplayedSentence);
+    else reader.revealRange(undisplayedSentence);
     undisplayedSentence = null;
   }
 

@@ -8,7 +8,7 @@ import type { ReaderTarget } from '../../../navigation/types';
 import type { ReaderSurfaceHandle } from '../surface';
 import { createInitialState, getTargetPosition, toSectionRange } from './initial-state';
 import { startJump, updateJumpOrigin } from './jump-origin';
-import type { JumpTrigger } from './reader-state';
+import type { JumpTrigger, SheetName } from './reader-state';
 
 export type ReaderController = ReturnType<typeof createReaderController>;
 
@@ -24,6 +24,8 @@ export function createReaderController(
   const { getState, setState } = store;
   let surface: ReaderSurfaceHandle | null = null;
   let pendingDestination: SectionPosition | null = null;
+  /** Until the user moves from it, the page that `target` opened is not the saved position. */
+  let isAtOpeningPage = true;
 
   function goTo(position: SectionPosition) {
     pendingDestination = position;
@@ -49,7 +51,17 @@ export function createReaderController(
 
   function trackLocation(cause: ReaderLocation['cause']) {
     const { location, isPreviewing } = getState();
-    if (location && !isPreviewing) tracker?.recordLocation({ ...location, cause });
+    if (!location || isPreviewing) return;
+    if (cause !== 'open' && cause !== 'layout') isAtOpeningPage = false;
+    tracker?.recordLocation({ ...location, cause });
+  }
+
+  function offerStoryEnd() {
+    const { isPreviewing, openSheetName } = getState();
+    if (isReadOnly || isPreviewing) return;
+    // A last page that was reached by a jump or a change of layout has not counted as read yet.
+    trackLocation('turn');
+    if (openSheetName === null) setState({ openSheetName: 'storyEnd' });
   }
 
   return {
@@ -60,12 +72,14 @@ export function createReaderController(
     jumpTo,
     setMark,
     recordJumpOrigin,
+    offerStoryEnd,
 
     /** Shows and marks `range` without moving the saved position. */
     previewPassage(range: TextRange) {
       const { isPreviewing, position } = getState();
+      const origin = isAtOpeningPage ? (opened.savedPosition ?? position) : position;
       if (!isPreviewing)
-        setState({ isPreviewing: !isReadOnly, jumpOrigin: startJump(null, position) });
+        setState({ isPreviewing: !isReadOnly, jumpOrigin: startJump(null, origin) });
       setMark(range);
       goTo(getTargetPosition(sections, { type: 'passage', range }));
     },
@@ -102,14 +116,8 @@ export function createReaderController(
     revealRange: (range: TextRange) => surface?.revealRange(toSectionRange(sections, range)),
     turnPage: (direction: TurnDirection) => surface?.turnPage(direction),
     focusText: () => surface?.focusText(),
-    openSheet: (openSheetName: string) => setState({ openSheetName }),
+    openSheet: (openSheetName: SheetName) => setState({ openSheetName }),
     closeSheet: () => setState({ openSheetName: null }),
-
-    offerStoryEnd() {
-      const { isPreviewing, openSheetName } = getState();
-      if (!isReadOnly && !isPreviewing && openSheetName === null)
-        setState({ openSheetName: 'storyEnd' });
-    },
 
     clearSelection() {
       setState({ selection: null });

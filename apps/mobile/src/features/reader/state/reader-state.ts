@@ -4,6 +4,19 @@ import type { ReaderLocation, ReaderSelection, SectionRange } from '@tuckleaf/re
 /** `pinned` is `all` while the page buttons are in use, when a page turn must not hide them. */
 export type ControlsVisibility = 'hidden' | 'topBar' | 'all' | 'pinned';
 
+export type SheetName =
+  | 'contents'
+  | 'display'
+  | 'externalLink'
+  | 'image'
+  | 'missingVoice'
+  | 'more'
+  | 'names'
+  | 'notes'
+  | 'search'
+  | 'speechSettings'
+  | 'storyEnd';
+
 export type JumpTrigger = 'control' | 'link';
 
 /** Where the reader was before a jump. */
@@ -28,6 +41,6 @@ export interface ReaderState {
   spokenRange: SectionRange | null;
   selection: ReaderSelection | null;
   controls: ControlsVisibility;
-  openSheetName: string | null;
+  openSheetName: SheetName | null;
   loadFailure: { error: unknown } | null;
 }
