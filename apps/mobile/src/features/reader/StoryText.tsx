@@ -1,6 +1,5 @@
 import type { Highlight, Section } from '@tuckleaf/domain';
 import type { DisplayedHighlight, ReaderImage, SectionRange } from '@tuckleaf/reader';
-import { SPACING } from '@tuckleaf/theme';
 import { useMemo, useState } from 'react';
 
 import { useSystemState } from '../../state/useSystemState';
@@ -14,9 +13,6 @@ import { ImageSheet } from './sheets/ImageSheet';
 import { toSectionRange } from './state/initial-state';
 import { useReader, useReaderState } from './state/useReader';
 import { ReaderSurface } from './surface';
-
-/** The bars and the safe area are outside the surface. */
-const TEXT_INSETS = { top: SPACING.xs, right: 0, bottom: 0, left: 0 };
 
 /** The newest highlight comes last, so it is painted over any that it overlaps. */
 function toDisplayedHighlights(
@@ -78,7 +74,6 @@ export function StoryText() {
         highlights={highlights}
         transientMark={isMarkHighlighted ? null : (mark ?? spokenRange)}
         nameReplacements={nameReplacements}
-        insets={TEXT_INSETS}
         isMotionReduced={useReducedMotion()}
         isScreenReaderEnabled={useSystemState('isScreenReaderEnabled')}
         onLocationChange={handleLocationChange}

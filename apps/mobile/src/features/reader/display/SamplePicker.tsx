@@ -56,11 +56,7 @@ export function SamplePicker<Value extends string>({
                 ]}
               >
                 <View style={[styles.tile, { backgroundColor, borderColor: palette.border }]}>
-                  <AppText
-                    variant="prose"
-
-                    style={[styles.sample, textStyle]}
-                  >
+                  <AppText variant="prose" style={[styles.sample, textStyle]}>
                     Aa
                   </AppText>
                 </View>

@@ -3,7 +3,6 @@ import type {
   DisplayedHighlight,
   DisplaySettings,
   ReaderContent,
-  ReaderInsets,
   ReaderListeners,
   SectionRange,
   TextPosition,
@@ -24,7 +23,7 @@ export interface ReaderSurfaceHandle {
 
 export interface ReaderSurfaceProps extends ReaderListeners {
   ref?: Ref<ReaderSurfaceHandle>;
-  /** Another object reopens the story at `initialPosition`. */
+  /** Read once, on mount, as `initialPosition` is. */
   content: ReaderContent;
   initialPosition: TextPosition;
   settings: DisplaySettings;
@@ -32,7 +31,6 @@ export interface ReaderSurfaceProps extends ReaderListeners {
   /** A search hit, or the sentence being read aloud. */
   transientMark?: SectionRange | null;
   nameReplacements?: readonly NameReplacement[];
-  insets: ReaderInsets;
   isMotionReduced: boolean;
   /** Forces scroll mode. */
   isScreenReaderEnabled: boolean;
