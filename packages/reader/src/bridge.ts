@@ -5,17 +5,13 @@ import { createContentProvider, describeStory, type ReaderContent } from './cont
 import {
   parseReaderEvent,
   type ReaderEvent,
+  type ReaderImage,
   type ReaderLocation,
   type ReaderSelection,
   type SegmentQuery,
   type VerticalBounds,
 } from './events';
 import type { TextPosition } from './positions';
-
-export interface ReaderImage {
-  uri: string;
-  description: string;
-}
 
 export interface ReaderListeners {
   onLocationChange: (location: ReaderLocation) => void;
@@ -116,11 +112,8 @@ export function createReaderBridge(
         return listeners.onHighlightPress(event.highlightId, event.bounds);
       case 'linkPressed':
         return followLink(event.sectionIndex, event.href, listeners);
-      case 'imagePressed': {
-        const uri = await provider.loadImageUri(event.path);
-        if (uri !== null) listeners.onImagePress({ uri, description: event.description });
-        return;
-      }
+      case 'imagePressed':
+        return listeners.onImagePress(event.image);
       case 'failed':
         listeners.onError(lastLoadError ?? new Error(event.message));
         lastLoadError = null;

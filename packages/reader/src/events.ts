@@ -32,6 +32,15 @@ const selectionSchema = z.object({
 });
 export type ReaderSelection = z.infer<typeof selectionSchema>;
 
+const imageSchema = z.object({
+  /** Any other scheme would make the app fetch the image. */
+  uri: z.string().startsWith('data:'),
+  description: z.string(),
+  /** The width divided by the height. */
+  aspectRatio: z.number().positive(),
+});
+export type ReaderImage = z.infer<typeof imageSchema>;
+
 const segmentQuerySchema = z.union([
   positionSchema,
   z.object({ sectionIndex: indexSchema, segmentIndex: z.union([indexSchema, z.literal('last')]) }),
@@ -52,7 +61,7 @@ const eventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('centerPressed') }),
   z.object({ type: z.literal('highlightPressed'), highlightId: z.string(), bounds: boundsSchema }),
   z.object({ type: z.literal('linkPressed'), sectionIndex: indexSchema, href: z.string() }),
-  z.object({ type: z.literal('imagePressed'), path: z.string(), description: z.string() }),
+  z.object({ type: z.literal('imagePressed'), image: imageSchema }),
   z.object({ type: z.literal('failed'), message: z.string() }),
 ]);
 /** A message from the reader document to the app. */

@@ -1,10 +1,11 @@
 import type { ReaderFont } from '../display-settings';
 
+/** The build puts every subset but Latin in an "Extended" family. */
 export const FONT_FAMILIES: Record<ReaderFont, string> = {
-  serif: 'Literata, serif',
-  sans: 'Geist, sans-serif',
+  serif: 'Literata, "Literata Extended", serif',
+  sans: 'Geist, "Geist Extended", sans-serif',
   dyslexic: 'OpenDyslexic, sans-serif',
-  legible: '"Atkinson Hyperlegible", sans-serif',
+  legible: '"Atkinson Hyperlegible", "Atkinson Hyperlegible Extended", sans-serif',
   system: 'ui-serif, serif',
 };
 

@@ -2,6 +2,7 @@ import type { Presentation, StoryDescription } from '../commands';
 import type { SectionRange, SegmentAddress, TextPosition } from '../positions';
 import { postEvent } from './channel';
 import {
+  findElementAround,
   findPointAtElement,
   findPointAtOffset,
   getEndPoint,
@@ -27,6 +28,16 @@ function isAtOrAfter(position: TextPosition, other: TextPosition): boolean {
 
 async function findCharacter(position: TextPosition): Promise<Point> {
   return findPointAtOffset(await loadView(position), position.textOffset);
+}
+
+/** Scrolls a wide table just enough to display the cell that contains `point`. */
+function revealTableCell(point: Point) {
+  const cell = findElementAround(point, 'td, th');
+  const scroller = cell?.closest('.table-scroller');
+  if (!cell || !scroller) return;
+  const { left, right } = cell.getBoundingClientRect();
+  const frame = scroller.getBoundingClientRect();
+  scroller.scrollLeft += Math.min(left - frame.left, 0) + Math.max(right - frame.right, 0);
 }
 
 /** Moves through `story` in the current mode's layout, and reports each location to the app. */
@@ -60,6 +71,7 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
   async function jumpTo(point: Point) {
     clearSelection();
     await layout.goTo(point, viewport ? 'jump' : 'open');
+    revealTableCell(point);
     if (getPresentation().isScreenReaderEnabled) focusPoint(point);
   }
 
@@ -92,6 +104,7 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
         mode === 'paged' ? first : await findCharacter({ sectionIndex, textOffset: endOffset - 1 });
       const isVisible = (point: Point) => viewport !== null && isPointVisible(point, viewport);
       if (!isVisible(first) || !isVisible(last)) await layout.goTo(first, 'reveal');
+      revealTableCell(first);
     },
 
     /** Displays the current passage again after a change of styles, size or mode. */

@@ -22,7 +22,8 @@ export function getLayoutKey({ theme, isMotionReduced, ...layoutSettings }: Pres
 }
 
 export function applyTheme(themeName: ReaderThemeName): void {
-  const { palette, highlights, selection, mark } = READER_THEMES[themeName];
+  if (root.dataset.theme === themeName) return;
+  const { isDark, palette, highlights, selection, mark } = READER_THEMES[themeName];
   root.dataset.theme = themeName;
   setVariables({
     page: palette.background,
@@ -32,6 +33,7 @@ export function applyTheme(themeName: ReaderThemeName): void {
     accent: palette.accent,
     selection,
     mark,
+    'image-background': isDark ? palette.text : 'transparent',
   });
   for (const color of HIGHLIGHT_COLORS) {
     setVariables({ [color]: highlights[color], [`${color}-line`]: HIGHLIGHT_UNDERLINES[color] });

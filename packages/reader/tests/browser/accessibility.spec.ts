@@ -44,7 +44,7 @@ for (const theme of READER_THEME_NAMES) {
       .getByRole('img')
       .evaluate((image) => getComputedStyle(image).color);
 
-    await expect(page.locator('p + hr')).toHaveCSS('border-top', `2px solid ${mutedColor}`);
+    await expect(reader.text.locator('p + hr')).toHaveCSS('border-top', `2px solid ${mutedColor}`);
   });
 }
 
@@ -86,7 +86,7 @@ test.describe('with a screen reader', () => {
 
     await page.getByRole('link', { name: '[1]' }).press('Enter');
 
-    await expect(page.locator('p', { hasText: 'The footnote.' })).toBeFocused();
+    await expect(reader.text.locator('p', { hasText: 'The footnote.' })).toBeFocused();
   });
 
   test('focus resumes at the passage that it left', async ({ reader, page }) => {
@@ -100,12 +100,12 @@ test.describe('with a screen reader', () => {
     await expect(link).toBeFocused();
   });
 
-  test('focus resumes on the current screen after a scroll', async ({ reader, page }) => {
+  test('focus resumes on the current screen after a scroll', async ({ reader }) => {
     await reader.open(await createFootnoteStory(), options);
     await reader.turnPage();
 
     reader.sendAction({ type: 'focusText' });
 
-    await expect(page.locator('p:focus')).toBeInViewport();
+    await expect(reader.text.locator('p:focus')).toBeInViewport();
   });
 });

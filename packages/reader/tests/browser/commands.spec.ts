@@ -73,7 +73,7 @@ for (const seed of [1, 2, 3]) {
   });
 }
 
-test('random names arrive in the document unchanged', async ({ reader, page }) => {
+test('random names arrive in the document unchanged', async ({ reader }) => {
   const random = createSeededRandom(4);
   const replacements = Array.from({ length: 100 }, (_, index) => ({
     placeholder: `name${index}`,
@@ -83,7 +83,7 @@ test('random names arrive in the document unchanged', async ({ reader, page }) =
 
   await reader.open(story, { stateCommands: [{ type: 'setNameReplacements', replacements }] });
 
-  const namesJson = await page
+  const namesJson = await reader.text
     .locator('[data-placeholder]')
     .evaluateAll((names) => JSON.stringify(names.map((name) => name.textContent)));
   expect(JSON.parse(namesJson)).toEqual(replacements.map(({ name }) => name));

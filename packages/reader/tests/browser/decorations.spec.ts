@@ -7,7 +7,7 @@ function readMarkedText(page, selector: string) {
   return async () => (await page.locator(`main ${selector}`).allTextContents()).join('');
 }
 
-test('each highlight colour has its own underline', async ({ reader, page }) => {
+test('each highlight colour has its own underline', async ({ reader }) => {
   const underlines = { yellow: 'solid', green: 'double', blue: 'dashed', pink: 'wavy' };
   const story = await createStory('<p>yellow green blue pink</p>');
   await reader.open(story);
@@ -20,7 +20,7 @@ test('each highlight colour has its own underline', async ({ reader, page }) => 
   reader.setState({ type: 'setHighlights', highlights });
 
   for (const [color, underline] of Object.entries(underlines)) {
-    await expect(page.locator('mark', { hasText: color })).toHaveCSS(
+    await expect(reader.text.locator('mark', { hasText: color })).toHaveCSS(
       'text-decoration-style',
       underline,
     );
@@ -41,7 +41,7 @@ test('a highlight spans paragraphs and segments', async ({ reader, page }) => {
   await expect.poll(readMarkedText(page, 'mark')).toBe(quote);
 });
 
-test('a highlight inside a later, longer one can still be tapped', async ({ reader, page }) => {
+test('a highlight inside a later, longer one can still be tapped', async ({ reader }) => {
   const story = await createStory('<p>One <em>lantern</em> lit the whole quay.</p>');
   await reader.open(story);
   const highlights = [
@@ -50,8 +50,8 @@ test('a highlight inside a later, longer one can still be tapped', async ({ read
   ];
   reader.setState({ type: 'setHighlights', highlights });
 
-  await page.getByText('lantern', { exact: true }).tap();
-  await page.getByText('One', { exact: true }).tap();
+  await reader.text.getByText('lantern', { exact: true }).tap();
+  await reader.text.getByText('One', { exact: true }).tap();
 
   await expect.poll(() => reader.received.highlightIds).toEqual(['inner', 'outer']);
 });
@@ -59,7 +59,7 @@ test('a highlight inside a later, longer one can still be tapped', async ({ read
 test('removing decorations restores the markup', async ({ reader, page }) => {
   const story = await createStory('<p>One <em>lantern</em> lit, Y/N.</p>');
   await reader.open(story);
-  const paragraph = page.locator('p', { hasText: 'lantern lit' });
+  const paragraph = reader.text.locator('p', { hasText: 'lantern lit' });
   const markup = await paragraph.innerHTML();
   reader.setState({ type: 'setNameReplacements', replacements: REPLACEMENTS });
   reader.setState({ type: 'setTransientMark', range: story.findRange('tern lit') });

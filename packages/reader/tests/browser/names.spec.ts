@@ -6,11 +6,11 @@ const REPLACEMENTS = [{ placeholder: 'Y/N', name: 'Wilhelmina' }];
 test.describe('with a replaced name', () => {
   let story;
 
-  test.beforeEach(async ({ reader, page }) => {
+  test.beforeEach(async ({ reader }) => {
     story = await createStory('<p>Come in, Y/N, said the keeper.</p>');
     await reader.open(story);
     reader.setState({ type: 'setNameReplacements', replacements: REPLACEMENTS });
-    await expect(page.getByText('Come in, Wilhelmina, said the keeper.')).toBeVisible();
+    await expect(reader.text.getByText('Come in, Wilhelmina, said the keeper.')).toBeVisible();
   });
 
   test('a selection reports offsets in the original text', async ({ reader }) => {
@@ -19,18 +19,18 @@ test.describe('with a replaced name', () => {
     expect(selection.range).toEqual(story.findRange('Y/N, said'));
   });
 
-  test('a highlight covers the same words', async ({ reader, page }) => {
+  test('a highlight covers the same words', async ({ reader }) => {
     const highlights = [{ id: 'a', color: 'blue', ...story.findRange('Y/N, said') }];
     reader.setState({ type: 'setHighlights', highlights });
 
-    await expect(page.locator('mark')).toHaveText(['Wilhelmina', ', said']);
+    await expect(reader.text.locator('mark')).toHaveText(['Wilhelmina', ', said']);
   });
 
-  test('markup in the name is displayed as text', async ({ reader, page }) => {
+  test('markup in the name is displayed as text', async ({ reader }) => {
     const replacements = [{ placeholder: 'Y/N', name: '<b>Al</b>' }];
     reader.setState({ type: 'setNameReplacements', replacements });
 
-    await expect(page.getByText('Come in, <b>Al</b>, said')).toBeVisible();
+    await expect(reader.text.getByText('Come in, <b>Al</b>, said')).toBeVisible();
   });
 });
 

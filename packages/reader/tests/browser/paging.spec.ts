@@ -99,6 +99,21 @@ test('reduced motion replaces the curl with a fade', async ({ reader, page }) =>
   await expect(page.locator('.curl-back')).not.toBeAttached();
 });
 
+test('the turning page shows a highlight that was added while it was displayed', async ({
+  reader,
+  page,
+}) => {
+  const story = await createStory(`<p>Marked words.</p>${generateProse(1_000)}`);
+  const highlights = [{ ...story.findRange('Marked'), id: 'a', color: 'blue' }];
+  await reader.open(story);
+  await expect(page.locator('.prepared')).toBeAttached();
+
+  reader.setState({ type: 'setHighlights', highlights });
+  reader.sendAction({ type: 'moveSwipe', swipe: LEFTWARD_SWIPE });
+
+  await expect(page.locator('.curl-front mark')).toHaveText('Marked');
+});
+
 test('a swipe does not turn the page while text is selected', async ({ reader }) => {
   await reader.open(await createStory(`<p>Selected words.</p>${generateProse(1_000)}`));
   await reader.selectText('Selected');

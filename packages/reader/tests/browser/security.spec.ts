@@ -40,8 +40,8 @@ function createMaliciousMarkup(origin: string) {
   ].join('');
 }
 
-async function tapEveryElement(page) {
-  for (const target of await page.getByText(/^(Handler|Script link|Submit)$/).all()) {
+async function tapEveryElement(reader) {
+  for (const target of await reader.text.getByText(/^(Handler|Script link|Submit)$/).all()) {
     await target.tap();
   }
 }
@@ -49,9 +49,9 @@ async function tapEveryElement(page) {
 test('a malicious story runs nothing and requests nothing', async ({ reader, page, server }) => {
   await reader.open(await createStory(createMaliciousMarkup(server.origin)), { mode: 'scroll' });
 
-  await tapEveryElement(page);
+  await tapEveryElement(reader);
 
-  await expect(page.getByText('Script link')).toBeVisible();
+  await expect(reader.text.getByText('Script link')).toBeVisible();
   expect(await page.evaluate(() => window.hasRun)).toBeUndefined();
   expect(reader.received.externalUrls).toEqual([]);
   expect(await server.listRequestedPaths()).toEqual(['/control']);
@@ -66,7 +66,7 @@ test('the same markup is harmless even if it is not sanitised', async ({
   story.chapters[0].segments[0].markup += createMaliciousMarkup(server.origin);
   await reader.open(story, { mode: 'scroll' });
 
-  await tapEveryElement(page);
+  await tapEveryElement(reader);
 
   await expect(page.getByRole('button', { name: 'Submit' })).toBeVisible();
   expect(await page.evaluate(() => window.hasRun)).toBeUndefined();

@@ -45,10 +45,11 @@ test("a selection in an author's note has text but no range", async ({ reader })
 test('a selection spans segments', async ({ reader, page }) => {
   const story = await createStory(generateProse(10_000));
   const boundary = story.chapters[0].segments[1].startOffset;
-  await reader.open(story, { position: story.getPosition(0, boundary - 100) });
+  const paragraphOffset = story.chapters[0].text.lastIndexOf('\n', boundary - 2) + 1;
+  await reader.open(story, { position: story.getPosition(0, paragraphOffset) });
 
   await page.evaluate(() => {
-    const [first, second] = document.querySelectorAll('.segment[style*="top"]');
+    const [first, second] = document.querySelectorAll('main .segment[style*="top"]');
     const lastParagraph = [...first.querySelectorAll('p')].at(-1);
     getSelection().setBaseAndExtent(lastParagraph, 0, second.querySelector('p'), 1);
   });
@@ -73,6 +74,34 @@ test('extending a selection past the page turns it and keeps the selection', asy
     ...story.findRange('Lastword'),
     startOffset: 0,
   });
+});
+
+test('a selection that is dragged above the page stops at its first line', async ({
+  reader,
+  page,
+}) => {
+  await reader.open(await createStory(generateProse(600)));
+  const { position } = await reader.turnPage();
+
+  await page.mouse.move(60, 75);
+  await page.mouse.down();
+  await page.mouse.move(60, 10);
+
+  await expect
+    .poll(() => reader.received.selections.at(-1)?.range.startOffset)
+    .toBe(position.textOffset);
+});
+
+test('Select all leaves out the hidden end of the previous chapter', async ({ reader, page }) => {
+  const story = await createStory('<p>Earlier.</p>', '<p>Displayed.</p>');
+  await reader.open(story, { position: story.getPosition(1) });
+  await expect(reader.text).toContainText('Earlier.');
+
+  await page.keyboard.press('ControlOrMeta+A');
+
+  await expect
+    .poll(() => reader.received.selections.at(-1)?.range)
+    .toEqual(story.findRange('Displayed.', 1));
 });
 
 test('a tap that dismisses a selection does not turn the page', async ({ reader, page }) => {

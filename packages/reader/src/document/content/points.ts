@@ -1,5 +1,6 @@
 import type { SegmentAddress, TextPosition } from '../../positions';
 import { getCenterY, getRunRects, type Run } from './runs';
+import { findMountedView } from './segment-store';
 import type { SegmentView } from './segment-view';
 
 /**
@@ -57,7 +58,11 @@ export function findPointAtElement(view: SegmentView, element: Element): Point |
 /** Finds the first content of the mounted `view` whose center is below `clientY`. */
 export function findPointBelow(view: SegmentView, clientY: number): Point | null {
   const isBelow = (rect: DOMRect) => getCenterY(rect) >= clientY;
-  const run = view.runs.find((run) => getRunRects(run).some(isBelow));
+  // One box of the parent is cheaper to measure than each line of the run.
+  const isParentAbove = ({ node }: Run) =>
+    node instanceof Text &&
+    (node.parentElement ?? view.element).getBoundingClientRect().bottom < clientY;
+  const run = view.runs.find((run) => !isParentAbove(run) && getRunRects(run).some(isBelow));
   if (!run) return null;
 
   // Binary search for the shortest prefix of the run that reaches below `clientY`.
@@ -90,4 +95,11 @@ export function getPointRect(view: SegmentView, point: Point): DOMRect {
     findRenderedContent(view, point)?.rect ??
     new DOMRect(0, view.element.getBoundingClientRect().bottom)
   );
+}
+
+/** Finds the innermost mounted element around `point` that matches `selector`. */
+export function findElementAround(point: Point, selector: string): HTMLElement | null {
+  const view = findMountedView(getAddress(point));
+  const node = view && findRenderedContent(view, point)?.run.node;
+  return node?.parentElement?.closest<HTMLElement>(selector) ?? null;
 }

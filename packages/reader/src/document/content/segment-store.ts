@@ -29,6 +29,10 @@ export function listMountedViews(): SegmentView[] {
   return Array.from(flow.children).flatMap((element) => viewsByElement.get(element) ?? []);
 }
 
+export function findMountedView(query: SegmentQuery): SegmentView | undefined {
+  return listMountedViews().find((view) => matchesQuery(view, query));
+}
+
 function matchesQuery(view: SegmentView, query: SegmentQuery): boolean {
   if (view.sectionIndex !== query.sectionIndex) return false;
   if ('textOffset' in query) {
@@ -46,7 +50,7 @@ function readAhead(segment: SegmentData, textOffset: number) {
 }
 
 async function findOrCreateView(query: SegmentQuery, data?: SegmentData): Promise<SegmentView> {
-  const mountedView = listMountedViews().find((view) => matchesQuery(view, query));
+  const mountedView = findMountedView(query);
   if (mountedView) return mountedView;
 
   const { sectionIndex } = query;

@@ -1,8 +1,8 @@
 import type { SegmentData } from '../../commands';
 import type { SegmentAddress } from '../../positions';
-import { requestImageUri } from '../channel';
 import { createDiv, wrapNode } from '../elements';
 import { prepareDisclosures } from './disclosures';
+import { loadImage } from './images';
 import { listRuns, type Run } from './runs';
 
 /** A segment as DOM. Its element may or may not be mounted. */
@@ -19,25 +19,6 @@ export function compareAddresses(a: SegmentAddress, b: SegmentAddress): number {
 
 export function getAddressKey({ sectionIndex, segmentIndex }: SegmentAddress): string {
   return `${sectionIndex}:${segmentIndex}`;
-}
-
-function replaceWithPlaceholder(image: HTMLImageElement) {
-  const placeholder = document.createElement('span');
-  Object.assign(placeholder.dataset, image.dataset, { remoteImage: '', alt: image.alt });
-  placeholder.setAttribute('role', 'img');
-  placeholder.setAttribute('aria-label', image.alt || 'Image');
-  image.replaceWith(placeholder);
-}
-
-async function loadImage(image: HTMLImageElement) {
-  const uri = await requestImageUri(image.dataset.image ?? '');
-  if (uri !== null) {
-    await new Promise((resolve) => {
-      image.onload = image.onerror = resolve;
-      image.src = uri;
-    });
-  }
-  if (image.naturalWidth === 0) replaceWithPlaceholder(image);
 }
 
 function wrapTable(table: HTMLTableElement) {

@@ -1,6 +1,4 @@
-import { findRenderedContent, type Point } from '../content/points';
-import { listMountedViews } from '../content/segment-store';
-import { compareAddresses } from '../content/segment-view';
+import { findElementAround, type Point } from '../content/points';
 import { flow } from '../elements';
 import { getVisibleBounds } from './selection';
 
@@ -17,9 +15,7 @@ export function watchFocus(): void {
 
 /** Moves the focus, which screen readers follow, to the block that contains `point`. */
 export function focusPoint(point: Point): void {
-  const view = listMountedViews().find((view) => compareAddresses(view, point) === 0);
-  const node = view && findRenderedContent(view, point)?.run.node;
-  const block = node?.parentElement?.closest<HTMLElement>(BLOCK_SELECTOR);
+  const block = findElementAround(point, BLOCK_SELECTOR);
   if (!block) return;
   if (block.tabIndex < 0) block.tabIndex = -1;
   block.focus({ preventScroll: true });

@@ -1,4 +1,5 @@
 import type { ReaderSelection } from '../../events';
+import type { TextPosition } from '../../positions';
 import { postEvent } from '../channel';
 import { textArea } from '../elements';
 import type { Viewport } from '../layout';
@@ -15,19 +16,27 @@ function shouldContinueOnNextPage({ range, text }: ReaderSelection, { end, page 
   return range.endOffset > end.textOffset || (isOnLastWord && !SENTENCE_END.test(text));
 }
 
+/** The text before a page is hidden, but a handle or Select all can still reach it. */
+function getSelectableStart(viewport: Viewport | null): TextPosition {
+  return viewport?.page ? viewport.start : { sectionIndex: 0, textOffset: 0 };
+}
+
 /** Reports the selection to the app, and turns the page when it is extended to the page's end. */
 export function watchSelection(getViewport: () => Viewport | null, turnForward: () => void): void {
   let reported: ReaderSelection | null = null;
+  /** What was displayed when the selection began. */
+  let firstViewport: Viewport | null = null;
   let timerId: number | undefined;
 
   function reportSelection() {
     const previous = reported;
-    const selection = readSelection();
+    const viewport = getViewport();
+    if (!previous) firstViewport = viewport;
+    const selection = readSelection(getSelectableStart(firstViewport));
     if (JSON.stringify(selection) === JSON.stringify(previous)) return;
     reported = selection;
     postEvent({ type: 'selectionChanged', selection });
 
-    const viewport = getViewport();
     if (!selection?.range || !previous?.range || !viewport) return;
     const isExtended =
       selection.range.startOffset === previous.range.startOffset &&

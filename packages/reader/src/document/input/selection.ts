@@ -1,5 +1,5 @@
 import type { ReaderSelection, VerticalBounds } from '../../events';
-import type { SectionRange } from '../../positions';
+import type { SectionRange, TextPosition } from '../../positions';
 import { listMountedViews } from '../content/segment-store';
 import type { SegmentView } from '../content/segment-view';
 import { textArea } from '../elements';
@@ -45,7 +45,12 @@ function widenToGraphemes(text: string, start: number, end: number): [number, nu
 }
 
 /** Returns the selected text of `view` without outer whitespace, widened to whole graphemes. */
-function findSelectedText(view: SegmentView, domRange: Range): SectionRange | null {
+function findSelectedText(
+  view: SegmentView,
+  domRange: Range,
+  minPosition: TextPosition,
+): SectionRange | null {
+  if (view.sectionIndex < minPosition.sectionIndex) return null;
   let start = Infinity;
   let end = 0;
   for (const { node, textOffset, length, isSectionText } of view.runs) {
@@ -60,6 +65,9 @@ function findSelectedText(view: SegmentView, domRange: Range): SectionRange | nu
       runStart + (node === domRange.startContainer ? domRange.startOffset : 0),
     );
     end = runStart + (node === domRange.endContainer ? domRange.endOffset : length);
+  }
+  if (view.sectionIndex === minPosition.sectionIndex) {
+    start = Math.max(start, minPosition.textOffset - view.startOffset);
   }
 
   const selectedText = view.text.slice(start, end);
@@ -76,13 +84,15 @@ function findSelectedText(view: SegmentView, domRange: Range): SectionRange | nu
   };
 }
 
-/** A selection that runs into another section is reported up to the end of the first. */
-export function readSelection(): ReaderSelection | null {
+/** The reported range starts no earlier than `minPosition`, and ends with its first section. */
+export function readSelection(minPosition: TextPosition): ReaderSelection | null {
   const domRange = getSelectedDomRange();
   const text = domRange?.toString().trim();
   if (!domRange || !text) return null;
 
-  const parts = listMountedViews().flatMap((view) => findSelectedText(view, domRange) ?? []);
+  const parts = listMountedViews().flatMap(
+    (view) => findSelectedText(view, domRange, minPosition) ?? [],
+  );
   const [first] = parts;
   const last = parts.filter((part) => part.sectionIndex === first?.sectionIndex).pop();
   const range = first && last ? { ...first, endOffset: last.endOffset } : null;

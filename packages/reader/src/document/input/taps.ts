@@ -1,4 +1,5 @@
 import { postEvent } from '../channel';
+import { describeImage } from '../content/images';
 import { screenRoot } from '../elements';
 import { clearSelection, getSelectedDomRange, getVisibleBounds } from './selection';
 
@@ -46,7 +47,7 @@ function handlePagePress(event: MouseEvent, handlers: TapHandlers) {
   if (side) {
     handlers.onSidePress(side);
   } else if (target instanceof HTMLImageElement) {
-    postEvent({ type: 'imagePressed', path: target.dataset.image ?? '', description: target.alt });
+    postEvent({ type: 'imagePressed', image: describeImage(target) });
   } else {
     postEvent({ type: 'centerPressed' });
   }

@@ -1,6 +1,7 @@
 import type { TurnDirection } from '../../positions';
 import { createDiv, screenRoot, sheet } from '../elements';
-import { copySheet, type Transition } from './transition';
+import { copySheet } from './sheet-copy';
+import type { Transition } from './transition';
 
 /** The fold's angle from the vertical, in radians, when the page is lifted by a corner. */
 const MAX_TILT = 0.42;
@@ -53,7 +54,7 @@ export function startCurl(
   back.append(isForward ? originCopy.cloneNode(true) : copySheet(), shading);
   flap.append(back);
   front.classList.add('curl-front');
-  screenRoot.append(originCopy, shadow, flap);
+  screenRoot.append(shadow, flap);
 
   return {
     draw(progress, touchYRatio) {

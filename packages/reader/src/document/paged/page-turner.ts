@@ -2,7 +2,8 @@ import type { Swipe } from '../../commands';
 import type { TurnDirection } from '../../positions';
 import type { LayoutOptions } from '../layout';
 import { startCurl } from './curl';
-import { copySheet, startFade, type Transition } from './transition';
+import { takeSheetCopy } from './sheet-copy';
+import { startFade, type Transition } from './transition';
 
 const CURL_DURATION_MS = 380;
 const FADE_DURATION_MS = 160;
@@ -51,7 +52,7 @@ export function createPageTurner(
     finishTurn();
     const turn = await prepareTurn(direction);
     if (!turn) return null;
-    const originCopy = copySheet();
+    const originCopy = takeSheetCopy();
     turn.displayTarget();
     const transition = isMotionReduced()
       ? startFade(originCopy)

@@ -1,15 +1,18 @@
 import type { TurnDirection } from '../../positions';
 import { runInBackground } from '../channel';
 import { findPointBelow, getEndPoint, getStartPoint, type Point } from '../content/points';
-import { compareAddresses, type SegmentView } from '../content/segment-view';
+import type { SegmentView } from '../content/segment-view';
 import { flow } from '../elements';
 import type { Layout, LayoutOptions, MoveCause, Viewport } from '../layout';
 import { createPageTurner, type PreparedTurn } from './page-turner';
 import type { LoadedPage } from './paged-section';
 import { createPagedStory } from './paged-story';
+import { discardPreparedCopy, prepareSheetCopy } from './sheet-copy';
 import { clearPage, displayPage, mountView, unmountViews } from './stage';
 
 const BACKGROUND_DELAY_MS = 25;
+/** A phone's page holds at least this much text, except at the largest sizes. */
+const MIN_PAGE_TEXT_LENGTH = 400;
 
 /** Lets a frame and pending input events through before a piece of background work. */
 async function waitForNextFrame(): Promise<void> {
@@ -44,7 +47,7 @@ export function createPagedLayout(options: LayoutOptions): Layout {
     return currentPage === page;
   }
 
-  /** Lays out the adjacent pages, then counts the pages of their sections. */
+  /** Lays out what a turn needs, then counts the pages of the sections that it can reach. */
   async function prepareAdjacentContent(page: LoadedPage, viewport: Viewport) {
     const nearbyPages = [page];
     for (const direction of ['forward', 'backward'] as const) {
@@ -54,6 +57,8 @@ export function createPagedLayout(options: LayoutOptions): Layout {
       adjacentPage.views.forEach(mountView);
       nearbyPages.push(adjacentPage);
     }
+    if (!(await waitUntilIdle(page))) return;
+    prepareSheetCopy();
 
     async function releaseOtherViews() {
       const isCurrent = await waitUntilIdle(page);
@@ -106,6 +111,7 @@ export function createPagedLayout(options: LayoutOptions): Layout {
 
   function discardPages() {
     turner.finishTurn();
+    discardPreparedCopy();
     story.discard();
     currentPage = null;
   }
@@ -118,7 +124,7 @@ export function createPagedLayout(options: LayoutOptions): Layout {
     reflow(anchor) {
       discardPages();
       story = createPagedStory(options.sectionCount);
-      unmountViews((view) => compareAddresses(view, anchor) === 0);
+      unmountViews((view) => isOnPageFrom(anchor, view));
       return goTo(anchor, 'layout');
     },
     dispose() {
@@ -130,4 +136,13 @@ export function createPagedLayout(options: LayoutOptions): Layout {
 
 function isAdjacent(a: SegmentView, b: SegmentView): boolean {
   return a.sectionIndex === b.sectionIndex && Math.abs(a.segmentIndex - b.segmentIndex) <= 1;
+}
+
+/** Estimates, without a layout, whether a page that starts at `anchor` includes `view`. */
+function isOnPageFrom(anchor: Point, view: SegmentView): boolean {
+  return (
+    view.sectionIndex === anchor.sectionIndex &&
+    view.segmentIndex >= anchor.segmentIndex &&
+    view.startOffset < anchor.textOffset + MIN_PAGE_TEXT_LENGTH
+  );
 }

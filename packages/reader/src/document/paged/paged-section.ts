@@ -40,7 +40,7 @@ export interface LoadedPage {
 export type PagedSection = ReturnType<typeof createPagedSection>;
 
 /** Paginates the section of `firstView` for the current styles and page size. */
-export function createPagedSection(firstView: SegmentView, signal: AbortSignal) {
+export function createPagedSection(firstView: SegmentView, isDiscarded: () => boolean) {
   const { sectionIndex, segmentCount, sectionTextLength } = firstView;
   const metricsBySegment = new Map<number, MeasuredSegment>();
   const pageHeight = Math.max(textArea.clientHeight, 1);
@@ -57,7 +57,7 @@ export function createPagedSection(firstView: SegmentView, signal: AbortSignal) 
     const knownMetrics = metricsBySegment.get(segmentIndex);
     if (knownMetrics) return knownMetrics;
     const view = await loadView({ sectionIndex, segmentIndex });
-    if (signal.aborted) throw new Error('The pagination was discarded while a segment loaded.');
+    if (isDiscarded()) throw new Error('The pagination was discarded while a segment loaded.');
     mountView(view);
     const { startOffset, endOffset } = view;
     const contentLength = view.element.textContent.length;

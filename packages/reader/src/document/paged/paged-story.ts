@@ -7,20 +7,22 @@ import { createPagedSection, type LoadedPage, type PagedSection } from './paged-
 /** Finds pages across sections. It is valid for one set of styles and one page size. */
 export function createPagedStory(sectionCount: number) {
   const sections = new Map<number, PagedSection>();
-  const lifetime = new AbortController();
+  let isDiscarded = false;
 
   async function loadSection(query: SegmentQuery): Promise<PagedSection> {
     const knownSection = sections.get(query.sectionIndex);
     if (knownSection) return knownSection;
     const view = await loadView(query);
-    const section = sections.get(query.sectionIndex) ?? createPagedSection(view, lifetime.signal);
+    const section = sections.get(query.sectionIndex) ?? createPagedSection(view, () => isDiscarded);
     sections.set(query.sectionIndex, section);
     return section;
   }
 
   return {
     /** Stops pending measurements, which would otherwise mount their segments. */
-    discard: () => lifetime.abort(),
+    discard() {
+      isDiscarded = true;
+    },
 
     async loadPageAt(point: Point): Promise<LoadedPage | null> {
       return (await loadSection(getAddress(point))).loadPageAt(point);

@@ -32,6 +32,10 @@ export function displayPage(page: Page, views: SegmentView[]): void {
   flow.style.height = `${Math.round(page.height)}px`;
 }
 
+export function listDisplayedViews(): SegmentView[] {
+  return listMountedViews().filter((view) => view.element.style.top !== '');
+}
+
 export function clearPage(): void {
   for (const view of listMountedViews()) view.element.style.removeProperty('top');
   flow.style.removeProperty('height');

@@ -22,6 +22,12 @@ dt {
   font-weight: 700;
 }
 
+/* The archive's labels are English in every story, and keep their colon at their own end. */
+[dir='rtl'] dt {
+  text-align: right;
+  unicode-bidi: plaintext;
+}
+
 dd {
   margin: 0 0 0.4em;
 }
@@ -42,6 +48,8 @@ img,
 
 img {
   max-height: calc(100vh - var(--inset-top) - var(--inset-bottom) - 1em);
+  /* An image with transparency was drawn for a light page. */
+  background: var(--image-background);
   object-fit: contain;
   vertical-align: middle;
   -webkit-touch-callout: none;
@@ -76,8 +84,14 @@ img {
   content: 'Image not in this file: ' attr(data-alt);
 }
 
+/* A shadow marks each side that hides columns. Two patches that scroll cover it at the ends. */
 .table-scroller {
   overflow: auto hidden;
+  background:
+    linear-gradient(var(--page), var(--page)) left / 14px 100% no-repeat local,
+    linear-gradient(var(--page), var(--page)) right / 14px 100% no-repeat local,
+    linear-gradient(to right, var(--muted) -100%, var(--page)) left / 12px 100% no-repeat,
+    linear-gradient(to left, var(--muted) -100%, var(--page)) right / 12px 100% no-repeat;
 }
 
 table {

@@ -4,6 +4,8 @@
   font-size: var(--font-size);
   line-height: var(--line-spacing);
   overflow-wrap: break-word;
+  /* Glyphs are then measured without hinting, which would be repeated for each font size. */
+  text-rendering: geometricPrecision;
 }
 
 .justified .flow {

@@ -5,6 +5,13 @@
   user-select: none;
 }
 
+/* Beneath the live sheet, where no hit test for a selection can reach it. */
+.prepared {
+  z-index: -1;
+  opacity: 0;
+}
+
+.prepared,
 .fading {
   will-change: opacity;
 }

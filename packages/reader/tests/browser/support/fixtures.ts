@@ -65,6 +65,8 @@ async function createReaderDriver(page: Page, documentUrl: string) {
   }
 
   return {
+    /** The live text, without the copy that a page turn animates. */
+    text: page.getByRole('main'),
     received,
     postMessage,
     setPresentation,

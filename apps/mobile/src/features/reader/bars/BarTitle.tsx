@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, type AppTextProps } from '../../../components/AppText';
 import { layout } from '../../../theme/layout';
@@ -14,7 +14,7 @@ interface BarTitleProps extends Pick<AppTextProps, 'role' | 'aria-label' | 'tone
 export function BarTitle({ caption, ...props }: BarTitleProps) {
   const { isSingleLine } = useBarHeights();
   return (
-    <View style={isSingleLine && layout.row}>
+    <View style={isSingleLine ? layout.row : styles.stacked}>
       <AppText {...props} variant="bodyStrong" numberOfLines={1} style={layout.shrink} />
       <AppText variant="mono" tone="textMuted" numberOfLines={1}>
         {caption}
@@ -22,3 +22,8 @@ export function BarTitle({ caption, ...props }: BarTitleProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a right-to-left title above its caption.
+  stacked: { alignItems: 'flex-start' },
+});

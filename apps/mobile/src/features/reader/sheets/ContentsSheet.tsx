@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { listChapters } from '@tuckleaf/core/versions';
 import type { Section } from '@tuckleaf/domain';
 import { formatMinutes } from '@tuckleaf/domain/format';
@@ -8,6 +7,7 @@ import { RADIUS, SPACING } from '@tuckleaf/theme';
 import { BookOpen, Sparkles } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Sheet } from '../../../components/Sheet';
@@ -38,7 +38,7 @@ function ContentsList() {
   });
 
   return (
-    <FlashList
+    <AppList
       data={content.sections}
       initialScrollIndex={Math.max(currentIndex - ROWS_ABOVE_CURRENT, 0)}
       contentContainerStyle={styles.content}
@@ -93,7 +93,7 @@ function ContentsRow({ section, isCurrent, isNew, onPress }: ContentsRowProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.lg },
+  content: { paddingHorizontal: SPACING.sm },
   row: {
     minHeight: 50,
     paddingHorizontal: SPACING.md,

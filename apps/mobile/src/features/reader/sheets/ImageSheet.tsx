@@ -13,6 +13,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { layout } from '../../../theme/layout';
+import { useTheme } from '../../../theme/useTheme';
 import { useReaderSheet } from './useReaderSheet';
 
 const MAX_ZOOM = 4;
@@ -29,11 +30,13 @@ export function ImageSheet({ image }: { image: ReaderImage | null }) {
   );
 }
 
-function ZoomableImage({ uri, description }: ReaderImage) {
+function ZoomableImage({ uri, description, aspectRatio }: ReaderImage) {
+  const { isDark, palette } = useTheme();
   const [zoom, setZoom] = useState(1);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const verticalRef = useRef<ScrollView>(null);
   const horizontalRef = useRef<ScrollView>(null);
+  const imageWidth = Math.min(frame.width, frame.height * aspectRatio) * zoom;
   const multiplyZoom = (factor: number) =>
     setZoom((current) => Math.min(Math.max(current * factor, 1), MAX_ZOOM));
   const pinchGesture = usePinchGesture({
@@ -58,6 +61,10 @@ function ZoomableImage({ uri, description }: ReaderImage) {
               ref={horizontalRef}
               horizontal
               alwaysBounceHorizontal={false}
+              contentContainerStyle={[
+                styles.canvas,
+                { minWidth: frame.width, minHeight: frame.height },
+              ]}
               onContentSizeChange={centerImage}
             >
               <Image
@@ -65,8 +72,10 @@ function ZoomableImage({ uri, description }: ReaderImage) {
                 accessible
                 aria-label={description || 'Image from the story'}
                 accessibilityIgnoresInvertColors
-                resizeMode="contain"
-                style={{ width: frame.width * zoom, height: frame.height * zoom }}
+                style={[
+                  { width: imageWidth, height: imageWidth / aspectRatio },
+                  isDark && { backgroundColor: palette.text },
+                ]}
               />
             </ScrollView>
           </ScrollView>
@@ -94,5 +103,6 @@ function ZoomableImage({ uri, description }: ReaderImage) {
 }
 
 const styles = StyleSheet.create({
+  canvas: { alignItems: 'center', justifyContent: 'center' },
   toolbar: { paddingLeft: SPACING.gutter, paddingRight: SPACING.sm, paddingTop: SPACING.sm },
 });
