@@ -10,6 +10,7 @@ import {
 import { openStory } from '@tuckleaf/core/reading';
 
 import { renderReader, renderStory, seedPosition } from '../support/render-reader';
+import { createTestDevice } from '../support/test-device';
 
 const QUOTE = 'It would have been strange';
 
@@ -88,6 +89,24 @@ describe('note editor', () => {
     expect(screen.getByText('10,001 / 10,000')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your note')).toHaveDisplayValue(text);
     expect(await listNotes(context.database, [storyId])).toEqual([]);
+  });
+
+  it('accepts no more text while a save waits for the database', async () => {
+    const device = createTestDevice();
+    const openConnection = jest.spyOn(device.platform, 'openSqlConnection');
+    const { user, pressControl } = await renderStory({ device });
+    await pressControl('Your record', 'tab');
+    await pressControl('Add story note');
+    const field = await screen.findByLabelText('Your note');
+    await user.paste(field, 'Reread');
+    const connection = await openConnection.mock.results[0].value;
+    jest.spyOn(connection, 'execute').mockReturnValue(new Promise(() => undefined));
+    await pressControl('Save note');
+    await screen.findByRole('button', { name: 'Save note', busy: true });
+
+    await user.type(field, ' twice');
+
+    expect(field).toHaveDisplayValue('Reread');
   });
 
   it('restores a discarded draft on Undo', async () => {
@@ -181,5 +200,23 @@ describe('opening a passage', () => {
     await pressControl('Read from here');
 
     await expectProgress({ chapterIndex: 1, textOffset: 600 });
+  });
+
+  it('returns from a highlight to the saved position, not to a chapter that was only opened', async () => {
+    const { readerHost, openReader, pressControl } = await renderRecord(
+      seedPosition,
+      seedHighlight,
+    );
+    await pressControl('Story', 'tab');
+    await openReader(/^Chapter 1/);
+    await pressControl('Notes');
+    await pressControl(new RegExp(`^${QUOTE}`));
+
+    await pressControl('Return to my place');
+
+    expect(readerHost.getLastCommand('goTo').position).toEqual({
+      sectionIndex: 3,
+      textOffset: 900,
+    });
   });
 });

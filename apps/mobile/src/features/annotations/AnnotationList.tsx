@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { VersionReference } from '@tuckleaf/core/content';
 import type { TextRange } from '@tuckleaf/domain';
 import { SPACING } from '@tuckleaf/theme';
 import { StyleSheet } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { QueryFallback } from '../../components/QueryFallback';
 import { AnnotationEditorProvider } from './AnnotationEditorProvider';
 import { AnnotationRowView } from './AnnotationRowView';
@@ -22,12 +22,10 @@ export function AnnotationList({ version, chapterIndex, onOpenPassage }: Annotat
   return (
     <AnnotationEditorProvider version={version}>
       {list ? (
-        <FlashList
+        <AppList
           data={list.rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
-          // A draft that appears at the top must be visible, not inserted above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           renderItem={({ item, index }) => (
             <AnnotationRowView row={item} index={index} onOpenPassage={onOpenPassage} />
@@ -41,5 +39,5 @@ export function AnnotationList({ version, chapterIndex, onOpenPassage }: Annotat
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  content: { paddingHorizontal: SPACING.gutter },
 });

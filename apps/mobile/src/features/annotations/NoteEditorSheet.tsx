@@ -75,6 +75,7 @@ export function NoteEditorSheet({ draft, annotations, onClose, ...props }: NoteE
         label="Your note"
         multiline
         autoFocus
+        editable={!form.isSaving}
         value={form.body}
         onChangeText={form.changeBody}
         error={form.error}
