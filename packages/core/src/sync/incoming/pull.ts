@@ -18,22 +18,20 @@ async function commitPages(run: SyncRun, pages: readonly Page[]): Promise<void> 
   run.isBehind = lastPage.hasMore;
 }
 
+async function fetchPages(run: SyncRun, since: number, maxCount: number): Promise<Page[]> {
+  const page = await run.api.pullChanges({ since, limit: run.requestSizes.pull });
+  if (!page.hasMore || maxCount === 1) return [page];
+  return [page, ...(await fetchPages(run, page.cursor, maxCount - 1))];
+}
+
 /** Pulls every page. Pages commit with their cursor, so an interrupted pull resumes after them. */
 export async function pullChanges(run: SyncRun): Promise<void> {
-  let since = await run.runTransaction((_, account) => Promise.resolve(account.cursor));
+  const since = await run.runTransaction((_, account) => Promise.resolve(account.cursor));
   // The first page commits alone, so that a new library shows stories at once.
-  let maxPageCount = 1;
-  do {
-    const pages: Page[] = [];
-    try {
-      do {
-        const page = await run.api.pullChanges({ since, limit: run.requestSizes.pull });
-        pages.push(page);
-        since = page.cursor;
-      } while (pages.length < maxPageCount && pages.at(-1)?.hasMore);
-    } finally {
-      await commitPages(run, pages);
-    }
-    maxPageCount = PAGES_PER_COMMIT;
-  } while (run.isBehind);
+  let pages = await fetchPages(run, since, 1);
+  while (pages.length > 0) {
+    const lastPage = pages.at(-1);
+    const nextPages = lastPage?.hasMore ? fetchPages(run, lastPage.cursor, PAGES_PER_COMMIT) : [];
+    [pages] = await Promise.all([nextPages, commitPages(run, pages)]);
+  }
 }
