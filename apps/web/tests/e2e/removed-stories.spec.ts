@@ -4,38 +4,30 @@ import { createStoryChange, EMAIL, SALT_ROAD } from './support/sample-library';
 test.describe('when another device deletes the open story', () => {
   test.beforeEach(({ library }) => library.openStory(SALT_ROAD.title));
 
-  test('an unsent note is kept, and sent once the story is included again', async ({
-    library,
-    context,
-    remote,
-  }) => {
-    await context.setOffline(true);
-    await library.addStoryNote('Written offline');
-    await remote.sync.deleteStory(SALT_ROAD.id, Date.now());
-    await context.setOffline(false);
+  test.describe('with an unsent note', () => {
+    test.beforeEach(async ({ library, context, remote }) => {
+      await context.setOffline(true);
+      await library.addStoryNote('Written offline');
+      await remote.sync.deleteStory(SALT_ROAD.id, Date.now());
+      await context.setOffline(false);
+      await expect(library.getText("This story isn't syncing")).toBeVisible();
+    });
 
-    await library.getButton('Include in sync').click();
+    test('the note is sent once the story is included again', async ({ library, remote }) => {
+      await library.getButton('Include in sync').click();
 
-    await expect
-      .poll(() => remote.pullRecords('note'))
-      .toMatchObject([{ body: { value: 'Written offline' } }]);
-  });
+      await expect
+        .poll(() => remote.pullRecords('note'))
+        .toMatchObject([{ body: { value: 'Written offline' } }]);
+    });
 
-  test('Sign out warns about the note that only this browser has', async ({
-    library,
-    context,
-    remote,
-  }) => {
-    await context.setOffline(true);
-    await library.addStoryNote('Written offline');
-    await remote.sync.deleteStory(SALT_ROAD.id, Date.now());
-    await context.setOffline(false);
-    await expect(library.getText("This story isn't syncing")).toBeVisible();
-    await library.openPage('Settings');
+    test('Sign out warns that the note would be lost', async ({ library }) => {
+      await library.openPage('Settings');
 
-    await library.getButton('Sign out').click();
+      await library.getButton('Sign out').click();
 
-    await expect(library.dialog).toContainText('any changes to 1 story outside sync');
+      await expect(library.dialog).toContainText('any changes to 1 story outside sync');
+    });
   });
 
   test('a note that is being typed can still be copied', async ({ library, remote }) => {
