@@ -3,7 +3,7 @@ import type { BatchRunner } from '../database/run-batches';
 import type { SqlValue } from '../ports/sql-connection';
 import { buildSearchDocument } from './search-syntax';
 
-const STORY_BATCH_SIZE = 100;
+const STORY_BATCH_SIZE = 200;
 const TAG_BATCH_SIZE = 1_000;
 
 /** An FTS5 table that is updated after its source, because tokens are made in JavaScript. */
