@@ -1,9 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { renderScreenLayout } from '../../src/navigation/ScreenLayout';
+import { PlatformProvider } from '../../src/state/usePlatform';
+import { createTestDevice } from '../support/test-device';
+
+const Stack = createNativeStackNavigator();
 
 function renderFailingScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -14,10 +19,14 @@ function renderFailingScreen() {
   }
   render(
     <SafeAreaProvider>
-      <NavigationContainer>
-        <Text>Rest of the app</Text>
-        {renderScreenLayout({ children: <FailingScreen /> })}
-      </NavigationContainer>
+      <PlatformProvider value={createTestDevice().platform}>
+        <NavigationContainer>
+          <Text>Rest of the app</Text>
+          <Stack.Navigator screenLayout={renderScreenLayout}>
+            <Stack.Screen name="Failing" component={FailingScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </PlatformProvider>
     </SafeAreaProvider>,
   );
   return fault;
