@@ -10,6 +10,8 @@ const TITLES = Array.from({ length: 70 }, (_, index) => `Story ${index + 1}`);
 let library: LibraryPage;
 
 test.beforeEach(async ({ app, page }) => {
+  // On a slow disk, importing these takes over a minute.
+  test.slow();
   library = new LibraryPage(app);
   const files = TITLES.map(async (title, index) => ({
     name: `${title}.epub`,

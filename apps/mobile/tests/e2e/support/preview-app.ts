@@ -72,7 +72,7 @@ export class PreviewApp {
   async waitForImports() {
     const sql = "SELECT file_name FROM import_job WHERE state IN ('Queued', 'Parsing')";
     await expect
-      .poll(() => this.queryDatabase(sql), { intervals: [100], timeout: 60_000 })
+      .poll(() => this.queryDatabase(sql), { intervals: [100], timeout: 180_000 })
       .toEqual([]);
   }
 
