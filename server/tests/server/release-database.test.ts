@@ -7,10 +7,10 @@ import { START_TIME } from '../support/clock';
 import { signInDevice } from '../support/device';
 import { setUpRealServer } from '../support/servers';
 
-const RELEASE_SQL = readFileSync('tests/fixtures/release-1.0.sql', 'utf8');
+const readReleaseSql = (release) => readFileSync(`tests/fixtures/release-${release}.sql`, 'utf8');
 
-describe('a database of release 1.0, after the migrations', () => {
-  const server = setUpRealServer(() => ({ initialSql: RELEASE_SQL }));
+describe.each(['1.0', '1.1'])('a database of release %s, after the migrations', (release) => {
+  const server = setUpRealServer(() => ({ initialSql: readReleaseSql(release) }));
   const signIn = () => signInDevice(server, 'reader@example.test');
 
   it('keeps the account and its subscription', async () => {
@@ -38,7 +38,10 @@ describe('a database of release 1.0, after the migrations', () => {
 describe("a story of release 1.0 with characters that PostgreSQL's JSON operators refuse", () => {
   const metadata = { title: 'Null \0, lone \ud83d, literal \\u0000', fandoms: ['Starfall 🌠'] };
   const server = setUpRealServer(() => ({
-    initialSql: RELEASE_SQL.replace('{"title":"The Salt Road"}', JSON.stringify(metadata)),
+    initialSql: readReleaseSql('1.0').replace(
+      '{"title":"The Salt Road"}',
+      JSON.stringify(metadata),
+    ),
   }));
 
   it('has its fandom in the stats', async () => {
