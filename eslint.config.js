@@ -20,7 +20,6 @@ export default defineConfig(
     '**/build/',
     '**/dist/',
     '**/coverage/',
-
     '**/test-results/',
   ]),
   js.configs.recommended,
@@ -28,6 +27,7 @@ export default defineConfig(
   {
     languageOptions: { globals: globals.node },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -14,7 +14,10 @@ export default defineConfig(
   typescriptEslint.configs.recommended,
   {
     languageOptions: { parserOptions: { tsconfigRootDir: import.meta.dirname } },
-    rules: { 'no-restricted-imports': ['error', { patterns: [WORKSPACE_IMPORTS] }] },
+    rules: {
+      curly: ['error', 'multi-line'],
+      'no-restricted-imports': ['error', { patterns: [WORKSPACE_IMPORTS] }],
+    },
   },
   {
     files: ['**/*.cjs'],

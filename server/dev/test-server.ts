@@ -51,8 +51,9 @@ export async function startTestServer({
     database,
     databaseUrl: testDatabase.url,
     setTier: async (email: string, tier: Tier) => {
-      if (!(await setGrantedTier(database, email, tier)))
+      if (!(await setGrantedTier(database, email, tier))) {
         throw new Error(`No account has the address ${email}`);
+      }
     },
     close: async () => {
       for (const instance of instances) {

@@ -104,6 +104,7 @@ function generateStory(random: SeededRandom, index: number, storyCount: number):
  */
 export function* generateStories(seed: number, storyCount: number): Generator<GeneratedStory> {
   const random = createSeededRandom(seed);
-  for (let index = 0; index < storyCount; index += 1)
+  for (let index = 0; index < storyCount; index += 1) {
     yield generateStory(random, index, storyCount);
+  }
 }

@@ -47,16 +47,18 @@ function generateClause(random: SeededRandom): string[] {
   const words = [random.pickItem(random.nextBoolean(0.7) ? GIVEN_NAMES : ['she', 'he', 'they'])];
   if (random.nextBoolean(0.3)) words.push(random.pickItem(ADVERBS));
   words.push(random.pickItem(VERBS), ...generateNounPhrase(random));
-  if (random.nextBoolean())
+  if (random.nextBoolean()) {
     words.push(random.pickItem(PREPOSITIONS), ...generateNounPhrase(random));
+  }
   return words;
 }
 
 /** Returns a sentence of at most `maxWordCount` words. */
 function generateSentence(random: SeededRandom, maxWordCount: number) {
   const clauses = generateClause(random);
-  if (random.nextBoolean(0.4))
+  if (random.nextBoolean(0.4)) {
     clauses.push(random.pickItem(CONJUNCTIONS), ...generateClause(random));
+  }
   const words = clauses.slice(0, maxWordCount);
   const text = capitalizeText(words.join(' '));
   if (words.length + 2 > maxWordCount || random.nextBoolean(0.7)) {

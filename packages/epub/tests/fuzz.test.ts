@@ -81,8 +81,9 @@ describe.each(LAYOUT_FIXTURES)('%s', { timeout: 60_000 }, (name) => {
     );
     for (let run = 0; run < RUN_COUNT; run += 1) {
       const files = { ...originalFiles };
-      for (const path of random.shuffleItems(paths).slice(0, 4))
+      for (const path of random.shuffleItems(paths).slice(0, 4)) {
         files[path] = mutateText(random, files[path]);
+      }
       const epub = await parseUnlessInvalid(buildZip(files));
       epub?.sections.forEach(expectSegmentsToDisplayText);
     }

@@ -42,8 +42,9 @@ export function createPreferenceStore(keyValueStore: KeyValueStore): PreferenceS
 
   return {
     getValue<Value>(preference: Preference<Value>) {
-      if (!parsedValues.has(preference.key))
+      if (!parsedValues.has(preference.key)) {
         parsedValues.set(preference.key, readValue(preference));
+      }
       return parsedValues.get(preference.key) as Value;
     },
     setValue({ key }, value) {

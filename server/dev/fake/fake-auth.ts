@@ -41,8 +41,9 @@ export class FakeAuth {
     if (pending) pending.attemptCount += 1;
     const isUsable =
       pending && pending.attemptCount <= MAX_CODE_ATTEMPTS && pending.expiresAt > this.getTime();
-    if (!isUsable || code !== this.sentCodes.get(email))
+    if (!isUsable || code !== this.sentCodes.get(email)) {
       throw new HttpError('invalid_code', 'code is invalid');
+    }
     this.pendingCodes.delete(email);
     const account = this.accounts.get(email) ?? new FakeAccount(email, this.recordLimit);
     this.accounts.set(email, account);

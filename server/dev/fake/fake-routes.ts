@@ -77,8 +77,9 @@ export const FAKE_ROUTES: Record<string, (request: FakeRequest) => FakeReply | P
     'GET /stats': ({ getAccount, query, now }) => {
       const account = getAccount();
       const period = getPeriod(StatsQuerySchema.parse(query), now);
-      if (account.getDetails().tier === 'free')
+      if (account.getDetails().tier === 'free') {
         throw new HttpError('payment_required', 'tier is free');
+      }
       return { body: computeStats(account.getActivity(period), period) };
     },
     'POST /billing/receipt': ({ auth, getAccount, body, now }) => {
@@ -86,8 +87,9 @@ export const FAKE_ROUTES: Record<string, (request: FakeRequest) => FakeReply | P
       const { receipt } = ReceiptSchema.parse(body);
       if (!isFakeReceipt(receipt)) throw new HttpError('invalid_receipt', 'receipt is unknown');
       const owner = [...auth.accounts.values()].find(({ receipts }) => receipts.has(receipt));
-      if (owner && owner !== account)
+      if (owner && owner !== account) {
         throw new HttpError('receipt_in_use', 'receipt has another owner');
+      }
       account.receipts.add(receipt);
       account.setTier('unlimited', now);
       return { body: account.getDetails() };

@@ -21,8 +21,9 @@ export const authenticationPlugin = fastifyPlugin<AppContext>(
       const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
       const sessionId = token && (await secrets.verifyAccessToken(token, now));
       const account = sessionId && (await findSessionAccount(database, sessionId, now));
-      if (!account)
+      if (!account) {
         throw new HttpError('unauthorized', 'The access token is missing, invalid or expired');
+      }
       await rateLimiter.countRequest('requestsPerAccount', account.userId);
       request.account = await applyStoryLimit(database, account, now);
     });

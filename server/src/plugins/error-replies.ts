@@ -6,8 +6,9 @@ import { HttpError } from '../errors';
 function toHttpError(error: FastifyError | HttpError, bodyLimit: number): HttpError {
   if (error instanceof HttpError) return error;
   const { statusCode = 500 } = error;
-  if (statusCode === 413)
+  if (statusCode === 413) {
     return new HttpError('payload_too_large', `The request body exceeds ${bodyLimit} bytes`);
+  }
   if (statusCode < 500) return new HttpError('invalid_request', error.message);
   return new HttpError('internal_error', 'The server could not complete the request');
 }

@@ -24,8 +24,9 @@ export const statsRoutes: FastifyPluginCallbackZod<AppContext> = (
       },
     },
     async ({ account, query }) => {
-      if (account.tier !== 'unlimited')
+      if (account.tier !== 'unlimited') {
         throw new HttpError('payment_required', 'Stats require the unlimited tier');
+      }
       const period = getPeriod(query, getTime());
       return computeStats(await loadActivity(database, account.userId, period), period);
     },

@@ -14,8 +14,9 @@ export function createStoryDeletion(storyId: string, query: DeleteStoryQuery): P
 }
 
 export function assertStoryDeleted({ rejections }: PushResult): void {
-  if (rejections.length > 0)
+  if (rejections.length > 0) {
     throw new HttpError('story_changed', 'The story has changes after the cursor in since');
+  }
 }
 
 export function createPushReply(result: PushResult) {

@@ -76,8 +76,9 @@ describeContract('sign-in', (server) => {
   ])('after %i wrong attempts, answers the right code with %i', async (attemptCount, status) => {
     const request = await requestCode();
     const code = request.code === '000000' ? '000001' : '000000';
-    for (let index = 0; index < attemptCount; index += 1)
+    for (let index = 0; index < attemptCount; index += 1) {
       await postJson('/auth/verify', { ...request, code });
+    }
     expect((await postJson('/auth/verify', request)).status).toBe(status);
   });
 

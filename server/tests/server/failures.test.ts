@@ -40,8 +40,9 @@ describe('logs', () => {
 
     expect(logText).toContain('/stories/:id');
     expect(logText).not.toMatch(new RegExp(`[" ]${server.getSignInCode(email)}\\b`));
-    for (const secret of [email, accessToken, refreshToken, 'private', 'fake-receipt', STORY_ID])
+    for (const secret of [email, accessToken, refreshToken, 'private', 'fake-receipt', STORY_ID]) {
       expect(logText).not.toContain(secret);
+    }
   });
 
   it('describe a database error without the row that caused it', async () => {

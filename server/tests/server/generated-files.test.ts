@@ -23,8 +23,9 @@ it('the last migration matches the schema (npm run generate:migration)', () => {
 /** Returns the path of every open object, unbounded array and unbounded string under `node`. */
 function findUnboundedSchemas(node, path) {
   if (typeof node !== 'object' || node === null) return [];
-  if (node.$ref)
+  if (node.$ref) {
     return findUnboundedSchemas(openApi.components.schemas[node.$ref.split('/').at(-1)], path);
+  }
   const isUnbounded = {
     object: node.additionalProperties !== false,
     array: !node.maxItems,

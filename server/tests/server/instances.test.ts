@@ -11,8 +11,9 @@ describe('two instances on one database', () => {
   async function signInDevices(count) {
     const email = createEmail();
     const devices = [];
-    for (let index = 0; index < count; index += 1)
+    for (let index = 0; index < count; index += 1) {
       devices.push(await signInDevice(getInstance(index), email));
+    }
     return devices;
   }
 

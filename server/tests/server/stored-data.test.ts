@@ -28,8 +28,9 @@ describe('stored data', () => {
       receipt: 'fake-receipt:1',
     });
     await postJson('/auth/code', { email: device.email });
-    for (const [name, count] of Object.entries(await countRows()))
+    for (const [name, count] of Object.entries(await countRows())) {
       expect(count, name).toBeGreaterThan(initialCounts[name]);
+    }
 
     await device.send('DELETE', '/account');
     expect(await countRows()).toEqual(initialCounts);
@@ -41,8 +42,9 @@ describe('stored data', () => {
     await postJson('/auth/code', { email });
     const dump = JSON.stringify(await dumpTables(server));
     expect(dump).toContain(email);
-    for (const secret of [refreshToken, body.refreshToken, `"${server.getSignInCode(email)}"`])
+    for (const secret of [refreshToken, body.refreshToken, `"${server.getSignInCode(email)}"`]) {
       expect(dump).not.toContain(secret);
+    }
   });
 
   it.each([

@@ -34,7 +34,8 @@ export async function dumpTables({ database: { $client: pool } }) {
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
   );
   const dump = {};
-  for (const { tablename } of tables)
+  for (const { tablename } of tables) {
     dump[tablename] = (await pool.query(`TABLE ${tablename}`)).rows;
+  }
   return dump;
 }

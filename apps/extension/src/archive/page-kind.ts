@@ -8,7 +8,8 @@ export function classifyNonWorkPage(page: Document): NonWorkPageKind {
   if (page.querySelector(`${WORK_MAIN_SELECTOR} > p.caution`)) return 'adultWarning';
   if (page.querySelector(`${WORK_MAIN_SELECTOR} > p.notice`)) return 'unrevealed';
   if (new URL(page.URL).searchParams.has('restricted')) return 'restricted';
-  if (page.querySelector(`${WORK_MAIN_SELECTOR}, #main.errors, #main > .flash.error`))
+  if (page.querySelector(`${WORK_MAIN_SELECTOR}, #main.errors, #main > .flash.error`)) {
     return 'unavailable';
+  }
   return 'other';
 }

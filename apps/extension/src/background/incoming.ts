@@ -31,8 +31,9 @@ function applyRecord(entry: StoryEntry, record: SyncRecord): void {
     const progress = getCurrentProgress(entry);
     if (isIncludedAgain && progress) queueChange(entry, progress);
     entry.story = record;
-    if (entry.refusalReason === 'limit_reached' && !record.isSuspended)
+    if (entry.refusalReason === 'limit_reached' && !record.isSuspended) {
       entry.refusalReason = undefined;
+    }
     if (entry.stopReason === 'removed') entry.stopReason = undefined;
   } else if (record.type === 'tombstone') {
     const includedAt = findStoryChange(entry)?.isDeleted?.updatedAt ?? 0;

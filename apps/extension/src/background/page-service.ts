@@ -67,8 +67,9 @@ export function createPageService(database: Database) {
       const workId = metadata.sourceWorkId;
       if (await isRecordingEnabled()) {
         await updateWorkEntry(database, workId, (entry, account) => {
-          if (getCurrentStory(entry) && !entry.stopReason)
+          if (getCurrentStory(entry) && !entry.stopReason) {
             applyPageMetadata(entry, account, metadata);
+          }
         });
       }
       const state = toWorkState(await loadVisibleEntry(workId));

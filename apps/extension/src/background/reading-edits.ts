@@ -58,8 +58,9 @@ function recordPosition(
   { position, isOverride }: ReadingReport,
 ): ReadingStatus | null {
   const progress = getCurrentProgress(entry);
-  if (!position || (progress && !isOverride && !isFurther(position, progress.position.value)))
+  if (!position || (progress && !isOverride && !isFurther(position, progress.position.value))) {
     return null;
+  }
 
   const updatedAt = issueTimestamp(account);
   queueChange(entry, {

@@ -14,9 +14,10 @@ function SyncBadge({ overview, isSyncing }: { overview: Overview; isSyncing: boo
       queuedStoryCount > 0 ? `Offline · ${formatStoryCount(queuedStoryCount)} waiting` : 'Offline';
     return <Badge icon={CloudOff} tone="warning" label={label} />;
   }
-  if (isSyncing || queuedStoryCount > 0)
+  if (isSyncing || queuedStoryCount > 0) {
     return <Badge icon={RefreshCw} tone="muted" label="Syncing" />;
-  if (refusedStoryCount > 0)
+  }
+  if (refusedStoryCount > 0) {
     return (
       <Badge
         icon={CloudOff}
@@ -24,6 +25,7 @@ function SyncBadge({ overview, isSyncing }: { overview: Overview; isSyncing: boo
         label={`${formatStoryCount(refusedStoryCount)} not synced`}
       />
     );
+  }
   return <Badge icon={CloudCheck} tone="success" label="Synced" />;
 }
 

@@ -35,14 +35,16 @@ const EMPTY_STATES: Record<NonWorkPageKind, { icon: LucideIcon; title: string; a
 
 export function CurrentPage({ isPaused }: { isPaused: boolean }) {
   const { data: page } = useQuery(pageQuery);
-  if (!page)
+  if (!page) {
     return (
       <p role="status" className="empty-state text-muted">
         Reading this page…
       </p>
     );
-  if (page.kind === 'work')
+  }
+  if (page.kind === 'work') {
     return <CurrentWork key={page.metadata.sourceWorkId} page={page} isPaused={isPaused} />;
+  }
 
   const { icon: Icon, title, advice } = EMPTY_STATES[page.kind];
   return (

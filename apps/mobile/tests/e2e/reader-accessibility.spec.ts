@@ -27,8 +27,9 @@ test('the More menu holds the actions that do not fit at 320 points and 200% tex
 
   const menu = await reader.openSheet('More');
 
-  for (const name of ['Search', 'Notes', 'Display', 'Read aloud', 'Replace names'])
+  for (const name of ['Search', 'Notes', 'Display', 'Read aloud', 'Replace names']) {
     await expect(menu.getByRole('button', { name })).toBeVisible();
+  }
   await app.expectAccessible();
 });
 

@@ -38,8 +38,9 @@ function TestSheet({ title = 'Sheet', children, ...props }: Partial<SheetProps>)
 
 function showKeyboard(screenY: number) {
   return act(async () => {
-    for (const eventName of ['keyboardWillShow', 'keyboardDidShow'])
+    for (const eventName of ['keyboardWillShow', 'keyboardDidShow']) {
       DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY, height: 200 } });
+    }
   });
 }
 

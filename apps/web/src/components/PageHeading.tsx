@@ -10,8 +10,9 @@ export function PageHeading({
 }) {
   const headingRef = useRef<HTMLHeadingElement>(null);
   useEffect(() => {
-    if (document.activeElement === document.body)
+    if (document.activeElement === document.body) {
       headingRef.current?.focus({ preventScroll: true });
+    }
   }, []);
 
   return (

@@ -98,8 +98,9 @@ test('the keyboard skips the filters, moves between stories and opens one', asyn
   page,
 }) => {
   await expect(library.storyLinks).toHaveCount(3);
-  for (const key of ['/', 'Tab', 'Enter', 'Tab', 'ArrowRight', 'Enter'])
+  for (const key of ['/', 'Tab', 'Enter', 'Tab', 'ArrowRight', 'Enter']) {
     await page.keyboard.press(key);
+  }
 
   await expect(library.getHeading(KETTLE.title)).toBeFocused();
   await expect(page).toHaveTitle(`${KETTLE.title} · Tuckleaf`);

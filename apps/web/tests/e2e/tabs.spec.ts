@@ -22,8 +22,9 @@ test('three tabs edit at once, and each shows every edit without the server', as
 
   await Promise.all(tabs.map((tab, index) => tab.addPersonalTag(`tab ${index}`)));
 
-  for (const tab of tabs)
+  for (const tab of tabs) {
     await expect(tab.getButton(/^Remove tag/)).toHaveText(['tab 0', 'tab 1', 'tab 2']);
+  }
 });
 
 test('a tab takes over the database and the unsent edits of a tab that closes', async ({
@@ -90,8 +91,9 @@ test('tabs that refresh an expired access token together stay signed in', async 
   await Promise.all(tabs.map((tab) => tab.openPage('Stats')));
 
   const { minutes } = await remote.api.getStats({ range: 'week', timeZone: 'UTC' });
-  for (const tab of tabs)
+  for (const tab of tabs) {
     await expect(tab.page.getByRole('definition').first()).toHaveText(String(minutes));
+  }
 });
 
 test('unsaved notes in two tabs are both kept', async ({ library, openTab }) => {

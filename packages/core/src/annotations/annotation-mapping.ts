@@ -40,8 +40,9 @@ export function writeMappedAnnotations(
     mapValue: (mapper) => mapAnnotations(mapper, annotations),
     async writeValue(transaction, mapped) {
       await writeMapped(transaction, mapped.annotations);
-      if (mapped.noteOrigins)
+      if (mapped.noteOrigins) {
         await saveNoteOrigins(transaction, source.storyId, mapped.noteOrigins);
+      }
     },
   });
 }

@@ -59,8 +59,9 @@ export async function openContent(context: CoreContext, versionId: string): Prom
 
     async readChapterText(chapterIndex, slicer) {
       const sectionIndex = sections.findIndex((section) => section.chapterIndex === chapterIndex);
-      if (sectionIndex < 0)
+      if (sectionIndex < 0) {
         throw new RangeError(`versionId ${versionId} has no chapterIndex ${chapterIndex}`);
+      }
       return (await (await getEpub()).prepareSection(sectionIndex, slicer)).text;
     },
 

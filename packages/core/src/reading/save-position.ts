@@ -54,8 +54,9 @@ export function savePosition(
       await saveProgress(transaction, [
         { ...measured, storyId, updatedAt: transaction.startedAt, deviceId: context.deviceId },
       ]);
-      if (needsDisplayPosition)
+      if (needsDisplayPosition) {
         await saveDisplayPosition(transaction, storyId, { ...position, versionId });
+      }
       await recordEdits(transaction, [
         {
           recordType: 'progress',

@@ -48,8 +48,9 @@ export function mapNotes(
       orphaned: note.orphaned,
       originChapter: origin?.substituteIndex === note.chapterIndex ? origin.chapter : undefined,
     });
-    if (originChapter)
+    if (originChapter) {
       nextOrigins[note.id] = { chapter: originChapter, substituteIndex: chapterIndex };
+    }
     return { ...note, chapterIndex, orphaned };
   });
   return { notes: nextNotes, origins: nextOrigins };

@@ -122,8 +122,9 @@ export async function commitReanchoring(
   if (after.progress && isChanged(before.progress, after.progress)) {
     await saveProgress(transaction, [after.progress]);
   }
-  if (isChanged(before.origins, after.origins))
+  if (isChanged(before.origins, after.origins)) {
     await saveOrigins(transaction, storyId, after.origins);
+  }
 
   const keptHighlightCount = after.highlights.filter((highlight) => !highlight.orphaned).length;
   return {

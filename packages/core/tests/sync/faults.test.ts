@@ -63,8 +63,9 @@ async function copyServer({ pushBodies, session }) {
   const server = createFakeServer();
   const { accessToken } = await server.signIn(EMAIL);
   const headers = { authorization: `Bearer ${accessToken}` };
-  for (const body of pushBodies)
+  for (const body of pushBodies) {
     await server.fetch(`${server.url}/sync`, { method: 'POST', headers, body });
+  }
   const tokenStore = createMemoryTokenStore();
   await tokenStore.saveSession({ ...session, accessToken });
   return { server, tokenStore };

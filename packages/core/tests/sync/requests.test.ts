@@ -38,8 +38,9 @@ test("no request carries chapter text beyond a highlight's quote, prefix and suf
   const sentExcerpts = new Set();
   for (const { body } of first.requests.filter((request) => request.body)) {
     JSON.parse(body, (_, value) => {
-      if (typeof value === 'string' && passages.some((passage) => value.includes(passage)))
+      if (typeof value === 'string' && passages.some((passage) => value.includes(passage))) {
         sentExcerpts.add(value);
+      }
     });
   }
   expect(sentExcerpts).toEqual(new Set([quote, prefix, suffix]));

@@ -143,8 +143,9 @@ export async function alignChapters(
   for (const next of [...unmatchedNext.values()]) {
     const precedingIndex = matches.get(next.index - 1)?.previousIndex ?? next.index - 1;
     const previous = unmatchedPrevious.get(precedingIndex + 1);
-    if (previous && !hasConflictingTitles([previous, next]))
+    if (previous && !hasConflictingTitles([previous, next])) {
       matchPairs('heading', [[previous, next]]);
+    }
   }
 
   const similarIndexes = new Set(similarPairs.map(([, next]) => next.index));

@@ -64,8 +64,9 @@ export function listContainingChapters(
     while (sample !== NO_SAMPLE) {
       const chapterIndex = samples.chapterIndexes[sample] ?? 0;
       const start = (samples.offsets[sample] ?? 0) - shift;
-      if (chapters[chapterIndex]?.text.startsWith(substring, start))
+      if (chapters[chapterIndex]?.text.startsWith(substring, start)) {
         chapterIndexes.push(chapterIndex);
+      }
       sample = samples.predecessors[sample] ?? NO_SAMPLE;
     }
   }

@@ -23,12 +23,14 @@ interface Terminator {
 
 function endsSentence({ before, punctuation, closers, after }: Terminator): boolean {
   const isQuoted = closers !== '';
-  if (FULL_WIDTH_TERMINATOR_PATTERN.test(punctuation))
+  if (FULL_WIDTH_TERMINATOR_PATTERN.test(punctuation)) {
     return !(isQuoted && QUOTATIVE_PATTERN.test(after));
+  }
   if (!/^\s/.test(after)) return /[!?]/.test(punctuation) && CJK_START_PATTERN.test(after);
   if (LOWER_CASE_START_PATTERN.test(after)) return false;
-  if (punctuation === '.')
+  if (punctuation === '.') {
     return isQuoted || !(ABBREVIATION_PATTERN.test(before) || INITIAL_PATTERN.test(before));
+  }
   if (isQuoted) return !DIALOGUE_TAG_PATTERN.test(after);
   const isEllipsis = /^[.… ]+$/.test(punctuation);
   return !(isEllipsis && /^\s+I\b/.test(after));
@@ -42,8 +44,9 @@ export function findSentenceBoundaries(paragraph: string): number[] {
     const endOffset = match.index + terminator.length;
     const before = paragraph.slice(Math.max(match.index - CONTEXT_LENGTH, 0), match.index);
     const after = paragraph.slice(endOffset, endOffset + CONTEXT_LENGTH);
-    if (after !== '' && endsSentence({ before, punctuation, closers, after }))
+    if (after !== '' && endsSentence({ before, punctuation, closers, after })) {
       boundaries.push(endOffset);
+    }
   }
   return [...boundaries, paragraph.length];
 }

@@ -41,8 +41,9 @@ function splitParagraph(
         offset + getFirstPartLength(paragraph.slice(offset, boundary)),
       );
       const endOffset = paragraphStart + offset + part.trimEnd().length;
-      if (hasWords(part))
+      if (hasWords(part)) {
         sentences.push({ startOffset: endOffset - part.trim().length, endOffset });
+      }
       offset += part.length;
     }
   }

@@ -91,8 +91,9 @@ export function toSourceOffset(
     const isAscii = source.charCodeAt(sourceOffset) < 0x80;
     const nextOffset = isAscii ? sourceOffset + 1 : getCharacterBoundary(source, sourceOffset + 1);
     const length = isAscii ? 1 : getFoldedForm(source.slice(sourceOffset, nextOffset)).length;
-    if (length > remainingLength)
+    if (length > remainingLength) {
       return rounding === 'up' && remainingLength > 0 ? nextOffset : sourceOffset;
+    }
     remainingLength -= length;
     sourceOffset = nextOffset;
   }

@@ -24,8 +24,9 @@ function includeEnclosingTags(source: string, tagOffset: number): number {
   let offset = tagOffset;
   while (offset > 0) {
     const previousOffset = source.lastIndexOf('<', offset - 1);
-    if (previousOffset === -1 || !START_TAG_PATTERN.test(source.slice(previousOffset, offset)))
+    if (previousOffset === -1 || !START_TAG_PATTERN.test(source.slice(previousOffset, offset))) {
       break;
+    }
     offset = previousOffset;
   }
   return offset;

@@ -87,8 +87,9 @@ export class SectionReader {
     }
 
     const written = writer.finishSection();
-    for (const anchor of anchors)
+    for (const anchor of anchors) {
       anchor.textOffset = Math.min(anchor.textOffset, written.text.length);
+    }
     const [firstSegment] = written.segments;
     // Another book may show its title in an ordinary paragraph, which a heading would repeat.
     if (firstSegment && heading === '' && section.label !== '' && section.template !== 'generic') {

@@ -69,8 +69,9 @@ export class StylesheetLoader {
     };
     const addRules = async (basePath: string, source: string) => {
       const css = source.replace(COMMENT_PATTERN, '');
-      for (const [, href = ''] of css.matchAll(IMPORT_PATTERN))
+      for (const [, href = ''] of css.matchAll(IMPORT_PATTERN)) {
         await addLinkedRules(basePath, href);
+      }
       rules.push(await parseRules(css, slicer));
     };
 

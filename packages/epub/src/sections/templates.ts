@@ -71,8 +71,9 @@ function createArchiveClassifier(): RoleClassifier {
       return 'story';
     }
     // Calibre starts a new document at a heading, even one inside a note.
-    if (name === 'blockquote' && hasClass(attributes, 'userstuff'))
+    if (name === 'blockquote' && hasClass(attributes, 'userstuff')) {
       notesParentAttributes = parentAttributes;
+    }
     if (parentAttributes === notesParentAttributes || parentAttributes.id?.startsWith('endnotes')) {
       if (name !== 'p') return 'notes';
       return isChapterByline(attributes) ? 'heading' : 'notes-label';

@@ -52,8 +52,9 @@ export function matchPlainParagraph(source: string, offset: number): PlainParagr
   const textOffset = PARAGRAPH_START_PATTERN.lastIndex;
   const tagOffset = source.indexOf('<', textOffset);
   const length = tagOffset - textOffset;
-  if (length <= 0 || length > CHUNK_LENGTH || !source.startsWith(PARAGRAPH_END_TAG, tagOffset))
+  if (length <= 0 || length > CHUNK_LENGTH || !source.startsWith(PARAGRAPH_END_TAG, tagOffset)) {
     return null;
+  }
 
   const text = source.slice(textOffset, tagOffset);
   const isPlain =

@@ -117,8 +117,9 @@ export class ElementStack {
   /** Adds a paragraph of the section's text if `current` can contain it as it is. */
   addPlainParagraph(text: string): boolean {
     const { current } = this;
-    if (current.isPreformatted || !isInSectionText(current) || !canContainParagraph(current))
+    if (current.isPreformatted || !isInSectionText(current) || !canContainParagraph(current)) {
       return false;
+    }
     if (this.lines.endBlock()) this.addBlankParagraph();
     this.writer.writeParagraph(text);
     return true;

@@ -183,8 +183,9 @@ export class Sanitizer implements TokenHandler {
     // The Reader styles the title itself.
     const tokens = element.zone === 'title' ? '' : this.context.getFormat(name, attributes);
     applyAttributes(element, attributes, tokens);
-    if (element.tag === 'span' && element.attributeMarkup === '' && !element.anchor)
+    if (element.tag === 'span' && element.attributeMarkup === '' && !element.anchor) {
       element.tag = '';
+    }
     this.stack.push(element);
   }
 

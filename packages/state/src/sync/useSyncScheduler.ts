@@ -84,8 +84,9 @@ export function useSyncScheduler(
       // A run in progress may have read the outbox already, so another one follows it.
       if (queryClient.isFetching({ queryKey }) > 0) await refetch({ cancelRefetch: false });
       // A failed run commits too, and must not restart itself.
-      if (queryClient.getQueryState(queryKey)?.status === 'success')
+      if (queryClient.getQueryState(queryKey)?.status === 'success') {
         await refetch({ cancelRefetch: false });
+      }
     }
 
     // Timers stop in the background, so edits are sent at once there.

@@ -37,8 +37,9 @@ export function mergeHighlight(
   change: HighlightChange,
 ): 'incomplete' | undefined {
   const stored = records.findRecord('highlight', change.id);
-  if (stored?.type === 'tombstone' && !isRestoredBy(merger, stored, change.isDeleted))
+  if (stored?.type === 'tombstone' && !isRestoredBy(merger, stored, change.isDeleted)) {
     return undefined;
+  }
   const highlight =
     stored?.type === 'highlight'
       ? updateHighlight(merger, stored, change)

@@ -66,8 +66,9 @@ export function mergeStoryTag(
   const tag = records.findRecord('personalTag', change.personalTagId);
   if (!tag) return 'incomplete';
   const stored = records.findRecord('storyTag', change.id);
-  if (stored?.type === 'tombstone' && !isRestoredBy(merger, stored, change.isDeleted))
+  if (stored?.type === 'tombstone' && !isRestoredBy(merger, stored, change.isDeleted)) {
     return undefined;
+  }
   const isDeleted =
     stored?.type === 'storyTag'
       ? merger.mergeField('isDeleted', stored.isDeleted, change.isDeleted)

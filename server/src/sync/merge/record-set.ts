@@ -106,8 +106,9 @@ export class RecordSet {
   purgeChildren(storyId: string): void {
     this.purgedStoryIds.push(storyId);
     for (const [key, { record }] of this.records) {
-      if (getStoryId(record) === storyId && getRecordType(record) !== 'story')
+      if (getStoryId(record) === storyId && getRecordType(record) !== 'story') {
         this.records.delete(key);
+      }
     }
   }
 

@@ -99,9 +99,9 @@ export function buildAnnotationRows(
     ...toHighlightRows(groups.highlights),
     ...(hasFile ? [] : orphanedHighlightRows),
   ];
-  if (highlightRows.length > 0)
+  if (highlightRows.length > 0) {
     addGroup(`Highlights · ${formatNumber(highlightRows.length)}`, highlightRows);
-  else addGroup('Highlights', [], 'Select text as you read to highlight it.');
+  } else addGroup('Highlights', [], 'Select text as you read to highlight it.');
 
   return { rows, hiddenCount };
 }

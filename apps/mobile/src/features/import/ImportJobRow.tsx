@@ -87,8 +87,9 @@ export const ImportJobRow = memo(function ImportJobRow({
 function ChangesButton({ job, title }: { job: ImportJob; title: string }) {
   const navigation = useNavigation();
   const { details, versionId, previousVersionState } = job;
-  if (details?.type !== 'activated' || versionId === null || previousVersionState === null)
+  if (details?.type !== 'activated' || versionId === null || previousVersionState === null) {
     return null;
+  }
 
   const versionIds = { fromVersionId: details.previousVersionId, toVersionId: versionId };
   return (

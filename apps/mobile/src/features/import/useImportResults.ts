@@ -34,8 +34,9 @@ export function useImportResults() {
     query,
     selectCategory: (category: ImportCategory | null) => setView({ category, limit: PAGE_SIZE }),
     loadNextPage() {
-      if (query.data?.jobs.length === view.limit)
+      if (query.data?.jobs.length === view.limit) {
         setView({ ...view, limit: view.limit + PAGE_SIZE });
+      }
     },
   };
 }

@@ -41,8 +41,9 @@ export function NotebookList() {
   }
 
   function renderPlaceholder() {
-    if (isError)
+    if (isError) {
       return <ErrorState title="Couldn't load your notebook" onRetry={() => void refetch()} />;
+    }
     if (!data) return <Skeleton />;
     return (
       <EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words or filters.">

@@ -45,10 +45,11 @@ export async function speakUtterance(
         if (hasStarted) handleStop();
       });
       // The iOS module reports an error for an event that it does not declare.
-      if (Platform.OS === 'android')
+      if (Platform.OS === 'android') {
         addUtteranceListener('tts-error', () =>
           reject(new Error('The speech engine failed an utterance.')),
         );
+      }
 
       signal.addEventListener('abort', handleStop);
       subscriptions.push({ remove: () => signal.removeEventListener('abort', handleStop) });

@@ -33,8 +33,9 @@ export class ReaderPage {
   }
 
   async showControls() {
-    if (!(await this.getButton('Next page').isVisible()))
+    if (!(await this.getButton('Next page').isVisible())) {
       await this.getButton(/page controls$/).click();
+    }
   }
 
   /** Presses an action of the top bar, through the More menu if it has no button of its own. */
@@ -100,8 +101,9 @@ export class ReaderPage {
           const { left, right, top, bottom } = range.getBoundingClientRect();
           // The box of a clipped line can reach into the page's margin.
           const centerY = (top + bottom) / 2;
-          if (right > 0 && left < innerWidth && centerY > 0 && centerY < innerHeight)
+          if (right > 0 && left < innerWidth && centerY > 0 && centerY < innerHeight) {
             words.push(match[0]);
+          }
         }
       }
       return words.join(' ');

@@ -214,8 +214,9 @@ describe('only on iOS', () => {
   test('a route change is an interruption only if headphones were disconnected', async () => {
     const { onInterrupted } = await startSpeaking();
 
-    for (const isConnected of [false, true, false])
+    for (const isConnected of [false, true, false]) {
       await emitEvent('RNDeviceInfo_headphoneConnectionDidChange', isConnected);
+    }
 
     expect(onInterrupted).toHaveBeenCalledTimes(1);
   });

@@ -33,8 +33,9 @@ test('reports leaving the foreground once, as soon as the app is inactive', () =
   const values = [];
   isForeground.subscribe(() => values.push(isForeground.getValue()));
 
-  for (const state of ['inactive', 'background', 'active'])
+  for (const state of ['inactive', 'background', 'active']) {
     getLastListener(AppState.addEventListener)(state);
+  }
 
   expect(values).toEqual([false, true]);
 });

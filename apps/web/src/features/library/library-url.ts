@@ -87,10 +87,12 @@ export function formatLibraryUrl({ view, searchText }: LibraryState): string {
     if (limit !== null) parameters.set(name, String(limit));
   }
   if (sort.field !== DEFAULT_LIBRARY_VIEW.sort.field) parameters.set('sort', sort.field);
-  if (sort.direction !== getDefaultSort(sort.field).direction)
+  if (sort.direction !== getDefaultSort(sort.field).direction) {
     parameters.set('order', sort.direction);
-  if (!prefersPartOrder && findIncludedSeries(filter) !== null)
+  }
+  if (!prefersPartOrder && findIncludedSeries(filter) !== null) {
     parameters.set('seriesOrder', 'off');
+  }
   if (groupBy !== null) parameters.set('group', groupBy);
   if (layout !== DEFAULT_LIBRARY_VIEW.layout) parameters.set('layout', layout);
 

@@ -60,8 +60,9 @@ export async function restoreVersions(
     const source = await findDetachedSource(transaction, storyId);
     await saveStagedVersion(transaction, { ...staged, storyId }, version);
     // The records of an earlier restore refer to this file, so any later move must start from it.
-    if (source?.fileHash === staged.fileHash)
+    if (source?.fileHash === staged.fileHash) {
       await switchVersion(transaction, libraryFiles, staged.id);
+    }
     fileCount += 1;
   }
 

@@ -42,8 +42,9 @@ export async function applyProgress(
     // An unsent position was reached without knowing this override, and must not be sent with it.
     if (!batch.acceptField(record, 'position', updatedAt)) continue;
     batch.acceptField(record, 'override', record.overriddenAt);
-    if (!keepsLocalRow(record))
+    if (!keepsLocalRow(record)) {
       rows.push({ ...value, storyId: record.id, textOffset: null, updatedAt });
+    }
   }
   if (rows.length === 0) return;
   await saveProgress(transaction, rows);

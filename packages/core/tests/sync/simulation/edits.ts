@@ -64,8 +64,9 @@ const EDITS = {
   async editHighlight({ device, story, random }) {
     const [highlight] = await listHighlights(device.database, [story.id]);
     if (!highlight) {
-      if (story.currentVersionId)
+      if (story.currentVersionId) {
         await highlightPassage(device, story.id, random.nextInteger(0, 2));
+      }
     } else if (random.nextBoolean(0.6)) {
       await recolorHighlight(device, highlight.id, random.pickItem(['green', 'blue', 'pink']));
     } else {

@@ -21,8 +21,9 @@ export function createEditTrial(random, { writeParagraph, renamedTokens }) {
   const queries = passages.map((tokens) => createQuery(original, tokens));
 
   for (const applyEdit of Object.values(AUTHOR_EDITS)) {
-    if (random.nextBoolean())
+    if (random.nextBoolean()) {
       applyEdit({ random, story, passages, createParagraphs, renamedTokens });
+    }
   }
 
   const edited = renderStory(story);

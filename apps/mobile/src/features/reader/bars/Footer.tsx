@@ -56,8 +56,9 @@ function PageSummary({ hasPageNumber }: { hasPageNumber: boolean }) {
   const timeText = useReaderState(({ position, location }) => {
     if (location?.isAtStoryEnd) return 'End of story';
     const { sectionMinutes, storyMinutes } = estimateTimeLeft(sections, position);
-    if (getSection(sections, position.sectionIndex).kind !== 'chapter')
+    if (getSection(sections, position.sectionIndex).kind !== 'chapter') {
       return `${formatMinutes(storyMinutes)} to read`;
+    }
     return `${formatMinutes(sectionMinutes)} ${isCompact ? 'left' : 'left in chapter'}`;
   });
 

@@ -18,8 +18,9 @@ export function NewVersionNotice({ onReopen }: { onReopen: () => void }) {
     queryFn: (core) => findCurrentVersion(core.database, content.storyId),
   });
 
-  if (!version || version.id === content.versionId || version.id === dismissedVersionId)
+  if (!version || version.id === content.versionId || version.id === dismissedVersionId) {
     return null;
+  }
   const change = version.previousVersionId === content.versionId ? version.change : null;
   return (
     <ReaderNotice

@@ -37,8 +37,9 @@ export function NamesSheet() {
   const { data: saved } = useNameReplacements();
   const { data: placeholders = [], isPending } = usePlaceholders(isOpen);
   const [initialRows, setInitialRows] = useState<NameReplacement[] | null>(null);
-  if (isOpen && !initialRows && saved && !isPending)
+  if (isOpen && !initialRows && saved && !isPending) {
     setInitialRows(createRows(saved, placeholders));
+  }
 
   return (
     initialRows && <NamesForm initialRows={initialRows} onClosed={() => setInitialRows(null)} />

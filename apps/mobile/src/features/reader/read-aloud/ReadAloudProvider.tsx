@@ -21,8 +21,9 @@ export function ReadAloudProvider({ children }: { children: ReactNode }) {
   useFocusEffect(connect);
 
   useEffect(() => {
-    if (voiceId !== undefined)
+    if (voiceId !== undefined) {
       player.setSettings({ voiceId, speed, nameReplacements: nameReplacements ?? [] });
+    }
   }, [player, voiceId, speed, nameReplacements]);
 
   return (

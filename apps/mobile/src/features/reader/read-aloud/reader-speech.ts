@@ -51,8 +51,9 @@ export function createReaderSpeech(reader: ReaderController, platform: AppPlatfo
     const { location, spokenRange } = reader.store.getState();
     if (!location || !spokenRange || !isForeground.getValue()) return;
     const { sectionIndex } = spokenRange;
-    if (comparePositions({ sectionIndex, textOffset }, location.visibleEnd) >= 0)
+    if (comparePositions({ sectionIndex, textOffset }, location.visibleEnd) >= 0) {
       reader.revealRange({ chapterIndex, startOffset: textOffset, endOffset: textOffset + 1 });
+    }
   }
 
   function handleStoryEnd(hasSpoken: boolean) {
@@ -91,8 +92,9 @@ export function createReaderSpeech(reader: ReaderController, platform: AppPlatfo
 
   function handleReaderChange(state: ReaderState, previous: ReaderState) {
     const { location, spokenRange, isPreviewing, selection } = state;
-    if ((isPreviewing && !previous.isPreviewing) || (selection && !previous.selection))
+    if ((isPreviewing && !previous.isPreviewing) || (selection && !previous.selection)) {
       player.pause();
+    }
     if (!location || location === previous.location) return;
 
     const { cause } = location;
@@ -101,8 +103,9 @@ export function createReaderSpeech(reader: ReaderController, platform: AppPlatfo
     if (cause === 'open' && sentence) displaySentence(sentence);
 
     const isUserMove = cause === 'turn' || cause === 'scroll' || cause === 'jump';
-    if (isUserMove && !(spokenRange && isRangeVisible(spokenRange, location)))
+    if (isUserMove && !(spokenRange && isRangeVisible(spokenRange, location))) {
       player.moveToDisplayedPosition({ isImmediate: cause !== 'scroll' });
+    }
   }
 
   function handleForegroundChange() {

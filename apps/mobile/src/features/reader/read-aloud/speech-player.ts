@@ -118,8 +118,9 @@ export function createSpeechPlayer(options: SpeechPlayerOptions) {
         return options.onStoryEnd(previous !== null);
       }
       setState({ sentence });
-      if (previous && clearExpiredSleepTimer(sentence.chapterIndex !== previous.chapterIndex))
+      if (previous && clearExpiredSleepTimer(sentence.chapterIndex !== previous.chapterIndex)) {
         return pause();
+      }
       await speakSentence(session, sentence, signal);
       previous = sentence;
     }

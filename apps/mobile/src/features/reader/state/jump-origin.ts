@@ -47,8 +47,9 @@ export function updateJumpOrigin(
   const destination = origin.destination ?? position;
   const getWordOffset = (target: SectionPosition) =>
     countWordsBefore(sections, toChapterPosition(sections, target));
-  if (Math.abs(getWordOffset(position) - getWordOffset(destination)) > MAX_WORDS_FROM_DESTINATION)
+  if (Math.abs(getWordOffset(position) - getWordOffset(destination)) > MAX_WORDS_FROM_DESTINATION) {
     return null;
+  }
   return {
     ...origin,
     destination,

@@ -78,8 +78,9 @@ export function createReaderController(
     previewPassage(range: TextRange) {
       const { isPreviewing, position } = getState();
       const origin = isAtOpeningPage ? (opened.savedPosition ?? position) : position;
-      if (!isPreviewing)
+      if (!isPreviewing) {
         setState({ isPreviewing: !isReadOnly, jumpOrigin: startJump(null, origin) });
+      }
       setMark(range);
       goTo(getTargetPosition(sections, { type: 'passage', range }));
     },

@@ -50,8 +50,9 @@ export function StoryList({ library, content }: StoryListProps) {
   }, [needsRows, rows.length]);
 
   if (!isActive) return null;
-  if (result.isError)
+  if (result.isError) {
     return <ErrorState title="Couldn't load your stories" onRetry={result.refetch} />;
+  }
   if (rows.length === 0) {
     if (result.isPending || isQueryEmpty(query)) return <Skeleton label="Loading stories" />;
     return (
