@@ -34,12 +34,19 @@ function shareChanges(database: Database): Database {
     listeners.forEach((listener) => listener(topics));
 
   channel.onmessage = ({ data }: MessageEvent<Set<ChangeTopic>>) => notifyListeners(data);
-  database.subscribe((topics) => {
-    channel.postMessage(topics);
-    notifyListeners(topics);
-  });
+  database.subscribe(notifyListeners);
   return {
     ...database,
+    runTransaction: (work) =>
+      database.runTransaction(async (transaction) => {
+        const changedTopics: ChangeTopic[] = [];
+        const markChanged = (...topics: ChangeTopic[]) => changedTopics.push(...topics);
+        const result = await work({ ...transaction, markChanged });
+        transaction.markChanged(...changedTopics);
+        // Sent before the commit, during which this tab can close. Other tabs' reads wait for it.
+        if (changedTopics.length > 0) channel.postMessage(new Set(changedTopics));
+        return result;
+      }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
