@@ -1,4 +1,5 @@
 import { useStoryDetails } from '@tuckleaf/state/library/useStoryDetails';
+import { useState } from 'react';
 import { useParams } from 'react-router';
 
 import { ErrorState } from '../components/ErrorState';
@@ -14,6 +15,19 @@ import { SyncStoppedNotice } from '../features/story/SyncStoppedNotice';
 import { NotFoundPage } from './NotFoundPage';
 import styles from './StoryPage.module.css';
 
+/** Waits for the sync that may bring the story. Later syncs do not bring the skeleton back. */
+function MissingStory({ isLoading }: { isLoading: boolean }) {
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!isLoading && !hasLoaded) setHasLoaded(true);
+  if (!hasLoaded) return <Skeleton label="Loading the story" />;
+  return (
+    <NotFoundPage
+      title="Story not found"
+      message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
+    />
+  );
+}
+
 export function StoryPage() {
   const { storyId = '' } = useParams();
   const { syncStatus } = useSyncState();
@@ -23,14 +37,7 @@ export function StoryPage() {
   if (!story) {
     return (
       <>
-        {isPending || syncStatus === 'syncing' ? (
-          <Skeleton label="Loading the story" />
-        ) : (
-          <NotFoundPage
-            title="Story not found"
-            message="It isn't in your synced library. It may have been deleted, or left out of sync on your phone."
-          />
-        )}
+        <MissingStory key={storyId} isLoading={isPending || syncStatus === 'syncing'} />
         <OrphanedDrafts storyId={storyId} />
       </>
     );

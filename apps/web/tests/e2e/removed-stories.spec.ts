@@ -40,6 +40,7 @@ test.describe('when another device deletes the open story', () => {
     await expect(library.getField('Story note that you were writing')).toHaveValue(
       'Half a thought',
     );
+    await expect(library.page.getByRole('heading', { name: 'Story not found' })).toBeVisible();
     await library.expectAccessible();
   });
 });
