@@ -6,16 +6,19 @@ import { findProgress, saveProgress } from '../progress/progress-repository';
 import { loadVersion, type LoadedVersion } from './loaded-version';
 import { mapProgress } from './map-progress';
 import { savePositionOrigin } from './origin-repository';
-import { findCurrentVersion, listVersions } from './version-repository';
+import { findCurrentVersion, findVersionDetails, listVersions } from './version-repository';
 import { createTransition } from './version-transition';
 
 async function findSourceVersion(
   { database, libraryFiles }: CoreContext,
   progress: Progress,
 ): Promise<LoadedVersion | null> {
-  for (const { id } of await listVersions(database, [progress.storyId])) {
-    const version = await loadVersion(database, libraryFiles, id);
-    if (isMeasuredIn(version.sections, progress)) return version;
+  const versions = await listVersions(database, [progress.storyId]);
+  for (const { id } of versions.filter((version) => !version.isCurrent)) {
+    const details = await findVersionDetails(database, id);
+    if (details && isMeasuredIn(details.sections, progress)) {
+      return loadVersion(database, libraryFiles, id);
+    }
   }
   return null;
 }
