@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-import { createReadStream, existsSync, statSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { existsSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import {
   FileError,
@@ -63,11 +62,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     copyExternalFile: (source, filePath) =>
       runWrite(filePath, (target) => fs.copyFile(source.uri, target), 'accessLost'),
     computeSha256: (filePath) =>
-      runRead(filePath, async (source) => {
-        const hash = createHash('sha256');
-        await pipeline(createReadStream(source), hash);
-        return hash.digest('hex');
-      }),
+      runRead(filePath, async (source) => hash('sha256', await fs.readFile(source))),
     getSize: (filePath) =>
       runRead(filePath, async (source) =>
         existsSync(source) ? (await fs.stat(source)).size : null,
