@@ -11,13 +11,14 @@ import { useEffect, useRef } from 'react';
 import styles from './ToastHost.module.css';
 
 const TOAST_DURATION_MS = 10_000;
+const IN_USE_SELECTOR = ':hover, :focus-visible, :has(:focus-visible)';
 
 function ToastView({ toast }: { toast: Toast }) {
   const toastRef = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
     const intervalId = setInterval(() => {
-      if (!toastRef.current?.matches(':hover, :focus-within')) expireToast(toast);
+      if (!toastRef.current?.matches(IN_USE_SELECTOR)) expireToast(toast);
     }, TOAST_DURATION_MS);
     return () => clearInterval(intervalId);
   }, [toast]);

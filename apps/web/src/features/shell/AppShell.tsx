@@ -6,6 +6,7 @@ import { NavLink } from 'react-router';
 
 import { SkipLink } from '../../components/SkipLink';
 import { ToastHost } from '../../components/ToastHost';
+import { useFocusRecovery } from '../../components/useFocusRecovery';
 import { useKeyboardShortcut } from '../../components/useKeyboardShortcut';
 import { PATHS } from '../../paths';
 import { SyncButton } from '../account/SyncButton';
@@ -23,6 +24,7 @@ function undoLatestEdit(): void {
 }
 
 export function AppShell({ children }: { children: ReactNode }) {
+  useFocusRecovery();
   useKeyboardShortcut({ key: 'z', hasModifier: true }, undoLatestEdit);
 
   return (
