@@ -13,7 +13,9 @@ export type VerticalBounds = z.infer<typeof boundsSchema>;
 
 const locationSchema = z.object({
   /** The passage being read. A change of layout never moves it. */
-  position: positionSchema,
+  position: positionSchema.extend({
+    nonTextPoint: z.object({ segmentIndex: indexSchema, contentOffset: indexSchema }).optional(),
+  }),
   /** The position just after the last visible character. */
   visibleEnd: positionSchema,
   /** The page within its section, from 1; an estimate until the section has been measured. */

@@ -41,13 +41,12 @@ export async function findDisplayPosition(
   storyId: string,
   versionId: string,
 ): Promise<SectionPosition | null> {
-  const [position] = await reader.query<SectionPosition>(
-    `SELECT display_position ->> 'sectionIndex' AS sectionIndex,
-       display_position ->> 'textOffset' AS textOffset
+  const [row] = await reader.query<{ positionJson: string }>(
+    `SELECT json_remove(display_position, '$.versionId') AS positionJson
      FROM progress WHERE story_id = ? AND display_position ->> 'versionId' = ?`,
     [storyId, versionId],
   );
-  return position ?? null;
+  return row ? (JSON.parse(row.positionJson) as SectionPosition) : null;
 }
 
 export function saveDisplayPosition(

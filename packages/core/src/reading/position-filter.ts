@@ -23,8 +23,11 @@ export function createPositionFilter(opened: OpenedStory, isRestart: boolean): P
   const { sections } = opened.content;
   const savedPosition = opened.savedPosition ?? STORY_START;
   const firstChapterStart = { sectionIndex: getSectionIndex(sections, 0), textOffset: 0 };
-  const isStoryStart = (position: SectionPosition) =>
-    comparePositions(position, firstChapterStart) <= 0;
+
+  function isStoryStart(position: SectionPosition): boolean {
+    const order = comparePositions(position, firstChapterStart);
+    return order < 0 || (order === 0 && !position.nonTextPoint);
+  }
 
   let endState: EndState = opened.isReadToEnd ? 'reached' : 'before';
   let isSavedAtStart = isStoryStart(savedPosition);

@@ -38,7 +38,9 @@ export function savePosition(
     ? getEndPosition(sections)
     : toChapterPosition(sections, position);
   const needsDisplayPosition =
-    isReadToEnd || getSection(sections, position.sectionIndex).kind !== 'chapter';
+    isReadToEnd ||
+    position.nonTextPoint !== undefined ||
+    getSection(sections, position.sectionIndex).kind !== 'chapter';
 
   return writeInCurrentVersion<StoredPosition, StatusChange | null>(context, content, {
     value: measureProgress(sections, chapterPosition),

@@ -6,9 +6,15 @@ import { listHighlights, saveHighlights } from '../annotations/highlight-reposit
 import { listNotes, saveNotes } from '../annotations/note-repository';
 import type { SqlReader, Transaction } from '../database/database';
 import { recordEdits } from '../edits';
-import { findProgress, saveProgress } from '../progress/progress-repository';
+import {
+  findDisplayPosition,
+  findProgress,
+  saveDisplayPosition,
+  saveProgress,
+} from '../progress/progress-repository';
 import { findDetachedSource } from './detached-version-repository';
 import { describeVersion } from './loaded-version';
+import { mapDisplayPosition } from './map-display-position';
 import { mapHighlights } from './map-highlights';
 import { mapNotes } from './map-notes';
 import { mapProgress } from './map-progress';
@@ -84,6 +90,21 @@ function listChanged<Item>(before: Item[], after: Item[]): Item[] {
   return after.filter((item, index) => isChanged(before[index], item));
 }
 
+async function commitProgress(
+  transaction: Transaction,
+  transition: VersionTransition,
+  before: Progress | null,
+  after: Progress,
+): Promise<void> {
+  const { previous, next } = transition;
+  const position = previous && (await findDisplayPosition(transaction, next.storyId, previous.id));
+  const mappedPosition = position && mapDisplayPosition(transition, position, after);
+  if (isChanged(before, after)) await saveProgress(transaction, [after]);
+  if (mappedPosition) {
+    await saveDisplayPosition(transaction, next.storyId, { ...mappedPosition, versionId: next.id });
+  }
+}
+
 /**
  * Maps the records once and discards the result. That reads the files and runs the searches outside
  * a transaction, and `transition` caches both.
@@ -119,9 +140,8 @@ export async function commitReanchoring(
     const edits = movedNotes.map((note) => createNoteEdit(note, ['target']));
     await recordEdits(transaction, edits);
   }
-  if (after.progress && isChanged(before.progress, after.progress)) {
-    await saveProgress(transaction, [after.progress]);
-  }
+  if (after.progress)
+    await commitProgress(transaction, transition, before.progress, after.progress);
   if (isChanged(before.origins, after.origins)) {
     await saveOrigins(transaction, storyId, after.origins);
   }

@@ -88,6 +88,49 @@ describe('saving', () => {
   });
 });
 
+describe('content outside the text', () => {
+  const nonTextPoint = { segmentIndex: 3, contentOffset: 1 };
+  const position = { sectionIndex: 1, textOffset: 0, nonTextPoint };
+
+  async function readToPoint(chapterNumbers = [1, 2, 3]) {
+    const story = await openTestStory({ chapterNumbers });
+    const { move, leaveReader } = await startVisit(story.context, story.storyId);
+    move('turn', 1, 0, nonTextPoint);
+    await leaveReader();
+    return story;
+  }
+
+  it('reopens at the same point', async () => {
+    const { context, storyId } = await readToPoint();
+
+    expect(await getSavedPosition(context, storyId)).toEqual(position);
+  });
+
+  it('keeps the point when an update inserts a chapter before it', async () => {
+    const { context, storyId } = await readToPoint([2, 3]);
+
+    await importChapters(context, [1, 2, 3]);
+
+    expect(await getSavedPosition(context, storyId)).toEqual({ ...position, sectionIndex: 2 });
+  });
+
+  it('drops the point when an update removes its chapter', async () => {
+    const { context, storyId } = await readToPoint();
+
+    await importChapters(context, [2, 3]);
+
+    expect(await getSavedPosition(context, storyId)).toEqual({ sectionIndex: 1, textOffset: 0 });
+  });
+
+  it('keeps a point in the first chapter during a visit to the preface', async () => {
+    const { context, storyId } = await readToPoint();
+
+    await readTo(context, storyId, 0, 120);
+
+    expect(await getSavedPosition(context, storyId)).toEqual(position);
+  });
+});
+
 describe('front and back matter', () => {
   it('reopens inside the preface, at 0%', async () => {
     const { context, storyId } = await openTestStory();

@@ -12,11 +12,12 @@ export async function startVisit(context, storyId, { openingPosition, isRestart 
   const lastChapterIndex = sections.findLastIndex(({ kind }) => kind === 'chapter');
   const lastPageOffset = sections[lastChapterIndex].textLength - 200;
 
-  function move(cause, sectionIndex, textOffset = 0) {
+  function move(cause, sectionIndex, textOffset = 0, nonTextPoint = undefined) {
     const isAtStoryEnd =
       sectionIndex > lastChapterIndex ||
       (sectionIndex === lastChapterIndex && textOffset >= lastPageOffset);
-    tracker.recordLocation({ cause, position: { sectionIndex, textOffset }, isAtStoryEnd });
+    const position = { sectionIndex, textOffset, nonTextPoint };
+    tracker.recordLocation({ cause, position, isAtStoryEnd });
   }
 
   const position = openingPosition ?? opened.savedPosition ?? { sectionIndex: 0, textOffset: 0 };

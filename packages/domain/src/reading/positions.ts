@@ -5,6 +5,8 @@ import type { Progress } from '../progress';
 export interface SectionPosition {
   sectionIndex: number;
   textOffset: number;
+  /** Set inside an author's note or among images, where many pages can share one `textOffset`. */
+  nonTextPoint?: { segmentIndex: number; contentOffset: number };
 }
 
 /** A position among the author's chapters, as it is stored and synced. */

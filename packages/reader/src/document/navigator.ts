@@ -5,7 +5,9 @@ import {
   findElementAround,
   findPointAtElement,
   findPointAtOffset,
+  findPointOutsideText,
   getEndPoint,
+  getExactPosition,
   getStartPoint,
   getTextPosition,
   type Point,
@@ -28,6 +30,15 @@ function isAtOrAfter(position: TextPosition, other: TextPosition): boolean {
 
 async function findCharacter(position: TextPosition): Promise<Point> {
   return findPointAtOffset(await loadView(position), position.textOffset);
+}
+
+/** Returns `null` if `position` has no `nonTextPoint`, or if an update has invalidated it. */
+async function findNonTextPoint(position: TextPosition): Promise<Point | null> {
+  const { sectionIndex, textOffset, nonTextPoint } = position;
+  if (!nonTextPoint) return null;
+  const { segmentIndex, contentOffset } = nonTextPoint;
+  const view = await loadView({ sectionIndex, segmentIndex }).catch(() => null);
+  return view && findPointOutsideText(view, contentOffset, textOffset);
 }
 
 /** Scrolls a wide table just enough to display the cell that contains `point`. */
@@ -59,7 +70,7 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
   function reportLocation(newViewport: Viewport, cause: MoveCause) {
     viewport = newViewport;
     const location = {
-      position: getTextPosition(viewport.anchor),
+      position: getExactPosition(viewport.anchor),
       visibleEnd: getTextPosition(viewport.end),
       page: viewport.page,
       isAtStoryEnd: isAtOrAfter(viewport.end, story.endPosition),
@@ -93,7 +104,9 @@ export function createStoryNavigator(story: StoryDescription, getPresentation: (
     goToLinkTarget,
 
     async goTo(position: TextPosition) {
-      if (position.textOffset > 0) await jumpTo(await findCharacter(position));
+      const nonTextPoint = await findNonTextPoint(position);
+      if (nonTextPoint) await jumpTo(nonTextPoint);
+      else if (position.textOffset > 0) await jumpTo(await findCharacter(position));
       else await goToLinkTarget({ sectionIndex: position.sectionIndex, segmentIndex: 0 }, null);
     },
 

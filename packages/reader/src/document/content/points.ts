@@ -3,17 +3,22 @@ import { getCenterY, getRunRects, type Run } from './runs';
 import { findMountedView } from './segment-store';
 import type { SegmentView } from './segment-view';
 
-/**
- * A location in the story that does not depend on layout. It is finer than a `TextPosition`, since
- * it also distinguishes locations in headings, in notes and among images.
- */
-export interface Point extends SegmentAddress, TextPosition {
+/** A location in any content of the story, which does not depend on layout. */
+export interface Point extends SegmentAddress {
   contentOffset: number;
+  textOffset: number;
+  /** Whether the content is a heading, a note or an object. */
+  isOutsideText: boolean;
+}
+
+function findRun(view: SegmentView, contentOffset: number): Run | undefined {
+  return view.runs.find((run) => contentOffset < run.contentOffset + run.length);
 }
 
 function createPoint(view: SegmentView, contentOffset: number, textOffset: number): Point {
   const { sectionIndex, segmentIndex } = view;
-  return { sectionIndex, segmentIndex, contentOffset, textOffset };
+  const isOutsideText = findRun(view, contentOffset)?.isSectionText === false;
+  return { sectionIndex, segmentIndex, contentOffset, textOffset, isOutsideText };
 }
 
 function getPointInRun(view: SegmentView, run: Run, index: number): Point {
@@ -37,6 +42,14 @@ export function getTextPosition({ sectionIndex, textOffset }: Point): TextPositi
   return { sectionIndex, textOffset };
 }
 
+/** Returns a position that leads back to exactly `point`. */
+export function getExactPosition(point: Point): TextPosition {
+  const { segmentIndex, contentOffset, isOutsideText } = point;
+  const isSectionStart = segmentIndex === 0 && contentOffset === 0;
+  if (!isOutsideText || isSectionStart) return getTextPosition(point);
+  return { ...getTextPosition(point), nonTextPoint: { segmentIndex, contentOffset } };
+}
+
 /** An offset at or past the end of the segment's text is displayed at its last character. */
 export function findPointAtOffset(view: SegmentView, textOffset: number): Point {
   const characterOffset = Math.min(textOffset, view.endOffset - 1);
@@ -46,6 +59,17 @@ export function findPointAtOffset(view: SegmentView, textOffset: number): Point 
   if (!run) return getStartPoint(view);
   const contentOffset = run.contentOffset + characterOffset - run.textOffset;
   return createPoint(view, contentOffset, Math.min(textOffset, view.endOffset));
+}
+
+/** Returns `null` unless the content at `contentOffset` is outside the text, at `textOffset`. */
+export function findPointOutsideText(
+  view: SegmentView,
+  contentOffset: number,
+  textOffset: number,
+): Point | null {
+  const run = findRun(view, contentOffset);
+  if (!run || run.isSectionText || run.textOffset !== textOffset) return null;
+  return createPoint(view, contentOffset, textOffset);
 }
 
 export function findPointAtElement(view: SegmentView, element: Element): Point | null {
