@@ -51,6 +51,7 @@ export interface ImportJob {
   error: ImportErrorCode | null;
   storyId: string | null;
   versionId: string | null;
+  /** `words` are those of the imported version, for as long as it is stored. */
   story: { title: string; fandom: string | null; words: number } | null;
   /**
    * The version that the job replaced: `restorable` while the job's own version is current,

@@ -33,8 +33,10 @@ async function queryJobs(
        file_name AS fileName, queued_at AS queuedAt, state,
        ${CATEGORY} AS category, outcome, details_json AS detailsJson, error,
        story_id AS storyId, version_id AS versionId,
-       iif(story_id IS NULL, NULL, json_object('title', story.title, 'words', story.words, 'fandom',
-         (SELECT name FROM story_tag CROSS JOIN tag ON tag.id = tag_id
+       iif(story_id IS NULL, NULL, json_object('title', story.title,
+         'words', coalesce(
+           (SELECT words FROM epub_version WHERE id = import_job.version_id), story.words),
+         'fandom', (SELECT name FROM story_tag CROSS JOIN tag ON tag.id = tag_id
            WHERE story_key = story.key AND tag.kind = 'fandom' ORDER BY position LIMIT 1)
        )) AS storyJson,
        (SELECT CASE story.current_version_id

@@ -119,3 +119,13 @@ test.each([
   expect(getVersionIdToRestore(jobs[counts.indexOf(3)])).toBe(first.versionId);
   expect(jobs[counts.indexOf(2)].details).toEqual({ type: 'storedOnly' });
 });
+
+test('an earlier result keeps the word count of its own file', async () => {
+  const context = await createTestContext();
+  const first = await importFixture(context, 'wip-5-chapters.epub');
+
+  await importFixture(context, 'wip-gutted.epub');
+
+  const [, earlierJob] = await listImportJobs(context.database, { category: null, limit: 2 });
+  expect(earlierJob.story.words).toBe(first.story.words);
+});
