@@ -140,8 +140,9 @@ export async function commitReanchoring(
     const edits = movedNotes.map((note) => createNoteEdit(note, ['target']));
     await recordEdits(transaction, edits);
   }
-  if (after.progress)
+  if (after.progress) {
     await commitProgress(transaction, transition, before.progress, after.progress);
+  }
   if (isChanged(before.origins, after.origins)) {
     await saveOrigins(transaction, storyId, after.origins);
   }
