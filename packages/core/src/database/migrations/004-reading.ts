@@ -1,6 +1,6 @@
 export const READING_TABLES = [
   // `display_position` is local JSON for a page that the other columns cannot express: front matter,
-  // back matter, an author's note, an image, or the last page of a story that was read to its end.
+  // back matter, or the last page of a story that was read to its end.
   `CREATE TABLE progress (
     story_id TEXT PRIMARY KEY REFERENCES story (id) ON DELETE CASCADE ON UPDATE CASCADE,
     chapter_index INTEGER NOT NULL,
