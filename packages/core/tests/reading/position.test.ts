@@ -92,11 +92,9 @@ describe('content outside the text', () => {
   const nonTextPoint = { segmentIndex: 3, contentOffset: 1 };
   const position = { sectionIndex: 1, textOffset: 0, nonTextPoint };
 
-  async function readToPoint(chapterNumbers = [1, 2, 3]) {
+  async function readToPoint(chapterNumbers) {
     const story = await openTestStory({ chapterNumbers });
-    const { move, leaveReader } = await startVisit(story.context, story.storyId);
-    move('turn', 1, 0, nonTextPoint);
-    await leaveReader();
+    await readTo(story.context, story.storyId, 1, 0, nonTextPoint);
     return story;
   }
 

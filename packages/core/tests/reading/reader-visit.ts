@@ -33,9 +33,9 @@ export async function startVisit(context, storyId, { openingPosition, isRestart 
   };
 }
 
-export async function readTo(context, storyId, sectionIndex, textOffset) {
+export async function readTo(context, storyId, sectionIndex, textOffset, nonTextPoint) {
   const { move, leaveReader } = await startVisit(context, storyId);
-  move('turn', sectionIndex, textOffset);
+  move('turn', sectionIndex, textOffset, nonTextPoint);
   await leaveReader();
 }
 
